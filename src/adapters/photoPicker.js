@@ -1,0 +1,45 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const MAX_SIZE_PX = 1600;
+const JPEG_QUALITY = 0.85;
+
+async function convertToJpeg(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  // The decoded size accounts for the EXIF orientation, and the picker may report a size of 0.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_SIZE_PX) {
+    context.resize({ [original.width >= original.height ? 'width' : 'height']: MAX_SIZE_PX });
+  }
+  const resized = await context.renderAsync();
+  const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  [context, original, resized].forEach((nativeObject) => nativeObject.release());
+  return result.uri;
+}
+
+/**
+ * Opens the camera or the system photo picker, which needs no permission.
+ * @param {{source: 'camera' | 'library', limit?: number, isSquare?: boolean}} options
+ * @returns {Promise<{isDenied: boolean, uris: string[]}>} Temporary JPEG files of at most 1,600 px.
+ */
+export async function pickPhotos({ source, limit = 1, isSquare = false }) {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { isDenied: true, uris: [] };
+  }
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const { assets } = await launchPicker({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    allowsEditing: isSquare,
+    aspect: [1, 1],
+  });
+
+  // One at a time, because a decoded camera photo takes 50 MB or more.
+  const uris = [];
+  for (const asset of (assets ?? []).slice(0, limit)) {
+    uris.push(await convertToJpeg(asset.uri));
+  }
+  return { isDenied: false, uris };
+}

@@ -1,0 +1,28 @@
+export const mapColors = {
+  light: {
+    land: '#F3F1EA',
+    water: '#C7E2F5',
+    coast: '#B3D0E4',
+    park: '#DDEBD8',
+    road: '#FFFFFF',
+    label: '#5B6B82',
+    circleFill: 'rgba(15, 118, 110, 0.08)',
+    circleStroke: 'rgba(15, 118, 110, 0.6)',
+    dot: '#2563EB',
+    dotBorder: '#FFFFFF',
+    dotHalo: 'rgba(37, 99, 235, 0.22)',
+  },
+  dark: {
+    land: '#1A2333',
+    water: '#0A1626',
+    coast: '#2A3A52',
+    park: '#17302F',
+    road: '#2C394E',
+    label: '#9CA3AF',
+    circleFill: 'rgba(20, 184, 166, 0.1)',
+    circleStroke: 'rgba(20, 184, 166, 0.7)',
+    dot: '#60A5FA',
+    dotBorder: '#FFFFFF',
+    dotHalo: 'rgba(96, 165, 250, 0.28)',
+  },
+};
