@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+
+import { setSessionToken } from '../services/api/client';
+import { deleteSession, loadSession, saveSession } from '../services/storage/sessionStore';
+import { useAdapters } from './AdaptersContext';
+
+const SessionContext = createContext(null);
+
+/** Keeps the session on the phone. Renders nothing until the stored one has been read. */
+export function SessionProvider({ children }) {
+  const { photos, tokenStore } = useAdapters();
+  const [session, setSession] = useState(undefined);
+
+  useEffect(() => {
+    loadSession(tokenStore)
+      // The keystore can become unreadable, for example after a system update.
+      .catch(() => null)
+      .then((storedSession) => {
+        setSessionToken(storedSession?.token);
+        setSession(storedSession);
+      });
+  }, [tokenStore]);
+
+  const value = useMemo(
+    () => ({
+      session,
+
+      async openSession({ token, account }) {
+        const newSession = await saveSession(tokenStore, { token, account });
+        setSessionToken(token);
+        setSession(newSession);
+      },
+
+      async closeSession() {
+        await Promise.allSettled([
+          deleteSession(tokenStore, session),
+          photos.removeAllCopies(),
+          Image.clearMemoryCache(),
+          Image.clearDiskCache(),
+        ]);
+        setSession(null);
+      },
+    }),
+    [photos, session, tokenStore],
+  );
+
+  return session === undefined ? null : <SessionContext value={value}>{children}</SessionContext>;
+}
+
+/** `session` is null while signed out. Screens use `useAuth()` instead. */
+export function useSession() {
+  return useContext(SessionContext);
+}
+
+/** Returns the signed-in account's store of JSON values, which sign-out erases. */
+export function useAccountStorage() {
+  return useSession().session.storage;
+}
