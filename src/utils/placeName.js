@@ -1,0 +1,14 @@
+// Most provinces' main town is a district named "Merkez" (center).
+const CENTRAL_DISTRICT = 'Merkez';
+
+/** Returns "Kadıköy", or "Isparta Merkez". */
+export function formatDistrictName({ district, province }) {
+  return district === CENTRAL_DISTRICT ? `${province} ${district}` : district;
+}
+
+/** Returns "Kadıköy, İstanbul", or "Isparta Merkez". */
+export function formatPlaceName(place) {
+  return place.district === CENTRAL_DISTRICT
+    ? formatDistrictName(place)
+    : `${place.district}, ${place.province}`;
+}
