@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { Stack } from './Stack';
+
+/** A horizontal layout. Accepts the props of Stack, and `wrap`. */
+export function Row({ gap = 'sm', align = 'center', wrap, style, ...stackProps }) {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, style]}
+      {...stackProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

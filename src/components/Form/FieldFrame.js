@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Row, Stack, Text } from '../Common';
+
+/**
+ * The label, hint and error around an input.
+ *
+ * @param {object} props
+ * @param {'label' | 'title'} [props.labelVariant] 'title' is for a question that heads a step.
+ * @param {string | { message: string }} [props.error] Its message is a text or an i18n key.
+ * @param {string} [props.counter] Shown at the trailing edge, under the input.
+ */
+export function FieldFrame({
+  label,
+  labelVariant = 'label',
+  isOptional,
+  hint,
+  error,
+  counter,
+  children,
+}) {
+  const { t, i18n } = useTranslation('form');
+  const message = typeof error === 'string' ? error : error?.message;
+  const errorText = message && i18n.exists(message) ? t(message) : message;
+
+  return (
+    <Stack gap={labelVariant === 'title' ? 'md' : 'sm'}>
+      {Boolean(label) && (
+        <Row align="baseline" justify="between">
+          <Text variant={labelVariant}>{label}</Text>
+          {isOptional && (
+            <Text variant="caption" color="placeholder" style={{ flexShrink: 0 }}>
+              {t('optional')}
+            </Text>
+          )}
+        </Row>
+      )}
+      {children}
+      {Boolean(errorText || hint || counter) && (
+        <Row gap="xs" align="start">
+          {errorText ? (
+            <>
+              <Icon name="alert-circle-outline" size={17} color="error" />
+              <Text variant="caption" color="error" role="alert" aria-live="polite" grow>
+                {errorText}
+              </Text>
+            </>
+          ) : (
+            <Text variant="caption" color="textSecondary" grow>
+              {hint}
+            </Text>
+          )}
+          {Boolean(counter) && (
+            <Text variant="caption" color="placeholder">
+              {counter}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Stack>
+  );
+}

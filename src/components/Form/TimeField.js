@@ -1,0 +1,27 @@
+import { lightFormat, parseISO } from 'date-fns';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getToday } from '../../utils/dates';
+import { PickerField } from './PickerField';
+
+const INITIAL_TIME = '09:00';
+
+/** The form value is a clock time, 'HH:mm'. */
+export function TimeField({ control, name, ...frameProps }) {
+  const { t } = useTranslation('form');
+  const { field, fieldState } = useController({ control, name });
+  const pickerValue = parseISO(`${getToday()}T${field.value || INITIAL_TIME}`);
+
+  return (
+    <PickerField
+      icon="clock-outline"
+      text={field.value}
+      placeholder={t('selectTime')}
+      error={fieldState.error}
+      pickerProps={{ mode: 'time', value: pickerValue }}
+      onPick={(date) => field.onChange(lightFormat(date, 'HH:mm'))}
+      {...frameProps}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { FormError } from './FormError';
+export { NumberField } from './NumberField';
+export { PriceField } from './PriceField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';
+export { TimeField } from './TimeField';
+export { useApiForm } from './useApiForm';
+export { useConfirmDiscard } from './useConfirmDiscard';
+export { useDiscardGuard } from './useDiscardGuard';
+export {
+  buildChoiceSchema,
+  buildListSchema,
+  buildNumberSchema,
+  buildPriceSchema,
+  buildTextSchema,
+} from './fieldSchemas';

@@ -1,0 +1,59 @@
+import * as Haptics from 'expo-haptics';
+import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+
+import { ConfirmDialog } from '../components/Common/ConfirmDialog';
+import { Snackbar } from '../components/Common/Snackbar';
+
+const FeedbackContext = createContext(null);
+
+export function FeedbackProvider({ children }) {
+  const [snackbar, setSnackbar] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
+  const resolveConfirmationRef = useRef(null);
+
+  const showSnackbar = useCallback((message, { tone = 'success', action } = {}) => {
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, tone, action }));
+  }, []);
+
+  const confirm = useCallback((options) => {
+    // A second call replaces the open dialog, whose caller must not wait forever.
+    resolveConfirmationRef.current?.(false);
+    setConfirmation(options);
+    return new Promise((resolve) => {
+      resolveConfirmationRef.current = resolve;
+    });
+  }, []);
+
+  function closeConfirmation(isConfirmed) {
+    setConfirmation(null);
+    resolveConfirmationRef.current(isConfirmed);
+  }
+
+  const value = useMemo(() => ({ showSnackbar, confirm }), [showSnackbar, confirm]);
+
+  return (
+    <FeedbackContext.Provider value={value}>
+      {children}
+      {confirmation && <ConfirmDialog {...confirmation} onClose={closeConfirmation} />}
+      {snackbar && <Snackbar key={snackbar.id} {...snackbar} onDismiss={() => setSnackbar(null)} />}
+    </FeedbackContext.Provider>
+  );
+}
+
+/**
+ * Returns `showSnackbar(message, { tone, action })`. `tone` is 'success' (default), 'info' or
+ * 'error'; `action` is `{ label, onPress }`.
+ */
+export function useSnackbar() {
+  return useContext(FeedbackContext).showSnackbar;
+}
+
+/**
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive, alternative })`,
+ * which resolves to true only for the confirm button. `alternative` is an optional third action,
+ * `{ label, onPress }`.
+ */
+export function useConfirm() {
+  return useContext(FeedbackContext).confirm;
+}

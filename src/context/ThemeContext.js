@@ -1,0 +1,63 @@
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { deviceStorage } from '../services/storage/storage';
+import { darkTheme, lightTheme } from '../theme/themes';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'];
+
+const STORAGE_KEY = 'themePreference';
+
+const ThemeContext = createContext(lightTheme);
+const ThemePreferenceContext = createContext(null);
+
+export function ThemeProvider({ children }) {
+  const systemScheme = useColorScheme();
+  const [preference, setPreference] = useState('system');
+
+  useEffect(() => {
+    deviceStorage.getItem(STORAGE_KEY).then((storedPreference) => {
+      if (THEME_PREFERENCES.includes(storedPreference)) setPreference(storedPreference);
+    });
+  }, []);
+
+  const preferenceValue = useMemo(
+    () => ({
+      preference,
+      setPreference: (nextPreference) => {
+        setPreference(nextPreference);
+        return deviceStorage.setItem(STORAGE_KEY, nextPreference);
+      },
+    }),
+    [preference],
+  );
+
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  return (
+    <ThemePreferenceContext.Provider value={preferenceValue}>
+      <ThemeContext.Provider value={theme}>
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        <PaperProvider theme={theme.paperTheme}>{children}</PaperProvider>
+      </ThemeContext.Provider>
+    </ThemePreferenceContext.Provider>
+  );
+}
+
+export function useTheme() {
+  return useContext(ThemeContext);
+}
+
+/** Returns `{ preference, setPreference }`; a preference is one of `THEME_PREFERENCES`. */
+export function useThemePreference() {
+  return useContext(ThemePreferenceContext);
+}
+
+/** Builds a style sheet from `createStyles(theme)`, which must be a module-level function. */
+export function useStyles(createStyles) {
+  const theme = useTheme();
+  return useMemo(() => StyleSheet.create(createStyles(theme)), [createStyles, theme]);
+}
