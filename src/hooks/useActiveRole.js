@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useSession } from '../context/SessionContext';
 import { useUpdateAccount } from './useAccount';
 
-export const SELECTABLE_ROLES = ['customer', 'provider'];
+const SELECTABLE_ROLES = ['customer', 'provider'];
 
 /** Tracks the role that the app shows. `switchRole(role)` first adds a role that `account` lacks. */
 export function useActiveRole(account) {
@@ -14,7 +14,7 @@ export function useActiveRole(account) {
   const switchRole = useCallback(
     async (role) => {
       if (!account.roles.includes(role)) {
-        await updateAccount({ roles: [...getSelectableRoles(account), role] });
+        await updateAccount({ roles: [role] });
       }
       setPreferredRole(role);
       await session.storage.setItem('preferredRole', role);
@@ -22,11 +22,7 @@ export function useActiveRole(account) {
     [account, session, updateAccount],
   );
 
-  const roles = getSelectableRoles(account);
+  const roles = SELECTABLE_ROLES.filter((role) => account?.roles.includes(role));
   const activeRole = roles.includes(preferredRole) ? preferredRole : (roles[0] ?? null);
   return { activeRole, switchRole };
-}
-
-function getSelectableRoles(account) {
-  return SELECTABLE_ROLES.filter((role) => account?.roles.includes(role));
 }

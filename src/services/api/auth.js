@@ -2,12 +2,12 @@ import { api, buildAuthorizationHeaders } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['CodeSent']>} */
+/** @returns {Promise<Schemas['CodeReceipt']>} */
 export function requestCode(email) {
   return api.post('/auth/code', { email });
 }
 
-/** @returns {Promise<Schemas['SignedIn']>} */
+/** @returns {Promise<Schemas['SignInResult']>} */
 export function verifyCode({ email, code }) {
   return api.post('/auth/verify', { email, code });
 }
