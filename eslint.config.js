@@ -98,7 +98,8 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
-  // Playwright's fixtures receive a function named `use`, which is not React's.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not React's.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 ]);

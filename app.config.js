@@ -1,0 +1,90 @@
+const permissionTexts = {
+  tr: require('./src/i18n/permissions/tr.json'),
+  en: require('./src/i18n/permissions/en.json'),
+};
+
+const { API_URL, GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
+const APPLICATION_ID = 'app.civar';
+const BRAND_COLOR = '#0F766E';
+
+module.exports = {
+  name: 'Civar',
+  slug: 'civar',
+  scheme: 'civar',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: require.resolve('./assets/icon.png'),
+  locales: {
+    tr: { ios: permissionTexts.tr },
+    en: { ios: permissionTexts.en },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy cached chats and addresses off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      backgroundColor: BRAND_COLOR,
+    },
+    // The system photo picker needs none of these, and Google Play rejects apps that request them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_AUDIO',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: require.resolve('./assets/splash-icon.png'),
+        imageWidth: 160,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: API_URL,
+    hasGoogleMapsKey: {
+      android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(GOOGLE_MAPS_IOS_API_KEY),
+    },
+  },
+};

@@ -1,0 +1,17 @@
+import { location } from '../../src/adapters/location';
+import { browserConnectivity } from './browserConnectivity';
+import { browserPhotos } from './browserPhotos';
+import { browserTokenStore } from './browserTokenStore';
+import { FakeDatePicker } from './FakeDatePicker';
+import { FakeMapView } from './FakeMapView';
+import { fakeSystemLinks } from './fakeSystemLinks';
+
+export const browserAdapters = {
+  connectivity: browserConnectivity,
+  DatePicker: FakeDatePicker,
+  location,
+  MapView: FakeMapView,
+  photos: browserPhotos,
+  systemLinks: fakeSystemLinks,
+  tokenStore: browserTokenStore,
+};

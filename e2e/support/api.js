@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from './environment';
+
+/** Creates a client whose methods resolve to the response body and reject on an error status. */
+export function createApiClient(token) {
+  async function sendRequest(method, path, body) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(API_URL + path, {
+      method,
+      headers: {
+        'Accept-Language': 'en',
+        ...(isJson && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+    }
+    return text ? JSON.parse(text) : null;
+  }
+
+  return {
+    get: (path) => sendRequest('GET', path),
+    post: (path, body) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
+    patch: (path, body) => sendRequest('PATCH', path, body),
+    delete: (path) => sendRequest('DELETE', path),
+  };
+}
+
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export async function fetchLastCode(email) {
+  const query = new URLSearchParams({ email });
+  const { code } = await createApiClient().get(`/dev/mail/last-code?${query}`);
+  return code;
+}
+
+/** Signs up a user. Returns the account's fields, its `token`, and an `api` client signed in as it. */
+export async function createUser({ displayName = 'Ayşe Kaya', roles = ['customer'] } = {}) {
+  const email = generateEmail();
+  await createApiClient().post('/auth/code', { email });
+  const code = await fetchLastCode(email);
+  const { token } = await createApiClient().post('/auth/verify', { email, code });
+
+  const api = createApiClient(token);
+  const account = await api.patch('/me', { displayName, roles, locale: 'en', acceptTerms: true });
+  return { ...account, token, api };
+}

@@ -1,0 +1,92 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { API_URL, WEB_URL } from './environment';
+import { getGridPosition } from './locations';
+
+// Chromium logs these for every refused or offline request, which the app handles.
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Builds the localStorage entries that the app itself writes at sign-in. */
+async function buildStoredSession({ user, role, searchCenter }) {
+  const values = {
+    'device/accountId': user.id,
+    [`account/${user.id}/account`]: await user.api.get('/me'),
+    [`account/${user.id}/preferredRole`]: role,
+    [`account/${user.id}/searchCenter`]: searchCenter,
+  };
+  const entries = Object.entries(values).map(([name, value]) => ({
+    name,
+    value: JSON.stringify({ formatVersion: 1, value }),
+  }));
+  return [{ name: 'sessionToken', value: user.token }, ...entries];
+}
+
+/** Returns an index that no other test of this run has. Creating a directory is atomic. */
+function reserveIndex(outputDirectory) {
+  const directory = path.join(outputDirectory, 'reserved-locations');
+  fs.mkdirSync(directory, { recursive: true });
+  for (let index = 0; ; index += 1) {
+    try {
+      fs.mkdirSync(path.join(directory, String(index)));
+      return index;
+    } catch (error) {
+      if (error.code !== 'EEXIST') throw error;
+    }
+  }
+}
+
+export const test = baseTest.extend({
+  /** A position of this test's own, so that it finds no other test's providers or requests. */
+  location: async ({}, use, testInfo) => {
+    const position = getGridPosition(reserveIndex(testInfo.project.outputDir));
+    await use({ ...position, province: 'İstanbul', district: 'Kadıköy' });
+  },
+
+  /**
+   * `openApp({ user, path, role, searchCenter, ...contextOptions })` opens the app at a deep link in
+   * a browser context of its own, signed out unless `user` is given. A console error or warning in
+   * any opened page fails the test.
+   */
+  openApp: async ({ browser, location }, use) => {
+    const contexts = [];
+    const consoleProblems = [];
+
+    function recordConsoleProblem(message) {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !NETWORK_LOG_PATTERN.test(message.text())) {
+        consoleProblems.push(message.text());
+      }
+    }
+
+    await use(async (options = {}) => {
+      const {
+        user,
+        path: deepLink = '/',
+        role = null,
+        searchCenter = location,
+        ...contextOptions
+      } = options;
+      const localStorage = user ? await buildStoredSession({ user, role, searchCenter }) : [];
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: WEB_URL, localStorage }] },
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on('console', recordConsoleProblem);
+      context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
+      await context.addInitScript((apiUrl) => (globalThis.civarApiUrl = apiUrl), API_URL);
+
+      const page = await context.newPage();
+      await page.goto(deepLink);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export { expect };

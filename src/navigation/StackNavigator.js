@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { Portal } from 'react-native-paper';
+
+import { useTheme } from '../context/ThemeContext';
+import { buildLinking } from './linking';
+import { navigationRef } from './navigationRef';
+
+const Stack = createStackNavigator();
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const documentTitle = { enabled: false };
+
+/** Shows `routes` as a stack whose root is `routes[0]`. A change of root discards the history. */
+export function StackNavigator({ routes }) {
+  const { navigationTheme } = useTheme();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={buildLinking(routes)}
+      documentTitle={documentTitle}
+      onReady={SplashScreen.hide}
+    >
+      {/* A portal's content sees only the contexts above its host. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Group navigationKey={routes[0].name}>
+            {routes.map(({ name, component, options }) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,9 @@
+const URL_PREFIX = 'civar://';
+
+/** Builds the deep link configuration. A linked screen opens above `routes[0]`, its back target. */
+export function buildLinking(routes) {
+  const screens = Object.fromEntries(
+    routes.map(({ name, path, screens: nestedPaths }) => [name, { path, screens: nestedPaths }]),
+  );
+  return { prefixes: [URL_PREFIX], config: { initialRouteName: routes[0].name, screens } };
+}

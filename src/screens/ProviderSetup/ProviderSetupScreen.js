@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, Text } from '../../components/Common';
+
+export function ProviderSetupScreen() {
+  const { t } = useTranslation('navigation');
+
+  return (
+    <Screen>
+      <Text variant="display">{t('tabs.home')}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns';
+
+import { CodeEntryScreen } from '../../../src/screens/Auth/CodeEntryScreen';
+import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderWithApp';
+import { buildAccount } from '../../support/session';
+
+const email = 'ali@example.com';
+
+function renderCodeEntry({ resendInMinutes = 1 } = {}) {
+  const resendAvailableAt = addMinutes(Date.now(), resendInMinutes).toISOString();
+  return renderScreen(CodeEntryScreen, { account: null, params: { email, resendAvailableAt } });
+}
+
+function typeCode(code) {
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
+}
+
+test('a pasted code with a space signs in', async () => {
+  mockApi.onPost('/auth/verify').reply(200, { token: 'token-2', user: buildAccount() });
+  const { adapters } = await renderCodeEntry();
+
+  typeCode('012 345');
+
+  await waitFor(async () => expect(await adapters.tokenStore.getToken()).toBe('token-2'));
+  expect(getRequestBodies('post', '/auth/verify')).toEqual([{ email, code: '012345' }]);
+});
+
+test("a wrong code shows the server's message and empties the boxes", async () => {
+  const body = buildErrorBody({ code: 'code_incorrect', message: 'That code is wrong.' });
+  mockApi.onPost('/auth/verify').reply(422, body);
+  await renderCodeEntry();
+
+  typeCode('111111');
+
+  expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+});
+
+test('an unreachable server shows a retry and keeps the code', async () => {
+  mockApi.onPost('/auth/verify').networkError();
+  await renderCodeEntry();
+
+  typeCode('012345');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('012345');
+});
+
+test('resend is disabled during the countdown', async () => {
+  await renderCodeEntry({ resendInMinutes: 1 });
+
+  expect(screen.getByRole('button', { name: /New code in \d+ s/ })).toBeDisabled();
+});
+
+test('a resend after the countdown starts a new countdown', async () => {
+  const resendAvailableAt = addMinutes(Date.now(), 1).toISOString();
+  mockApi.onPost('/auth/code', { email }).reply(200, { resendAvailableAt });
+  await renderCodeEntry({ resendInMinutes: -1 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByRole('button', { name: /New code in \d+ s/ })).toBeDisabled();
+});

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+export const KADIKOY = { lat: 40.99, lng: 29.03, province: 'İstanbul', district: 'Kadıköy' };
+
+function createTokenStore() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => {
+      storedToken = token;
+    },
+    removeToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+/** Drive a fake component through its props: `fireEvent(datePicker, 'confirm', date)`. */
+export function createFakeAdapters() {
+  const position = { lat: KADIKOY.lat, lng: KADIKOY.lng };
+  return {
+    DatePicker: (props) => <View testID="date-picker" {...props} />,
+    MapView: ({ ref, ...props }) => <View testID="map" {...props} />,
+    location: { getCurrentPosition: jest.fn(async () => ({ status: 'found', position })) },
+    photos: {
+      pickPhotos: jest.fn(async () => ({ isDenied: false, uris: ['file:///photo.jpg'] })),
+      createUploadPart: jest.fn(async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' })),
+      saveCopy: jest.fn(async () => {}),
+      getCopyUri: jest.fn(async (name) => `file:///copies/${name}.jpg`),
+      removeCopy: jest.fn(async () => {}),
+      removeAllCopies: jest.fn(async () => {}),
+    },
+    systemLinks: {
+      openSettings: jest.fn(async () => {}),
+      dial: jest.fn(async () => {}),
+      composeEmail: jest.fn(async () => {}),
+    },
+    tokenStore: createTokenStore(),
+  };
+}
