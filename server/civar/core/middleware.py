@@ -1,0 +1,79 @@
+import time
+from uuid import uuid4
+
+import structlog
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import HTTPConnection
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from civar.core.error_handling import build_error_response, convert_exception
+from civar.core.errors import BodyTooLargeError
+
+MAX_JSON_BYTES = 64 * 1024
+MAX_PHOTO_BYTES = 5 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 4 * 1024
+
+logger = structlog.get_logger()
+
+
+class BodyLimitMiddleware:
+    """Applies Starlette's body limit, and replaces its plain-text 413 with the API's error."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.json_app = RequestBodyLimitMiddleware(app, MAX_JSON_BYTES)
+        self.photo_app = RequestBodyLimitMiddleware(app, MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_photo_upload = scope.get("path") == "/photos"
+        app, limit = (self.photo_app, "5 MB") if is_photo_upload else (self.json_app, "64 KB")
+        is_too_large = False
+
+        async def send_unless_too_large(message: Message) -> None:
+            nonlocal is_too_large
+            is_too_large = is_too_large or message.get("status") == BodyTooLargeError.status_code
+            if not is_too_large:
+                await send(message)
+
+        await app(scope, receive, send_unless_too_large)
+        if is_too_large:
+            response = build_error_response(HTTPConnection(scope), BodyTooLargeError(limit=limit))
+            await response(scope, receive, send)
+
+
+class RequestLogMiddleware:
+    """Logs each request under an id, without its query string, and answers any exception."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        request_id = uuid4().hex
+        start_time = time.perf_counter()
+        status_code = None
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+            await send(message)
+
+        with structlog.contextvars.bound_contextvars(request_id=request_id):
+            try:
+                await self.app(scope, receive, send_with_request_id)
+            except Exception as exception:
+                error = convert_exception(exception)
+                if status_code is None:
+                    response = build_error_response(HTTPConnection(scope), error)
+                    await response(scope, receive, send_with_request_id)
+            logger.info(
+                "request",
+                method=scope["method"],
+                path=scope["path"],
+                status_code=status_code,
+                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            )
