@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, or_, select
+
+from civar.models.job import Job
+
+
+def is_job_party(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Job.customer_id == user_id, Job.provider_id == user_id)
+
+
+def select_own_job(user_id: UUID, job_id: UUID) -> Select[Job]:
+    return select(Job).where(Job.id == job_id, is_job_party(user_id))

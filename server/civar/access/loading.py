@@ -1,0 +1,22 @@
+from typing import Any, TypeVar
+
+from sqlalchemy import Select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from civar.core.errors import NotFoundError
+
+Row = TypeVar("Row")
+
+
+async def load_one(session: AsyncSession, statement: Select[Row]) -> Row:
+    row = (await session.scalars(statement)).unique().one_or_none()
+    if row is None:
+        raise NotFoundError
+    return row
+
+
+async def lock_one(session: AsyncSession, statement: Select[Row]) -> Row:
+    """Load the selected entity with its latest committed values, and lock it until the commit."""
+    entity: Any = statement.column_descriptions[0]["entity"]
+    locking_statement = statement.with_for_update(key_share=True, of=entity)
+    return await load_one(session, locking_statement.execution_options(populate_existing=True))

@@ -1,0 +1,80 @@
+"""Fixed-window rate limits. The counters are in PostgreSQL, so that workers share them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import case
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from civar.core.clock import get_now
+from civar.core.errors import TooManyRequestsError
+from civar.core.localization import LocalizedText
+from civar.models.auth import RateLimitCounter
+
+MINUTE = timedelta(minutes=1)
+HOUR = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+    description: LocalizedText
+
+
+MESSAGE_LIMIT = RateLimit(
+    "message",
+    120,
+    MINUTE,
+    LocalizedText(tr="dakikada {count} mesaj", en="{count} messages a minute"),
+)
+QUOTE_REQUEST_LIMIT = RateLimit(
+    "quote_request",
+    30,
+    HOUR,
+    LocalizedText(tr="saatte {count} talep", en="{count} requests an hour"),
+)
+QUOTE_LIMIT = RateLimit(
+    "quote", 200, HOUR, LocalizedText(tr="saatte {count} teklif", en="{count} quotes an hour")
+)
+PHOTO_LIMIT = RateLimit(
+    "photo", 300, HOUR, LocalizedText(tr="saatte {count} fotoğraf", en="{count} photos an hour")
+)
+REPORT_LIMIT = RateLimit(
+    "report", 50, HOUR, LocalizedText(tr="saatte {count} şikâyet", en="{count} reports an hour")
+)
+CLIENT_CODE_LIMIT = RateLimit(
+    "client_code",
+    300,
+    HOUR,
+    LocalizedText(tr="aynı ağdan saatte {count} kod", en="{count} codes an hour from one network"),
+)
+
+
+async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
+    """Count one use of `limit` by `subject`. A rollback returns the use."""
+    now = get_now()
+    has_reset = RateLimitCounter.resets_at <= now
+    count, resets_at = (
+        await session.execute(
+            insert(RateLimitCounter)
+            .values(key=f"{limit.name}:{subject}", count=1, resets_at=now + limit.window)
+            .on_conflict_do_update(
+                index_elements=[RateLimitCounter.key],
+                set_={
+                    "count": case((has_reset, 1), else_=RateLimitCounter.count + 1),
+                    "resets_at": case(
+                        (has_reset, now + limit.window), else_=RateLimitCounter.resets_at
+                    ),
+                },
+            )
+            .returning(RateLimitCounter.count, RateLimitCounter.resets_at)
+        )
+    ).one()
+    if count > limit.max_count:
+        raise TooManyRequestsError(
+            limit=limit.description.format(count=limit.max_count), retry_at=resets_at
+        )
