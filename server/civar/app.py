@@ -1,0 +1,74 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from civar.auth.code_store import CodeStore
+from civar.auth.codes import CodeService
+from civar.core.database import Database
+from civar.core.error_handling import add_error_handlers
+from civar.core.mail import Mailer
+from civar.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from civar.core.runtime import Runtime
+from civar.core.scheduling import ScheduledTask, create_scheduler
+from civar.core.schemas import ErrorBody
+from civar.core.settings import Settings
+from civar.realtime.server import (
+    SocketEventPublisher,
+    create_socket_server,
+    register_connection_handler,
+)
+from civar.routes import ROUTERS
+
+
+@dataclass(frozen=True)
+class Adapters:
+    mailer: Mailer
+    code_store: CodeStore
+
+
+def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask]) -> FastAPI:
+    socket_server = create_socket_server(settings)
+    database = Database(settings, SocketEventPublisher(socket_server))
+    runtime = Runtime(settings, database, adapters.mailer)
+    register_connection_handler(socket_server, runtime)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(runtime, tasks)
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+        await socket_server.shutdown()
+        await database.engine.dispose()
+
+    app = FastAPI(
+        title="Civar",
+        version=version("civar"),
+        lifespan=run_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorBody, "description": "A refusal or failure"}},
+    )
+    app.state.runtime = runtime
+    app.state.code_service = CodeService(runtime, adapters.code_store)
+
+    for router in ROUTERS:
+        app.include_router(router)
+    app.mount("/socket.io", socketio.ASGIApp(socket_server))
+
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

@@ -1,0 +1,92 @@
+"""The Socket.IO server. Each socket is in its user's room and its sign-in session's room."""
+
+from typing import Any
+from uuid import UUID
+
+import socketio
+import structlog
+
+from civar.access.sessions import decode_token, load_session_user
+from civar.core.error_handling import convert_exception
+from civar.core.events import Event, SessionEndedEvent, UserEvent
+from civar.core.localization import Locale
+from civar.core.middleware import MAX_JSON_BYTES
+from civar.core.runtime import Runtime
+from civar.core.settings import Settings
+
+logger = structlog.get_logger()
+
+
+class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Closing a room disconnects its sockets. Redis relays the closing to every worker."""
+
+    async def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            await self.server.disconnect(socket_id, namespace, ignore_queue=True)
+
+
+class RedisManager(socketio.AsyncRedisManager, DisconnectingManager):  # type: ignore[misc]
+    pass
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(auth_session_id: UUID) -> str:
+    return f"session:{auth_session_id}"
+
+
+def create_socket_server(settings: Settings) -> socketio.AsyncServer:
+    return socketio.AsyncServer(
+        client_manager=RedisManager(settings.redis_url)
+        if settings.redis_url
+        else DisconnectingManager(),
+        async_mode="asgi",
+        # Polling would need sticky sessions.
+        transports=["websocket"],
+        # A socket proves itself with a token, never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_JSON_BYTES,
+    )
+
+
+def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Runtime) -> None:
+    async def authenticate(socket_id: str, _environ: dict[str, Any], auth: Any = None) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            auth_session_id = decode_token(runtime.settings, str(token))
+            # Entered first, so that a sign-out during the lookup still closes this socket.
+            await socket_server.enter_room(socket_id, get_session_room(auth_session_id))
+            async with runtime.database.read() as session:
+                user = await load_session_user(session, auth_session_id)
+            await socket_server.save_session(socket_id, {"auth_session_id": auth_session_id})
+            await socket_server.enter_room(socket_id, get_user_room(user.id))
+        except Exception as exception:
+            body = convert_exception(exception).build_body(Locale.EN)
+            raise socketio.exceptions.ConnectionRefusedError(
+                body.code, body.model_dump(mode="json")
+            ) from exception
+
+    socket_server.on("connect", authenticate)
+
+
+class SocketEventPublisher:
+    def __init__(self, socket_server: socketio.AsyncServer) -> None:
+        self.socket_server = socket_server
+
+    async def publish(self, events: list[Event]) -> None:
+        try:
+            for event in events:
+                await self.publish_one(event)
+        except Exception:
+            logger.exception("event_publishing_failed")
+
+    async def publish_one(self, event: Event) -> None:
+        match event:
+            case UserEvent(user_id, name, payload):
+                await self.socket_server.emit(
+                    name, payload.model_dump(mode="json"), room=get_user_room(user_id)
+                )
+            case SessionEndedEvent(auth_session_id):
+                await self.socket_server.close_room(get_session_room(auth_session_id))

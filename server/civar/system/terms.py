@@ -1,0 +1,2 @@
+# Raise this when the app's terms of use change.
+TERMS_VERSION = "1"

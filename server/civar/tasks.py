@@ -1,0 +1,5 @@
+from civar.auth.tasks import TASKS as AUTH_TASKS
+
+SCHEDULED_TASKS = [
+    *AUTH_TASKS,
+]
