@@ -1,0 +1,33 @@
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import exists, select
+
+from civar.core.runtime import Runtime
+from civar.models.user import User
+from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_DOMAIN
+from dev.demo.context import DemoContext
+
+
+async def create_accounts(context: DemoContext) -> None:
+    for account in DEMO_ACCOUNTS:
+        context.add_user(account)
+
+
+# In order: providers, finished jobs, open requests, quotes, chats, favorites, reports.
+STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
+    create_accounts,
+]
+
+
+async def load_demo_data(runtime: Runtime) -> None:
+    """Load the demo data through the product's services, unless it is already there."""
+    async with runtime.database.begin() as session:
+        is_demo_user = User.auth_subject.endswith(f"@{DEMO_DOMAIN}")
+        if not await session.scalar(select(exists().where(is_demo_user))):
+            print("Loading demo data...", flush=True)
+            context = DemoContext(runtime, session)
+            for step in STEPS:
+                await step(context)
+                await session.flush()
+    # The server runs on another event loop, which needs its own connections.
+    await runtime.database.engine.dispose()
