@@ -1,0 +1,59 @@
+import pytest
+
+from civar.accounts.summaries import abbreviate_name
+from tests.builders.accounts import create_customer, create_moderator, sign_in
+from tests.harness import read_error, read_json
+
+
+def test_onboarding_stores_the_name_role_and_terms_version(server):
+    body = {"displayName": " Ayşe   Kaya ", "roles": ["customer"], "acceptTerms": True}
+
+    account = read_json(sign_in(server).patch("/me", json=body))
+
+    assert (account["displayName"], account["roles"], account["termsVersion"]) == (
+        "Ayşe Kaya",
+        ["customer"],
+        "1",
+    )
+
+
+def test_onboarding_without_the_terms_stores_nothing(server):
+    user = sign_in(server)
+
+    response = user.patch("/me", json={"displayName": "Ayşe Kaya", "roles": ["customer"]})
+
+    assert list(response.json()["fieldErrors"]) == ["acceptTerms"]
+    assert read_json(user.get("/me"))["displayName"] is None
+
+
+def test_second_role_is_added_to_the_first(server):
+    account = read_json(create_customer(server).patch("/me", json={"roles": ["provider"]}))
+
+    assert account["roles"] == ["customer", "provider"]
+
+
+def test_user_cannot_take_the_moderator_role(server):
+    response = create_customer(server).patch("/me", json={"roles": ["moderator"]})
+
+    assert read_error(response) == (422, "validation_failed")
+
+
+def test_moderator_keeps_the_role_when_adding_another(server):
+    account = read_json(create_moderator(server).patch("/me", json={"roles": ["provider"]}))
+
+    assert account["roles"] == ["customer", "provider", "moderator"]
+
+
+@pytest.mark.parametrize("display_name", ["A", "   ", "x" * 51, "\u200b\u200b", "Ay\x00şe"])
+def test_invalid_name_gives_a_field_error(server, display_name):
+    response = create_customer(server).patch("/me", json={"displayName": display_name})
+
+    assert list(response.json()["fieldErrors"]) == ["displayName"]
+
+
+@pytest.mark.parametrize(
+    ("display_name", "expected_name"),
+    [("Ayşe Kaya", "Ayşe K."), ("Ayşe Nur Kaya", "Ayşe K."), ("Ayşe", "Ayşe")],
+)
+def test_customer_name_is_abbreviated(display_name, expected_name):
+    assert abbreviate_name(display_name) == expected_name
