@@ -16,6 +16,8 @@ export function FeedbackProvider({ children }) {
     setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, tone, action }));
   }, []);
 
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
   const confirm = useCallback((options) => {
     // A second call replaces the open dialog, whose caller must not wait forever.
     resolveConfirmationRef.current?.(false);
@@ -36,7 +38,7 @@ export function FeedbackProvider({ children }) {
     <FeedbackContext.Provider value={value}>
       {children}
       {confirmation && <ConfirmDialog {...confirmation} onClose={closeConfirmation} />}
-      {snackbar && <Snackbar key={snackbar.id} {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      {snackbar && <Snackbar key={snackbar.id} {...snackbar} onDismiss={hideSnackbar} />}
     </FeedbackContext.Provider>
   );
 }

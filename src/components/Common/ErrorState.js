@@ -4,7 +4,7 @@ import { ApiError } from '../../services/api/ApiError';
 import { EmptyState } from './EmptyState';
 
 function getTitleKey(error) {
-  if (error?.code === 'offline') return 'offline.title';
+  if (error?.isNetworkError) return 'offline.title';
   return error?.status === 404 ? 'error.notFoundTitle' : 'error.title';
 }
 

@@ -63,12 +63,14 @@ export function ProviderIdentity({
           )}
         </View>
       </Container>
-      {trailing}
+      {trailing && <Row style={size === 'large' && styles.corner}>{trailing}</Row>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Aligns the icon of a plain IconButton with the name and the card's padding.
+  corner: { marginTop: -10, marginHorizontal: -10 },
   lines: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../context/ThemeContext';
 import { spacing, TAB_BAR_OVERHANG } from '../../theme/tokens';
 import { useRefreshControl } from './useRefreshControl';
+import { ScrollViewContext } from './useScrollIntoView';
 
 /**
  * The root of every screen, and the one component that applies the safe-area insets.
@@ -38,6 +39,8 @@ export function Screen({
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current);
 
   const bottomInset = isInTab ? 0 : insets.bottom;
   const contentInset = footer || isEdgeToEdge ? 0 : bottomInset;
@@ -59,13 +62,13 @@ export function Screen({
       {scroll ? (
         <>
           <KeyboardAwareScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
-            {children}
+            <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
         </>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +11,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { SlideUpView } from './SlideUpView';
 import { Text } from './Text';
+import { ScrollViewContext } from './useScrollIntoView';
 
 /**
  * A bottom sheet. Its children are mounted only while it is open.
@@ -24,6 +26,7 @@ export function Sheet({ isOpen, onClose, title, footer, scroll = true, children 
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
   if (!isOpen) return null;
 
   return (
@@ -49,14 +52,22 @@ export function Sheet({ isOpen, onClose, title, footer, scroll = true, children 
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <ScrollViewContext value={scrollViewRef}>
+            {scroll ? (
+              <ScrollView
+                ref={scrollViewRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+          </ScrollViewContext>
+          <ScrollViewContext value={null}>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </ScrollViewContext>
         </SlideUpView>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,39 +1,74 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../../theme/tokens';
+import { useStyles } from '../../context/ThemeContext';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Icon } from './Icon';
-import { Row } from './Row';
+import { SlideUpView } from './SlideUpView';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' };
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
 
 // Clears a screen's footer and the tab bar with its raised action.
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 92;
 
-/** The snackbar behind `useSnackbar`. */
+/** The snackbar behind `useSnackbar`. Without an action, touches pass through it. */
 export function Snackbar({ message, tone, action, onDismiss }) {
-  const needsAttention = tone === 'error' || Boolean(action);
+  const styles = useStyles(createStyles);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const durationMs = tone === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timeoutId = setTimeout(onDismiss, durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [message, durationMs, onDismiss]);
+
+  function runAction() {
+    onDismiss();
+    action.onPress();
+  }
+
   return (
-    <PaperSnackbar
-      visible
-      action={action}
-      duration={needsAttention ? PaperSnackbar.DURATION_MEDIUM : PaperSnackbar.DURATION_SHORT}
-      onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
-    >
-      <Row gap="md">
-        <Icon name={ICONS[tone]} color={tone === 'error' ? 'onInverse' : 'accentOnInverse'} />
-        <Text variant="label" color="onInverse" grow>
-          {message}
-        </Text>
-      </Row>
-    </PaperSnackbar>
+    <SlideUpView style={[styles.snackbar, { bottom, pointerEvents: action ? 'auto' : 'none' }]}>
+      <Icon name={ICONS[tone]} color={tone === 'error' ? 'onInverse' : 'accentOnInverse'} />
+      <Text variant="label" color="onInverse" grow style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="label" color="accentOnInverse">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </SlideUpView>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
-  snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.control },
+const createStyles = ({ colors, radii, shadows, spacing }) => ({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.inverse,
+    boxShadow: shadows.floating,
+  },
+  message: { paddingVertical: spacing.md },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

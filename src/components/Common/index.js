@@ -55,3 +55,4 @@ export { TextInput } from './TextInput';
 export { Touchable } from './Touchable';
 export { useIsOnline } from './useIsOnline';
 export { VerifiedBadge } from './VerifiedBadge';
+export { useScrollIntoView } from './useScrollIntoView';

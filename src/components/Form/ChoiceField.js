@@ -17,13 +17,16 @@ export function ChoiceField({
   isMultiple = false,
   ...frameProps
 }) {
-  const { field, fieldState } = useController({ control, name });
-  const selectedValues = isMultiple ? (field.value ?? []) : [field.value];
+  const {
+    field: { ref, value: fieldValue, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const selectedValues = isMultiple ? (fieldValue ?? []) : [fieldValue];
 
   function selectValue(value) {
-    if (!isMultiple) field.onChange(value);
-    else if (!selectedValues.includes(value)) field.onChange([...selectedValues, value]);
-    else field.onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
+    if (!isMultiple) onChange(value);
+    else if (!selectedValues.includes(value)) onChange([...selectedValues, value]);
+    else onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
   }
 
   const getOptionProps = ({ value, icon }) => ({
@@ -35,7 +38,7 @@ export function ChoiceField({
   const groupProps = { role: isMultiple ? 'group' : 'radiogroup', 'aria-label': frameProps.label };
 
   return (
-    <FieldFrame error={fieldState.error} {...frameProps}>
+    <FieldFrame ref={ref} error={fieldState.error} {...frameProps}>
       {variant === 'chips' ? (
         <ChipRow wrap {...groupProps}>
           {options.map((option) => (

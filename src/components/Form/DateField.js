@@ -9,21 +9,25 @@ import { PickerField } from './PickerField';
 export function DateField({ control, name, minimumDate, ...frameProps }) {
   const { t } = useTranslation('form');
   const { formatDateWithWeekday } = useFormat();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const pickerProps = {
     mode: 'date',
-    value: toLocalDate(field.value || minimumDate || getToday()),
+    value: toLocalDate(value || minimumDate || getToday()),
     minimumDate: minimumDate ? toLocalDate(minimumDate) : undefined,
   };
 
   return (
     <PickerField
+      ref={ref}
       icon="calendar-outline"
-      text={field.value && formatDateWithWeekday(field.value)}
+      text={value && formatDateWithWeekday(value)}
       placeholder={t('selectDate')}
       error={fieldState.error}
       pickerProps={pickerProps}
-      onPick={(date) => field.onChange(fromLocalDate(date))}
+      onPick={(date) => onChange(fromLocalDate(date))}
       {...frameProps}
     />
   );

@@ -1,16 +1,20 @@
+import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Row, Stack, Text } from '../Common';
+import { Icon, Row, Stack, Text, useScrollIntoView } from '../Common';
 
 /**
  * The label, hint and error around an input.
  *
  * @param {object} props
+ * @param {import('react').Ref} [props.ref] Pass `field.ref` when the input cannot take focus, so that a
+ *   failed submit scrolls to it.
  * @param {'label' | 'title'} [props.labelVariant] 'title' is for a question that heads a step.
  * @param {string | { message: string }} [props.error] Its message is a text or an i18n key.
  * @param {string} [props.counter] Shown at the trailing edge, under the input.
  */
 export function FieldFrame({
+  ref,
   label,
   labelVariant = 'label',
   isOptional,
@@ -20,11 +24,14 @@ export function FieldFrame({
   children,
 }) {
   const { t, i18n } = useTranslation('form');
+  const { viewRef, scrollIntoView } = useScrollIntoView();
+  useImperativeHandle(ref, () => ({ focus: scrollIntoView }), [scrollIntoView]);
+
   const message = typeof error === 'string' ? error : error?.message;
   const errorText = message && i18n.exists(message) ? t(message) : message;
 
   return (
-    <Stack gap={labelVariant === 'title' ? 'md' : 'sm'}>
+    <Stack ref={viewRef} gap={labelVariant === 'title' ? 'md' : 'sm'}>
       {Boolean(label) && (
         <Row align="baseline" justify="between">
           <Text variant={labelVariant}>{label}</Text>

@@ -5,15 +5,18 @@ import { FieldFrame } from './FieldFrame';
 
 /** A SwitchRow in a card, for a boolean form value. */
 export function SwitchField({ control, name, label, hint, ...rowProps }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame error={fieldState.error}>
+    <FieldFrame ref={ref} error={fieldState.error}>
       <Card padding="none">
         <SwitchRow
           title={label}
           subtitle={hint}
-          value={Boolean(field.value)}
-          onValueChange={field.onChange}
+          value={Boolean(value)}
+          onValueChange={onChange}
           {...rowProps}
         />
       </Card>

@@ -10,17 +10,21 @@ const INITIAL_TIME = '09:00';
 /** The form value is a clock time, 'HH:mm'. */
 export function TimeField({ control, name, ...frameProps }) {
   const { t } = useTranslation('form');
-  const { field, fieldState } = useController({ control, name });
-  const pickerValue = parseISO(`${getToday()}T${field.value || INITIAL_TIME}`);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const pickerValue = parseISO(`${getToday()}T${value || INITIAL_TIME}`);
 
   return (
     <PickerField
+      ref={ref}
       icon="clock-outline"
-      text={field.value}
+      text={value}
       placeholder={t('selectTime')}
       error={fieldState.error}
       pickerProps={{ mode: 'time', value: pickerValue }}
-      onPick={(date) => field.onChange(lightFormat(date, 'HH:mm'))}
+      onPick={(date) => onChange(lightFormat(date, 'HH:mm'))}
       {...frameProps}
     />
   );
