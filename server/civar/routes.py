@@ -2,6 +2,7 @@ from civar.accounts.router import router as accounts_router
 from civar.auth.router import router as auth_router
 from civar.catalog.router import router as catalog_router
 from civar.chat.router import router as chat_router
+from civar.geo.router import router as geo_router
 from civar.hiring.jobs.router import router as jobs_router
 from civar.hiring.leads.router import router as leads_router
 from civar.hiring.price_changes.router import router as price_changes_router
@@ -9,6 +10,7 @@ from civar.hiring.quote_requests.router import router as quote_requests_router
 from civar.hiring.quotes.router import router as quotes_router
 from civar.moderation.router import router as moderation_router
 from civar.notifications.router import router as notifications_router
+from civar.photos.router import router as photos_router
 from civar.pricing.router import router as pricing_router
 from civar.privacy.router import router as privacy_router
 from civar.providers.router import router as providers_router
@@ -23,6 +25,8 @@ ROUTERS = [
     auth_router,
     accounts_router,
     catalog_router,
+    geo_router,
+    photos_router,
     providers_router,
     chat_router,
     notifications_router,

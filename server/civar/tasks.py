@@ -1,5 +1,7 @@
 from civar.auth.tasks import TASKS as AUTH_TASKS
+from civar.photos.tasks import TASKS as PHOTO_TASKS
 
 SCHEDULED_TASKS = [
     *AUTH_TASKS,
+    *PHOTO_TASKS,
 ]

@@ -1,6 +1,6 @@
 import { api } from './client';
 
-/** @typedef {import('./schema').components['schemas']['PlaceResponse']} Place */
+/** @typedef {import('./schema').components['schemas']['PlaceSummary']} Place */
 
 /** @returns {Promise<Place[]>} The districts that `query` names, best first. */
 export async function resolvePlaces(query) {

@@ -15,7 +15,7 @@ export function getPhotoId(url) {
 /**
  * @param part The result of the photo adapter's `createUploadPart`.
  * @param {{onProgress?: (fraction: number) => void, signal?: AbortSignal}} [options]
- * @returns {Promise<import('./schema').components['schemas']['PhotoResponse']>}
+ * @returns {Promise<import('./schema').components['schemas']['UploadedPhoto']>}
  */
 export function uploadPhoto(part, { onProgress, signal } = {}) {
   const body = new FormData();

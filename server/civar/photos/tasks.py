@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+from civar.core.clock import get_now
+from civar.core.runtime import Runtime
+from civar.core.scheduling import ScheduledTask
+from civar.models.photo import Photo
+from civar.photos.service import DELETION_BATCH_SIZE, delete_photo_batch
+
+UNATTACHED_PHOTO_RETENTION = timedelta(days=7)
+
+
+async def delete_unattached_photos(runtime: Runtime) -> None:
+    cutoff = get_now() - UNATTACHED_PHOTO_RETENTION
+    is_expired = Photo.attachment_id.is_(None) & (Photo.created_at < cutoff)
+    deleted_count = DELETION_BATCH_SIZE
+    while deleted_count == DELETION_BATCH_SIZE:
+        async with runtime.database.begin() as session:
+            deleted_count = await delete_photo_batch(
+                session, photo_directory=runtime.settings.photo_directory, condition=is_expired
+            )
+
+
+TASKS = [ScheduledTask(delete_unattached_photos, timedelta(hours=1))]
