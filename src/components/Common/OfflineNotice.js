@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { Notice } from './Notice';
-import { useIsOnline } from './useIsOnline';
 
 /**
  * Marks the cached data of `query` with its age while the phone is offline or the last refetch

@@ -43,10 +43,11 @@ export function PagedList({
   const refreshControl = useRefreshControl(query.refetch);
   const hasData = hasDisplayableData(query);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
+    // Fetching a page would cancel a running refetch and leave the loaded pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderFooter() {

@@ -53,6 +53,5 @@ export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextInput } from './TextInput';
 export { Touchable } from './Touchable';
-export { useIsOnline } from './useIsOnline';
 export { VerifiedBadge } from './VerifiedBadge';
 export { useScrollIntoView } from './useScrollIntoView';

@@ -1,0 +1,26 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+
+import { ThemeProvider, useTheme, useThemePreference } from '../../src/context/ThemeContext';
+
+function renderThemeHooks() {
+  const useThemeState = () => ({ ...useThemePreference(), isDark: useTheme().isDark });
+  return renderHook(useThemeState, { wrapper: ThemeProvider });
+}
+
+test('choosing dark switches the theme', async () => {
+  const { result } = renderThemeHooks();
+
+  await act(() => result.current.setPreference('dark'));
+
+  expect(result.current.isDark).toBe(true);
+});
+
+test('the preference is restored after a restart', async () => {
+  const firstRun = renderThemeHooks();
+  await act(() => firstRun.result.current.setPreference('dark'));
+  firstRun.unmount();
+
+  const { result } = renderThemeHooks();
+
+  await waitFor(() => expect(result.current.preference).toBe('dark'));
+});
