@@ -4,8 +4,8 @@ import { CONTROL_HEIGHT, spacing } from '../../theme/tokens';
 import { Artwork } from './Artwork';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Stack } from './Stack';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 /**
@@ -34,14 +34,7 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
       {artwork && <Artwork name={artwork} size={28} />}
-      <Stack gap="none" grow>
-        <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
+      <TitleBlock title={title} subtitle={subtitle} color={isDestructive ? 'error' : 'text'} />
       {Boolean(value) && (
         <Text variant="label" color="textSecondary" align="right" style={styles.value}>
           {value}

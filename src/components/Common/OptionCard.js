@@ -2,8 +2,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { CONTROL_HEIGHT } from '../../theme/tokens';
 import { ArtworkTile } from './ArtworkTile';
 import { Icon } from './Icon';
-import { Stack } from './Stack';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 const INDICATOR_ICONS = {
@@ -34,14 +33,11 @@ export function OptionCard({
     >
       {artwork && <ArtworkTile name={artwork} size={description ? 56 : 40} />}
       {icon && <Icon name={icon} size={22} color={isSelected ? 'accent' : 'textSecondary'} />}
-      <Stack gap="none" grow>
-        <Text variant={isSelected || description ? 'bodyStrong' : 'body'}>{title}</Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </Stack>
+      <TitleBlock
+        title={title}
+        subtitle={description}
+        variant={isSelected || description ? 'bodyStrong' : 'body'}
+      />
       <Icon
         name={INDICATOR_ICONS[role][isSelected ? 'selected' : 'idle']}
         size={24}

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 /**
@@ -15,16 +16,7 @@ export function Section({ title, subtitle, action, gap = 'md', children }) {
   return (
     <Stack gap={gap}>
       <Row>
-        <Stack gap="none" grow>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </Stack>
+        <TitleBlock title={title} subtitle={subtitle} variant="heading" role="heading" />
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
             {action.icon && <Icon name={action.icon} size={18} color="accent" />}

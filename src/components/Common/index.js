@@ -52,6 +52,7 @@ export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextInput } from './TextInput';
+export { TitleBlock } from './TitleBlock';
 export { Touchable } from './Touchable';
-export { VerifiedBadge } from './VerifiedBadge';
 export { useScrollIntoView } from './useScrollIntoView';
+export { VerifiedBadge } from './VerifiedBadge';
