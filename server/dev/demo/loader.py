@@ -6,6 +6,8 @@ from civar.core.runtime import Runtime
 from civar.models.user import User
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_DOMAIN
 from dev.demo.context import DemoContext
+from dev.demo.people import create_avatars, create_customers
+from dev.demo.providers import create_providers
 
 
 async def create_accounts(context: DemoContext) -> None:
@@ -16,6 +18,9 @@ async def create_accounts(context: DemoContext) -> None:
 # In order: providers, finished jobs, open requests, quotes, chats, favorites, reports.
 STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_accounts,
+    create_customers,
+    create_providers,
+    create_avatars,
 ]
 
 
