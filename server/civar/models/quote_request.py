@@ -61,6 +61,10 @@ class QuoteRequest(Entity):
     # Quotes that are not withdrawn.
     quote_count: Mapped[int] = mapped_column(default=0)
     first_quoted_at: Mapped[datetime | None]
+    # Each follow-up is sent once.
+    suggestions_sent_at: Mapped[datetime | None]
+    confirmation_sent_at: Mapped[datetime | None]
+    need_confirmed_at: Mapped[datetime | None]
 
     customer: Mapped[User] = relationship(foreign_keys=customer_id, lazy="raise")
 

@@ -474,6 +474,9 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("quote_count", sa.Integer(), nullable=False),
         sa.Column("first_quoted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suggestions_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmation_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("need_confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "budget_try BETWEEN 1 AND 10000000", name=op.f("ck_quote_requests_budget_try_range")
