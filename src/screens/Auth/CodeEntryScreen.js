@@ -72,7 +72,9 @@ export function CodeEntryScreen({ navigation, route }) {
           <Text color="textSecondary">{t('code.description')}</Text>
         </Stack>
         <Row gap="none">
-          <Text variant="bodyStrong">{email}</Text>
+          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
           <Button
             variant="text"
             size="small"

@@ -1,10 +1,12 @@
 import { differenceInSeconds } from 'date-fns';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Common';
+import { Button, Stack, Text } from '../../components/Common';
+import { CONTROL_HEIGHT } from '../../theme/tokens';
 
-/** Counts down to `availableAt`, an ISO instant, and can be pressed after it. */
+/** Shows a countdown until `availableAt`, an ISO instant, and the button after it. */
 export function ResendButton({ availableAt, isBusy, onPress }) {
   const { t } = useTranslation('auth');
   const [now, setNow] = useState(Date.now);
@@ -18,13 +20,18 @@ export function ResendButton({ availableAt, isBusy, onPress }) {
     ? differenceInSeconds(availableAt, now, { roundingMethod: 'ceil' })
     : 0;
 
+  if (seconds <= 0) {
+    return <Button variant="text" label={t('code.resend')} isBusy={isBusy} onPress={onPress} />;
+  }
   return (
-    <Button
-      variant="text"
-      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-      isDisabled={seconds > 0}
-      isBusy={isBusy}
-      onPress={onPress}
-    />
+    <Stack justify="center" style={styles.countdown}>
+      <Text variant="bodyStrong" color="textSecondary" align="center">
+        {t('code.resendIn', { seconds })}
+      </Text>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: CONTROL_HEIGHT },
+});
