@@ -17,12 +17,14 @@ from civar.core.runtime import Runtime
 from civar.core.scheduling import ScheduledTask, create_scheduler
 from civar.core.schemas import ErrorBody
 from civar.core.settings import Settings
+from civar.realtime.client_events import register_client_events
+from civar.realtime.openapi import describe_events
 from civar.realtime.server import (
     SocketEventPublisher,
     create_socket_server,
     register_connection_handler,
 )
-from civar.routes import ROUTERS
+from civar.routes import CLIENT_EVENTS, ROUTERS, SERVER_EVENTS
 
 
 @dataclass(frozen=True)
@@ -36,6 +38,7 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
     database = Database(settings, SocketEventPublisher(socket_server))
     runtime = Runtime(settings, database, adapters.mailer)
     register_connection_handler(socket_server, runtime)
+    register_client_events(socket_server, runtime, CLIENT_EVENTS)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -52,6 +55,7 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
         lifespan=run_lifespan,
         docs_url=None,
         redoc_url=None,
+        webhooks=describe_events(CLIENT_EVENTS, SERVER_EVENTS),
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorBody, "description": "A refusal or failure"}},
     )

@@ -1,6 +1,8 @@
 from civar.accounts.router import router as accounts_router
 from civar.auth.router import router as auth_router
 from civar.catalog.router import router as catalog_router
+from civar.chat.events import CHAT_EVENTS
+from civar.chat.router import SEND_MESSAGE_EVENT
 from civar.chat.router import router as chat_router
 from civar.geo.router import router as geo_router
 from civar.hiring.jobs.router import router as jobs_router
@@ -40,3 +42,8 @@ ROUTERS = [
     moderation_router,
     privacy_router,
 ]
+
+CLIENT_EVENTS = [SEND_MESSAGE_EVENT]
+
+# The payload type of each event that the server emits.
+SERVER_EVENTS = {**CHAT_EVENTS}

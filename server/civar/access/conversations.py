@@ -2,10 +2,11 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 
+from civar.access.users import UserId
 from civar.models.conversation import Conversation, Message
 
 
-def is_conversation_member(user_id: UUID) -> ColumnElement[bool]:
+def is_conversation_member(user_id: UserId) -> ColumnElement[bool]:
     return or_(Conversation.customer_id == user_id, Conversation.provider_id == user_id)
 
 

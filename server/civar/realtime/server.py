@@ -14,6 +14,10 @@ from civar.core.middleware import MAX_JSON_BYTES
 from civar.core.runtime import Runtime
 from civar.core.settings import Settings
 
+# A larger packet closes the transport without an acknowledgement. The margin lets the event
+# handler refuse a payload above MAX_JSON_BYTES with an error instead.
+MAX_PACKET_BYTES = 4 * MAX_JSON_BYTES
+
 logger = structlog.get_logger()
 
 
@@ -47,7 +51,7 @@ def create_socket_server(settings: Settings) -> socketio.AsyncServer:
         transports=["websocket"],
         # A socket proves itself with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
-        max_http_buffer_size=MAX_JSON_BYTES,
+        max_http_buffer_size=MAX_PACKET_BYTES,
     )
 
 
@@ -60,7 +64,9 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
             await socket_server.enter_room(socket_id, get_session_room(auth_session_id))
             async with runtime.database.read() as session:
                 user = await load_session_user(session, auth_session_id)
-            await socket_server.save_session(socket_id, {"auth_session_id": auth_session_id})
+            await socket_server.save_session(
+                socket_id, {"auth_session_id": auth_session_id, "locale": user.locale}
+            )
             await socket_server.enter_room(socket_id, get_user_room(user.id))
         except Exception as exception:
             body = convert_exception(exception).build_body(Locale.EN)
