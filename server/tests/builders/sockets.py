@@ -35,7 +35,9 @@ class Socket:
 
 @contextmanager
 def request_connection(server, auth):
-    with server.client.websocket_connect(SOCKET_PATH, headers={"Upgrade": "websocket"}) as websocket:
+    with server.client.websocket_connect(
+        SOCKET_PATH, headers={"Upgrade": "websocket"}
+    ) as websocket:
         websocket.receive_text()
         websocket.send_text(CONNECT + json.dumps(auth))
         yield Socket(websocket)

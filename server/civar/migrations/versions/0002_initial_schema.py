@@ -539,6 +539,10 @@ def upgrade() -> None:
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_customer_message", sa.Boolean(), nullable=False),
+        sa.Column("customer_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("provider_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "customer_id <> provider_id", name=op.f("ck_conversations_distinct_users")
@@ -794,17 +798,22 @@ def upgrade() -> None:
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=True),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("is_email_pending", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "char_length(text) BETWEEN 1 AND 2000", name=op.f("ck_messages_text_length")
         ),
         sa.ForeignKeyConstraint(
             ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")
         ),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
@@ -812,6 +821,20 @@ def upgrade() -> None:
             "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
         ),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        "ix_messages_awaiting_email",
+        "messages",
+        ["sent_at"],
+        unique=False,
+        postgresql_where=sa.text("is_email_pending AND read_at IS NULL AND NOT hidden"),
+    )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["recipient_id", "conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL AND NOT hidden"),
     )
     op.create_table(
         "price_changes",

@@ -1,0 +1,158 @@
+from functools import partial
+
+import pytest
+
+from tests.builders.chat import (
+    build_message,
+    create_conversation,
+    emit_message,
+    get_history,
+    list_texts,
+    send_message,
+)
+from tests.builders.photos import upload_photo
+from tests.builders.providers import create_provider
+from tests.builders.sockets import connect_socket
+from tests.chat.state import set_status_time, store_block
+from tests.harness import run_simultaneously
+
+
+def get_error_code(user, payload):
+    return emit_message(user, payload)["error"]["code"]
+
+
+def test_acknowledgement_is_the_stored_message(customer, provider, conversation):
+    message = send_message(customer, conversation, "  Yarın gelebilir misin? ")
+
+    assert message["text"] == "Yarın gelebilir misin?"
+    assert get_history(provider, conversation)["items"] == [message]
+
+
+def test_connected_recipient_receives_the_message_then_the_update(customer, provider, conversation):
+    with connect_socket(provider) as socket:
+        message = send_message(customer, conversation)
+
+        assert socket.receive_event() == ("message:new", message)
+        assert socket.receive_event() == (
+            "conversation:update",
+            {"conversationId": conversation["id"], "lastSequence": 1, "revision": 0},
+        )
+
+
+def test_repeated_client_id_stores_and_publishes_once(server, customer, provider, conversation):
+    payload = build_message(conversation)
+
+    first, second = emit_message(customer, payload), emit_message(customer, payload)
+
+    assert first == second
+    assert server.list_events(provider, "message:new") == [first]
+
+
+def test_simultaneous_duplicates_use_one_sequence(customer, conversation):
+    emit = partial(emit_message, customer, build_message(conversation))
+
+    acknowledgements = run_simultaneously(*[emit] * 5)
+
+    assert [each.get("sequence") for each in acknowledgements] == [1] * 5
+    assert get_history(customer, conversation)["lastSequence"] == 1
+
+
+def test_simultaneous_messages_get_consecutive_sequences(customer, provider, conversation):
+    calls = [partial(send_message, user, conversation) for user in [customer, provider] * 3]
+
+    messages = run_simultaneously(*calls)
+
+    assert sorted(message["sequence"] for message in messages) == [1, 2, 3, 4, 5, 6]
+
+
+def test_two_senders_may_use_the_same_client_id(customer, provider, conversation):
+    emit_message(customer, build_message(conversation, "1", clientId="same"))
+    emit_message(provider, build_message(conversation, "2", clientId="same"))
+
+    assert list_texts(customer, conversation) == ["1", "2"]
+
+
+def test_client_id_from_another_conversation_is_refused(server, customer, conversation):
+    other_conversation = create_conversation(customer, create_provider(server))
+    emit_message(customer, build_message(conversation, clientId="same"))
+
+    payload = build_message(other_conversation, clientId="same")
+
+    assert get_error_code(customer, payload) == "client_id_reused"
+
+
+def test_retry_after_a_block_is_still_acknowledged(customer, provider, conversation):
+    payload = build_message(conversation)
+    message = emit_message(customer, payload)
+    store_block(provider, customer)
+
+    assert emit_message(customer, payload) == message
+
+
+@pytest.mark.parametrize("text", ["0532.123.45.67", "ali@example.com", "'); DROP --", "😀" * 2000])
+def test_text_is_delivered_unchanged(customer, provider, conversation, text):
+    send_message(customer, conversation, text)
+
+    assert list_texts(provider, conversation) == [text]
+
+
+def test_non_member_cannot_send(stranger, conversation):
+    assert get_error_code(stranger, build_message(conversation)) == "not_found"
+
+
+def test_block_stops_messages_in_both_directions(customer, provider, conversation):
+    store_block(customer, provider)
+
+    codes = [get_error_code(user, build_message(conversation)) for user in (customer, provider)]
+
+    assert codes == ["counterpart_unavailable"] * 2
+
+
+@pytest.mark.parametrize("column_name", ["suspended_at", "deletion_requested_at"])
+def test_inactive_recipient_gets_no_message(customer, provider, conversation, column_name):
+    set_status_time(provider, column_name)
+
+    assert get_error_code(customer, build_message(conversation)) == "counterpart_unavailable"
+
+
+@pytest.mark.parametrize(
+    ("column_name", "expected_code"),
+    [("suspended_at", "account_suspended"), ("deletion_requested_at", "deletion_pending")],
+)
+def test_status_change_applies_to_an_open_socket(
+    customer, conversation, column_name, expected_code
+):
+    with connect_socket(customer) as socket:
+        set_status_time(customer, column_name)
+
+        acknowledgement = socket.call("message:send", build_message(conversation))
+
+    assert acknowledgement["error"]["code"] == expected_code
+
+
+def test_121st_message_in_a_minute_is_refused(customer, conversation, advance_clock):
+    with connect_socket(customer) as socket:
+        results = [socket.call("message:send", build_message(conversation)) for _ in range(121)]
+
+    assert results[119]["sequence"] == 120
+    assert results[120]["error"]["code"] == "rate_limit_exceeded"
+
+
+def test_only_members_can_fetch_a_message_photo(customer, provider, stranger, conversation):
+    url = send_message(customer, conversation, photo_url=upload_photo(customer))["photoUrl"]
+
+    assert (provider.get(url).status_code, stranger.get(url).status_code) == (200, 404)
+
+
+def test_another_users_photo_is_refused_without_using_a_sequence(customer, stranger, conversation):
+    payload = build_message(conversation, None, photoUrl=upload_photo(stranger))
+
+    assert get_error_code(customer, payload) == "photo_unavailable"
+    assert get_history(customer, conversation)["lastSequence"] == 0
+
+
+def test_text_message_takes_six_statements(server, customer, conversation):
+    with connect_socket(customer) as socket, server.record_statements() as statements:
+        socket.call("message:send", build_message(conversation))
+
+    assert len(statements) == 6
