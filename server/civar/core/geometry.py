@@ -36,6 +36,10 @@ def convert_chord_to_distance_km(chord_km: float) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, chord_km / (2 * EARTH_RADIUS_KM)))
 
 
+def convert_distance_to_chord_km(distance_km: float) -> float:
+    return 2 * EARTH_RADIUS_KM * math.sin(distance_km / (2 * EARTH_RADIUS_KM))
+
+
 def calculate_distance_km(lat1: float, lng1: float, lat2: float, lng2: float) -> float:
     chord_km = math.dist(convert_to_point(lat1, lng1), convert_to_point(lat2, lng2))
     return convert_chord_to_distance_km(chord_km)

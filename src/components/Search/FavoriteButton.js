@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '../../context/FeedbackContext';
+import { useIsFavorite, useSetFavorite } from '../../hooks/useFavorites';
+import { IconButton } from '../Common';
+
+/** Also accepts the props of IconButton. */
+export function FavoriteButton({ providerId, variant = 'plain', ...buttonProps }) {
+  const { t } = useTranslation('search');
+  const showSnackbar = useSnackbar();
+  const isFavorite = useIsFavorite(providerId);
+  const setFavorite = useSetFavorite({
+    onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+  });
+
+  return (
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={t(isFavorite ? 'favorites.remove' : 'favorites.add')}
+      variant={variant}
+      color={isFavorite && variant !== 'onMedia' ? 'badge' : undefined}
+      onPress={() => setFavorite.mutate({ providerId, isFavorite: !isFavorite })}
+      {...buttonProps}
+    />
+  );
+}
