@@ -1,0 +1,112 @@
+"""What a provider does with a quote."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from civar.access.loading import load_one, lock_one
+from civar.access.quote_requests import can_see_lead
+from civar.access.quotes import select_own_quote
+from civar.access.rate_limits import QUOTE_LIMIT, consume_rate_limit
+from civar.access.users import lock_counterpart
+from civar.core.clock import get_now
+from civar.core.lifecycle import Actor
+from civar.hiring.quotes.errors import QuoteExistsError, RequestClosedError
+from civar.hiring.quotes.lifecycle import QUOTE_LIFECYCLE, QuoteAction
+from civar.hiring.quotes.schemas import QuoteDetail, QuoteInput
+from civar.hiring.quotes.summaries import describe_quote
+from civar.hiring.quotes.transitions import apply_action, lock_quote, notify_customer
+from civar.models.notification import NotificationType
+from civar.models.quote import Quote, QuoteState
+from civar.models.quote_request import QuoteRequest, QuoteRequestState
+from civar.models.user import User
+
+
+async def send_quote(
+    session: AsyncSession, *, provider: User, request_id: UUID, terms: QuoteInput
+) -> QuoteDetail:
+    request_statement = select(QuoteRequest).where(QuoteRequest.id == request_id)
+    lead = await load_one(session, request_statement.where(can_see_lead(provider.id)))
+    await lock_counterpart(session, user=provider, counterpart_id=lead.customer_id)
+    await consume_rate_limit(session, QUOTE_LIMIT, provider.id)
+    quote_request = await lock_one(session, request_statement)
+
+    has_quoted = exists().where(Quote.request_id == request_id, Quote.provider_id == provider.id)
+    if await session.scalar(select(has_quoted)):
+        raise QuoteExistsError
+    if quote_request.current_state is not QuoteRequestState.OPEN:
+        raise RequestClosedError
+
+    quote = Quote(request_id=request_id, provider_id=provider.id, **dict(terms))
+    session.add(quote)
+    quote_request.quote_count += 1
+    quote_request.first_quoted_at = quote_request.first_quoted_at or get_now()
+    await session.flush()
+    await notify_customer(
+        session, NotificationType.QUOTE_RECEIVED, quote_request=quote_request, provider=provider
+    )
+    return describe_quote(quote, quote_request, Actor.PROVIDER)
+
+
+async def edit_quote(
+    session: AsyncSession, *, provider: User, quote_id: UUID, terms: QuoteInput
+) -> QuoteDetail:
+    """Replace the terms. Unchanged terms keep the version, so a retry has no further effect."""
+    quote = await load_one(session, select_own_quote(provider.id, quote_id))
+    await lock_counterpart(session, user=provider, counterpart_id=quote.quote_request.customer_id)
+    await consume_rate_limit(session, QUOTE_LIMIT, provider.id)
+    quote_request = await lock_quote(session, quote)
+    apply_action(quote, quote_request, QuoteAction.EDIT, Actor.PROVIDER)
+
+    changes = {name: value for name, value in terms if getattr(quote, name) != value}
+    if changes:
+        for name, value in changes.items():
+            setattr(quote, name, value)
+        quote.version += 1
+        quote.viewed_at = None
+        await notify_customer(
+            session, NotificationType.QUOTE_UPDATED, quote_request=quote_request, provider=provider
+        )
+    return describe_quote(quote, quote_request, Actor.PROVIDER)
+
+
+async def withdraw_quote(session: AsyncSession, *, provider: User, quote_id: UUID) -> QuoteDetail:
+    quote = await load_one(session, select_own_quote(provider.id, quote_id))
+    quote_request = await lock_quote(session, quote)
+    apply_action(quote, quote_request, QuoteAction.WITHDRAW, Actor.PROVIDER)
+    await record_withdrawal(session, quote_request=quote_request, provider=provider)
+    return describe_quote(quote, quote_request, Actor.PROVIDER)
+
+
+async def withdraw_sent_quotes(session: AsyncSession, *, provider: User) -> None:
+    """Withdraw every sent quote of `provider`, whose account the caller has locked."""
+    is_sent_by_provider = (Quote.provider_id == provider.id) & (Quote.state == QuoteState.SENT)
+    quote_requests = await session.scalars(
+        select(QuoteRequest)
+        .where(QuoteRequest.id.in_(select(Quote.request_id).where(is_sent_by_provider)))
+        .order_by(QuoteRequest.id)
+        .with_for_update(key_share=True, of=QuoteRequest)
+        .execution_options(populate_existing=True)
+    )
+    quote_requests_by_id = {quote_request.id: quote_request for quote_request in quote_requests}
+
+    next_state = QUOTE_LIFECYCLE.get_next_state(QuoteState.SENT, QuoteAction.WITHDRAW, Actor.SYSTEM)
+    request_ids = await session.scalars(
+        update(Quote)
+        .where(is_sent_by_provider)
+        .values(state=next_state)
+        .returning(Quote.request_id)
+    )
+    for request_id in request_ids.all():
+        quote_request = quote_requests_by_id[request_id]
+        await record_withdrawal(session, quote_request=quote_request, provider=provider)
+
+
+async def record_withdrawal(
+    session: AsyncSession, *, quote_request: QuoteRequest, provider: User
+) -> None:
+    quote_request.quote_count -= 1
+    await notify_customer(
+        session, NotificationType.QUOTE_WITHDRAWN, quote_request=quote_request, provider=provider
+    )
