@@ -15,7 +15,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: require.resolve('./assets/icon.png'),
+  icon: './assets/icon.png',
   locales: {
     tr: { ios: permissionTexts.tr },
     en: { ios: permissionTexts.en },
@@ -30,7 +30,7 @@ module.exports = {
     // A backup would copy cached chats and addresses off the phone.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
     // The system photo picker needs none of these, and Google Play rejects apps that request them.
@@ -50,7 +50,7 @@ module.exports = {
     [
       'expo-splash-screen',
       {
-        image: require.resolve('./assets/splash-icon.png'),
+        image: './assets/splash-icon.png',
         imageWidth: 160,
         backgroundColor: BRAND_COLOR,
       },

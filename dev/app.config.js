@@ -1,3 +1,8 @@
-const appConfig = require('../app.config');
+// Icons belong to the native build, which the root project makes.
+const {
+  icon,
+  android: { adaptiveIcon, ...android },
+  ...appConfig
+} = require('../app.config');
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'] };
+module.exports = { ...appConfig, android, platforms: [...appConfig.platforms, 'web'] };

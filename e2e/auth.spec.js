@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { createUser, fetchLastCode, generateEmail } from './support/api';
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 async function requestCode(page, email) {
@@ -99,4 +100,21 @@ test('Welcome has no serious accessibility violation', async ({ openApp }) => {
   const { violations } = await new AxeBuilder({ page }).analyze();
 
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+});
+
+test('a start with an unreachable server opens signed in', async ({ openApp }) => {
+  const page = await openApp({ user: await createUser() });
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('an account with both roles opens in the role it last used', async ({ openApp }) => {
+  const user = await createUser({ roles: ['customer', 'provider'] });
+
+  const page = await openApp({ user, role: 'provider' });
+
+  await expect(page).toHaveURL('/provider-setup');
 });

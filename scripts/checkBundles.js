@@ -4,6 +4,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const OUTPUT_DIRECTORY = 'build/bundles';
+// The Hermes compiler has no build for Linux on Arm.
+const BYTECODE_OPTION =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
 function listBundledModules(platform) {
   const metadata = JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')));
@@ -12,7 +15,7 @@ function listBundledModules(platform) {
 }
 
 execSync(
-  `expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY}`,
+  `expo export --platform ios --platform android --source-maps ${BYTECODE_OPTION} --output-dir ${OUTPUT_DIRECTORY}`,
   {
     stdio: 'inherit',
   },

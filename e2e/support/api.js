@@ -1,15 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { API_URL } from './environment';
 
 /** Creates a client whose methods resolve to the response body and reject on an error status. */
 export function createApiClient(token) {
+  // Each client stands for one phone, so that the suite does not share one sign-in rate limit.
+  const clientAddress = `127.${randomBytes(3).join('.')}`;
+
   async function sendRequest(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(API_URL + path, {
       method,
       headers: {
         'Accept-Language': 'en',
+        'X-Forwarded-For': clientAddress,
         ...(isJson && { 'Content-Type': 'application/json' }),
         ...(token && { Authorization: `Bearer ${token}` }),
       },
