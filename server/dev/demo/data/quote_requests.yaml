@@ -1,0 +1,82 @@
+# Requests of other customers around Kadıköy. `age_hours` is the time since posting.
+nearby:
+  - service: leak-repair
+    age_hours: 0.2
+    is_urgent: true
+    artwork: [droplet, bucket]
+    answers: { leak_location: kitchen, leak_count: 1, is_water_shut_off: "yes" }
+    description: Mutfak evyesinin altındaki boru patladı. Vanayı kapattık ama evde şu an su yok.
+  - service: blocked-drain
+    age_hours: 0.7
+    is_urgent: true
+    description: Banyo gideri tamamen tıkandı, su geri taşıyor. Lavabo açıcı denedim, işe yaramadı.
+  - service: boiler-service
+    age_hours: 2
+    budget_try: 1500
+    artwork: [thermometer]
+    description: Kombinin yıllık bakımı gecikti. Petekler de eskisi kadar ısınmıyor, bakabilir misiniz?
+  - service: leak-repair
+    age_hours: 3.5
+    budget_try: 2000
+    artwork: [bathtub, droplet, shower]
+    answers: { leak_location: bathroom, leak_count: 2, is_water_shut_off: "no" }
+    description: Alt komşunun banyo tavanında leke oluştu. Küvetin giderinden sızdığını düşünüyoruz.
+  - service: blocked-drain
+    age_hours: 6
+    description: Mutfak lavabosu çok yavaş akıyor ve koku yapıyor. Hafta içi 18.00'den sonra evdeyim.
+  - service: leak-repair
+    age_hours: 9
+    answers: { leak_location: toilet, leak_count: 1, is_water_shut_off: "yes" }
+    description: Gömme rezervuarın altından sürekli su sızıyor, bu ay fatura iki katı geldi.
+  - service: boiler-service
+    age_hours: 20
+    description: Yeni taşındık, kombinin en son ne zaman bakım gördüğünü bilmiyoruz. Genel kontrol istiyoruz.
+  - service: blocked-drain
+    age_hours: 27
+    budget_try: 1200
+    artwork: [plunger]
+    description: Kafemizin mutfak gideri haftada bir tıkanıyor. Kalıcı bir çözüm arıyoruz.
+  - service: leak-repair
+    age_hours: 45
+    budget_try: 1000
+    answers: { leak_location: outside, leak_count: 1, is_water_shut_off: "no" }
+    description: Bahçe musluğunun bağlantı yerinden damlıyor. Acelesi yok, hafta sonu da olur.
+  - service: boiler-service
+    age_hours: 60
+    budget_try: 3000
+    description: Aynı apartmanda üç dairenin kombi bakımını aynı gün yaptırmak istiyoruz.
+  - service: leak-repair
+    age_hours: 80
+    artwork: [plumbing]
+    answers: { leak_location: wall_or_ceiling, is_water_shut_off: not_sure }
+    description: Koridordaki duvar nemlendi, boyası kabarıyor. Mümkünse kırmadan tespit edilsin.
+  - service: home-cleaning
+    age_hours: 4
+    budget_try: 2500
+    description: Hafta sonu misafir gelecek. Camlar ve mutfak dolapları dahil genel temizlik istiyorum.
+  - service: electrical-repair
+    age_hours: 1
+    is_urgent: true
+    description: Fırını açınca sigorta atıyor, mutfaktaki prizlerin hiçbiri çalışmıyor.
+
+# Requests of the demo customer. Jobs add the accepted and the completed ones.
+own:
+  - service: leak-repair
+    age_hours: 5
+    budget_try: 1800
+    artwork: [droplet, bathtub]
+    answers: { leak_location: bathroom, leak_count: 1, is_water_shut_off: "yes" }
+    description: Banyo lavabosunun altındaki boru damlatıyor, dolabın tabanı ıslandı. Fayans kırılmadan çözülmesini istiyorum.
+  - service: home-cleaning
+    age_hours: 100
+    description: Tadilat sonrası evin detaylı temizliği gerekiyor. Evde bir kedimiz var.
+  - service: water-filter
+    age_hours: 30
+    description: Tezgâh altına su arıtma cihazı takılacak. Cihazı aldım, yalnızca montaj gerekiyor.
+  - service: socket-installation
+    age_hours: 290
+    is_cancelled: true
+    description: Çalışma odasına iki yeni topraklı priz eklenmesini istiyorum.
+  - service: boiler-service
+    age_hours: 900
+    description: Kış gelmeden kombinin yıllık bakımını yaptırmak istiyorum.
