@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from civar.models.base import Entity, check_distinct, check_length, check_price
@@ -26,8 +26,9 @@ class Job(Entity):
         CheckConstraint(
             "(state = 'completed') = (completed_at IS NOT NULL)", name="completion_time"
         ),
-        Index(None, "customer_id", "created_at", "id"),
-        Index(None, "provider_id", "created_at", "id"),
+        UniqueConstraint("customer_id", "client_id"),
+        Index(None, "customer_id", "is_active", "created_at", "id"),
+        Index(None, "provider_id", "is_active", "created_at", "id"),
         Index(
             "uq_jobs_active_direct",
             "customer_id",
@@ -51,10 +52,13 @@ class Job(Entity):
         ForeignKey("quotes.id", ondelete="SET NULL"), unique=True
     )
     is_direct: Mapped[bool] = mapped_column(default=False)
+    client_id: Mapped[str | None]
     customer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     service_id: Mapped[UUID] = mapped_column(ForeignKey("services.id"))
     state: Mapped[JobState] = mapped_column(default=JobState.ACTIVE)
+    # The first sort key of job lists.
+    is_active: Mapped[bool] = mapped_column(Computed("state = 'active'"), deferred=True)
 
     # A copy of the accepted terms.
     initial_price_try: Mapped[int | None]
@@ -90,6 +94,7 @@ class PriceChange(Entity):
     __table_args__ = (
         check_price("price_try"),
         check_length("reason", 0, 500),
+        UniqueConstraint("job_id", "number"),
         Index(
             "uq_price_changes_pending",
             "job_id",
@@ -98,7 +103,9 @@ class PriceChange(Entity):
         ),
     )
 
-    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"), index=True)
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"))
+    # The position in the job's history, from 1.
+    number: Mapped[int]
     previous_price_try: Mapped[int | None]
     # The new total.
     price_try: Mapped[int]

@@ -691,6 +691,7 @@ def upgrade() -> None:
         sa.Column("request_id", sa.Uuid(), nullable=True),
         sa.Column("quote_id", sa.Uuid(), nullable=True),
         sa.Column("is_direct", sa.Boolean(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
         sa.Column("provider_id", sa.Uuid(), nullable=False),
         sa.Column("service_id", sa.Uuid(), nullable=False),
@@ -704,6 +705,14 @@ def upgrade() -> None:
                 native_enum=False,
                 create_constraint=True,
                 length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "is_active",
+            sa.Boolean(),
+            sa.Computed(
+                "state = 'active'",
             ),
             nullable=False,
         ),
@@ -763,13 +772,14 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["service_id"], ["services.id"], name=op.f("fk_jobs_service_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.UniqueConstraint("customer_id", "client_id", name=op.f("uq_jobs_customer_id_client_id")),
         sa.UniqueConstraint("quote_id", name=op.f("uq_jobs_quote_id")),
         sa.UniqueConstraint("request_id", name=op.f("uq_jobs_request_id")),
     )
     op.create_index(
-        op.f("ix_jobs_customer_id_created_at_id"),
+        op.f("ix_jobs_customer_id_is_active_created_at_id"),
         "jobs",
-        ["customer_id", "created_at", "id"],
+        ["customer_id", "is_active", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -780,9 +790,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'completed'"),
     )
     op.create_index(
-        op.f("ix_jobs_provider_id_created_at_id"),
+        op.f("ix_jobs_provider_id_is_active_created_at_id"),
         "jobs",
-        ["provider_id", "created_at", "id"],
+        ["provider_id", "is_active", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -840,6 +850,7 @@ def upgrade() -> None:
         "price_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("previous_price_try", sa.Integer(), nullable=True),
         sa.Column("price_try", sa.Integer(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
@@ -867,8 +878,8 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_price_changes_job_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+        sa.UniqueConstraint("job_id", "number", name=op.f("uq_price_changes_job_id_number")),
     )
-    op.create_index(op.f("ix_price_changes_job_id"), "price_changes", ["job_id"], unique=False)
     op.create_index(
         "uq_price_changes_pending",
         "price_changes",

@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from civar.access.jobs import select_own_job
+from civar.access.loading import lock_one
+from civar.core.errors import NotFoundError
+from civar.hiring.jobs.queries import build_counterpart_id
+from civar.models.job import Job
+from civar.models.quote_request import QuoteRequest
+from civar.models.user import User
+
+
+async def lock_job(session: AsyncSession, *, user: User, job_id: UUID) -> tuple[Job, User]:
+    """Lock the other party, the job's quote request and the job. Return the job and that party.
+
+    Notifying the other party share-locks their row anyway. Taking that lock first prevents a
+    deadlock with their deletion request, which locks the user and then their jobs.
+    """
+    result = await session.execute(
+        select_own_job(user.id, job_id)
+        .add_columns(User)
+        .join(User, User.id == build_counterpart_id(user.id))
+        .with_for_update(read=True, key_share=True, of=User)
+    )
+    if (row := result.one_or_none()) is None:
+        raise NotFoundError
+    job, counterpart = row
+    if job.request_id:
+        await session.execute(
+            select(QuoteRequest.id)
+            .where(QuoteRequest.id == job.request_id)
+            .with_for_update(key_share=True)
+        )
+    return await lock_one(session, select_own_job(user.id, job_id)), counterpart
