@@ -1,0 +1,109 @@
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from civar.access.loading import load_one
+from civar.access.quote_requests import can_see_lead, is_lead_of
+from civar.accounts.summaries import summarize_customer
+from civar.core.errors import NotFoundError
+from civar.core.pagination import Page, fetch_page
+from civar.hiring.leads.queries import (
+    is_dismissal_of,
+    is_quote_of,
+    load_coverage,
+    select_leads,
+)
+from civar.hiring.leads.quote_history import find_last_message
+from civar.hiring.leads.schemas import Lead, LeadCounts, LeadDetail, LeadStatus
+from civar.hiring.leads.summaries import build_lead
+from civar.hiring.quote_requests.answers import describe_answers
+from civar.models.job import Job
+from civar.models.quote import Quote
+from civar.models.quote_request import LeadDismissal, QuoteRequest
+from civar.models.user import User
+
+MAX_LEAD_COUNT = 50
+
+# Each list is newest first, by the event that put the lead into it.
+SORT_TIMES = {
+    LeadStatus.NEW: QuoteRequest.created_at,
+    LeadStatus.QUOTED: Quote.created_at,
+    LeadStatus.DISMISSED: LeadDismissal.created_at,
+}
+
+
+async def list_leads(
+    session: AsyncSession, *, provider: User, status: LeadStatus, cursor: str | None
+) -> Page[Lead]:
+    coverage = await load_coverage(session, provider.id)
+    return await fetch_page(
+        session,
+        select_leads(coverage, status),
+        sort_keys=[SORT_TIMES[status], QuoteRequest.id],
+        cursor=cursor,
+        build_item=partial(build_lead, coverage, status),
+    )
+
+
+async def count_leads(session: AsyncSession, *, provider: User) -> LeadCounts:
+    coverage = await load_coverage(session, provider.id)
+
+    def select_count(status: LeadStatus) -> ScalarSelect[int]:
+        ids = select_leads(coverage, status).with_only_columns(QuoteRequest.id)
+        return (
+            select(func.count()).select_from(ids.limit(MAX_LEAD_COUNT).subquery()).scalar_subquery()
+        )
+
+    statement = select(select_count(LeadStatus.NEW), select_count(LeadStatus.QUOTED))
+    new_count, quoted_count = (await session.execute(statement)).one()
+    return LeadCounts(new=new_count, quoted=quoted_count, max_count=MAX_LEAD_COUNT)
+
+
+async def get_lead(session: AsyncSession, *, provider: User, request_id: UUID) -> LeadDetail:
+    coverage = await load_coverage(session, provider.id)
+    statement = (
+        select(QuoteRequest, Quote, Job.id, exists().where(is_dismissal_of(provider.id)))
+        .select_from(QuoteRequest)
+        .outerjoin(Quote, is_quote_of(provider.id))
+        .outerjoin(Job, Job.quote_id == Quote.id)
+        .options(joinedload(QuoteRequest.customer, innerjoin=True))
+        .where(QuoteRequest.id == request_id, can_see_lead(provider.id))
+    )
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        raise NotFoundError
+
+    quote_request, quote, job_id, is_dismissed = row
+    unquoted_status = LeadStatus.DISMISSED if is_dismissed else LeadStatus.NEW
+    status = LeadStatus.QUOTED if quote else unquoted_status
+    return LeadDetail(
+        **dict(build_lead(coverage, status, quote_request, quote)),
+        answer_details=describe_answers(quote_request.service_id, quote_request.answers),
+        customer=summarize_customer(quote_request.customer),
+        job_id=job_id,
+        last_quote_message=await find_last_message(session, provider=provider, lead=quote_request),
+    )
+
+
+async def dismiss_lead(session: AsyncSession, *, provider: User, request_id: UUID) -> None:
+    await load_one(
+        session,
+        select(QuoteRequest.id).where(QuoteRequest.id == request_id, is_lead_of(provider.id)),
+    )
+    await session.execute(
+        insert(LeadDismissal)
+        .values(provider_id=provider.id, request_id=request_id)
+        .on_conflict_do_nothing()
+    )
+
+
+async def restore_lead(session: AsyncSession, *, provider: User, request_id: UUID) -> None:
+    await session.execute(
+        delete(LeadDismissal).where(
+            LeadDismissal.provider_id == provider.id, LeadDismissal.request_id == request_id
+        )
+    )
