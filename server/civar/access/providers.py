@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
 from civar.access.users import is_reachable
-from civar.models.portfolio import PortfolioItem
+from civar.models.portfolio import CertificationState, PortfolioItem
 from civar.models.provider import ProviderProfile
 from civar.models.review import Review
 
@@ -16,10 +16,17 @@ def select_visible_provider(viewer_id: UUID, provider_id: UUID) -> Select[Provid
     return statement.where(is_reachable(provider_id, viewer_id))
 
 
+def is_portfolio_item_published() -> ColumnElement[bool]:
+    return and_(
+        ~PortfolioItem.hidden,
+        PortfolioItem.certification_state.is_distinct_from(CertificationState.REJECTED),
+    )
+
+
 def can_see_portfolio_item(viewer_id: UUID) -> ColumnElement[bool]:
     return or_(
         PortfolioItem.provider_id == viewer_id,
-        and_(~PortfolioItem.hidden, is_reachable(PortfolioItem.provider_id, viewer_id)),
+        and_(is_portfolio_item_published(), is_reachable(PortfolioItem.provider_id, viewer_id)),
     )
 
 

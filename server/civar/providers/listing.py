@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from civar.catalog.loader import get_catalog
+from civar.core.errors import NotFoundError
 from civar.core.geometry import PROVIDER_GRID_DEGREES, convert_to_point, round_to_grid
 from civar.models.provider import ProviderProfile
 from civar.models.user import UserStatus
@@ -21,6 +22,13 @@ async def lock_profile(session: AsyncSession, provider_id: UUID) -> ProviderProf
         .with_for_update(key_share=True, of=ProviderProfile)
         .execution_options(populate_existing=True)
     )
+
+
+async def lock_existing_profile(session: AsyncSession, provider_id: UUID) -> ProviderProfile:
+    profile = await lock_profile(session, provider_id)
+    if profile is None:
+        raise NotFoundError
+    return profile
 
 
 def list_catalog_numbers(service_ids: list[UUID]) -> list[int]:

@@ -1,11 +1,34 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-from civar.access.sessions import CurrentProvider
+from civar.access.sessions import CurrentProvider, CurrentUser
 from civar.core.runtime import DatabaseSession
-from civar.providers import service
-from civar.providers.schemas import OwnProviderProfile, ProviderProfileInput, ProviderStatusUpdate
+from civar.core.schemas import Latitude, Longitude
+from civar.providers import public_profile, service
+from civar.providers.portfolio.router import router as portfolio_router
+from civar.providers.schemas import (
+    OwnProviderProfile,
+    ProviderProfileInput,
+    ProviderStatusUpdate,
+    PublicProviderProfile,
+)
 
 router = APIRouter(tags=["providers"])
+router.include_router(portfolio_router)
+
+
+@router.get("/providers/{provider_id}")
+async def get_provider(
+    provider_id: UUID,
+    user: CurrentUser,
+    session: DatabaseSession,
+    lat: Latitude | None = None,
+    lng: Longitude | None = None,
+) -> PublicProviderProfile:
+    return await public_profile.get_public_profile(
+        session, viewer=user, provider_id=provider_id, lat=lat, lng=lng
+    )
 
 
 @router.get("/me/provider-profile")

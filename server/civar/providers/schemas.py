@@ -9,6 +9,7 @@ from civar.core.localization import LocalizedText
 from civar.core.schemas import InputSchema, InvalidValueError, Latitude, Longitude, Schema
 from civar.geo.schemas import PlaceName
 from civar.providers.phone_numbers import normalize_phone_number
+from civar.providers.portfolio.schemas import PublicPortfolioItem
 from civar.providers.weekly_hours import OpeningStatus, WeeklyHours
 
 DUPLICATE_SERVICE = LocalizedText(
@@ -87,3 +88,15 @@ class OwnProviderProfile(SharedProfileFields):
     base_lat: float
     base_lng: float
     base_address: str
+
+
+class PublicProviderProfile(SharedProfileFields):
+    phone: str | None = Field(None, exclude_if=lambda phone: phone is None)
+    # The public position.
+    lat: float
+    lng: float
+    # Both are null without a search center.
+    distance_km: float | None
+    is_in_range: bool | None
+    is_favorite: bool
+    portfolio: list[PublicPortfolioItem]

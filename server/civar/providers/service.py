@@ -1,18 +1,16 @@
-from uuid import UUID
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.loading import load_one, lock_one
 from civar.access.providers import select_visible_provider
-from civar.core.errors import InvalidFieldsError, NotFoundError
+from civar.core.errors import InvalidFieldsError
 from civar.core.localization import LocalizedText
 from civar.geo.gazetteer import Place
 from civar.geo.service import locate_place
 from civar.models.provider import ProviderProfile, ProviderService
 from civar.models.user import User
-from civar.providers.listing import lock_profile, refresh_listing
+from civar.providers.listing import lock_existing_profile, lock_profile, refresh_listing
 from civar.providers.schemas import OwnProviderProfile, ProviderProfileInput, ProviderStatusUpdate
 from civar.providers.views import build_own_profile
 
@@ -20,13 +18,6 @@ PHONE_REQUIRED = LocalizedText(
     tr="Müşterilerin arayabilmesi için numaranı yaz.",
     en="Enter your number so that customers can call you.",
 )
-
-
-async def lock_existing_profile(session: AsyncSession, provider_id: UUID) -> ProviderProfile:
-    profile = await lock_profile(session, provider_id)
-    if profile is None:
-        raise NotFoundError
-    return profile
 
 
 async def get_own_profile(session: AsyncSession, *, user: User) -> OwnProviderProfile:

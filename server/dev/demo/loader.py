@@ -7,6 +7,7 @@ from civar.models.user import User
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_DOMAIN
 from dev.demo.context import DemoContext
 from dev.demo.people import create_avatars, create_customers
+from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
 
 
@@ -21,6 +22,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_customers,
     create_providers,
     create_avatars,
+    create_portfolios,
 ]
 
 

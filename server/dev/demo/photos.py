@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from civar.models.photo import AttachmentType, Photo
 from civar.models.user import User
 from civar.photos.processing import ProcessedPhoto, convert_photo
-from civar.photos.storage import write_photo_files
+from civar.photos.storage import PhotoSize, get_photo_path
 from dev.demo.context import DemoContext
 
 
@@ -19,7 +19,11 @@ def add_photo(context: DemoContext, owner: User, image: ProcessedPhoto) -> Photo
     """Store `image` as an unattached upload. `owner` must have been flushed."""
     photo = Photo(id=uuid4(), owner_id=owner.id, width=image.width, height=image.height)
     context.session.add(photo)
-    write_photo_files(context.runtime.settings.photo_directory, photo.id, image)
+    # `write_photo_files` syncs each file to disk, which is too slow for a thousand photos.
+    for size, content in ((PhotoSize.FULL, image.full), (PhotoSize.THUMBNAIL, image.thumbnail)):
+        path = get_photo_path(context.runtime.settings.photo_directory, photo.id, size)
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content)
     return photo
 
 

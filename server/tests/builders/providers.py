@@ -1,6 +1,9 @@
+from uuid import uuid4
+
 from tests.builders.accounts import create_user
 from tests.builders.catalog import get_service_id
 from tests.builders.locations import KADIKOY
+from tests.builders.photos import upload_photo
 from tests.harness import read_json
 
 BASE_ADDRESS = "Caferağa Mah. Sakız Sok. No: 7"
@@ -28,3 +31,20 @@ def create_provider(server, *, display_name="Mehmet Demir", roles=("provider",),
     provider = create_user(server, roles=list(roles), display_name=display_name)
     read_json(save_profile(provider, **options))
     return provider
+
+
+def post_portfolio_item(provider, **body_overrides):
+    body = {"clientId": uuid4().hex, "title": "Banyo yenileme", **body_overrides}
+    return provider.post("/me/portfolio", json=body)
+
+
+def create_portfolio_item(provider, **body_overrides):
+    """Create an item with one photo, unless `photoUrls` is given."""
+    body = {"photoUrls": [upload_photo(provider)], **body_overrides}
+    return read_json(post_portfolio_item(provider, **body))
+
+
+def create_certification(provider, **body_overrides):
+    """Create a certification that awaits a moderator."""
+    body = {"title": "Ustalık belgesi", "documentUrl": upload_photo(provider), **body_overrides}
+    return create_portfolio_item(provider, isCertification=True, **body)
