@@ -1,0 +1,68 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useSnackbar } from '../context/FeedbackContext';
+import { useSearchCenter } from '../context/SearchCenterContext';
+import {
+  fetchOwnProviderProfile,
+  fetchProvider,
+  saveProviderProfile,
+  updateProviderStatus,
+} from '../services/api/providers';
+import { queryRoots } from './queryRoots';
+
+const ownProfileKey = [queryRoots.providerProfile];
+
+/** A profile as customers see it, with its distance from the search center. Idle without an id. */
+export function useProvider(providerId) {
+  const { lat, lng } = useSearchCenter().searchCenter ?? {};
+  return useQuery({
+    queryKey: [queryRoots.providers, providerId, { lat, lng }],
+    queryFn: () => fetchProvider(providerId, { lat, lng }),
+    enabled: Boolean(providerId),
+    // The provider may have hidden their phone or changed their availability.
+    staleTime: 0,
+  });
+}
+
+export function useOwnProviderProfile() {
+  return useQuery({ queryKey: ownProfileKey, queryFn: fetchOwnProviderProfile });
+}
+
+function useStoreOwnProfile() {
+  const queryClient = useQueryClient();
+  return async (profile) => {
+    // A read that started before the update would overwrite it.
+    await queryClient.cancelQueries({ queryKey: ownProfileKey, exact: true });
+    queryClient.setQueryData(ownProfileKey, profile);
+    queryClient.setQueryData([queryRoots.me], (account) => ({
+      ...account,
+      hasProviderProfile: true,
+    }));
+  };
+}
+
+export function useSaveProviderProfile() {
+  return useMutation({
+    mutationFn: saveProviderProfile,
+    onSuccess: useStoreOwnProfile(),
+    meta: { invalidates: [queryRoots.providers, queryRoots.leads] },
+  });
+}
+
+/**
+ * Returns `[value, setValue]` for the switch `fieldName` of `profile`: 'availableNow' or 'isPaused'.
+ * The new value shows at once, and reverts with a message if saving fails.
+ */
+export function useProviderSwitch(profile, fieldName) {
+  const showSnackbar = useSnackbar();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: updateProviderStatus,
+    // One scope sends quick toggles in order.
+    scope: { id: 'providerStatus' },
+    onSuccess: useStoreOwnProfile(),
+    onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+    meta: { invalidates: [queryRoots.providers] },
+  });
+  const value = (isPending ? variables : profile)[fieldName];
+  return [value, (nextValue) => mutate({ [fieldName]: nextValue })];
+}
