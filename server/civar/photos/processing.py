@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from civar.photos.errors import PhotoDamagedError, PhotoFormatError, PhotoResolutionError
 
@@ -15,6 +15,15 @@ FULL_SIZE_PX = 1600
 THUMBNAIL_SIZE_PX = 480
 _JPEG_QUALITY = 85
 _SRGB_PROFILE = ImageCms.createProfile("sRGB")
+_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # Decoding a 50-megapixel PNG takes several hundred MB, so the pool size bounds memory use.
 _decoder_pool = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo-decoder")
@@ -39,7 +48,7 @@ def convert_photo(file: IO[bytes]) -> ProcessedPhoto:
         raise PhotoFormatError from error
     except Image.DecompressionBombError as error:
         raise PhotoResolutionError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise PhotoDamagedError from error
     width, height = image.size
     full = _encode_jpeg(image)
@@ -54,8 +63,14 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
     image.draft(None, (FULL_SIZE_PX, FULL_SIZE_PX))
     image = _expand_to_8_bit_channels(image)
     image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX))
-    image = ImageOps.exif_transpose(image)
-    return _convert_to_srgb(_composite_on_white(image), image.info.get("icc_profile"))
+    icc_profile = image.info.get("icc_profile")
+    return _convert_to_srgb(_composite_on_white(_rotate_upright(image)), icc_profile)
+
+
+def _rotate_upright(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose() also rewrites the other tags, and fails if one is malformed.
+    transposition = _TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _expand_to_8_bit_channels(image: Image.Image) -> Image.Image:

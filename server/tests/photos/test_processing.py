@@ -104,3 +104,13 @@ def test_truncated_file_is_refused(image_format):
 
     with pytest.raises(PhotoDamagedError):
         convert_to_image(content[: len(content) // 2])
+
+
+def test_malformed_exif_tag_does_not_prevent_rotation():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "camera"
+    make_tag, x_resolution_tag = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
+    content = encode_image(Image.new("RGB", (64, 32)), exif=exif)
+
+    assert convert_to_image(content.replace(make_tag, x_resolution_tag)).size == (32, 64)
