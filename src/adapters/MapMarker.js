@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Marker } from 'react-native-maps';
 
 export const MARKER_DRAW_DURATION_MS = 500;
@@ -8,7 +8,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
  * Google Maps draws a marker's content as a bitmap. Tracking view changes redraws it on every
  * frame, so tracking is on only briefly: after `contentKey` changes or `redraw` is called.
  */
-export function MapMarker({ marker, renderContent, onPress }) {
+export const MapMarker = memo(function MapMarker({ marker, renderContent, onPress }) {
   const [redrawCount, setRedrawCount] = useState(0);
   const [drawnVersion, setDrawnVersion] = useState(null);
   const redraw = useCallback(() => setRedrawCount((count) => count + 1), []);
@@ -31,4 +31,4 @@ export function MapMarker({ marker, renderContent, onPress }) {
       {renderContent(marker, { redraw })}
     </Marker>
   );
-}
+});

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
-import { QueryView, SearchField, Section, Stack, useScrollIntoView } from '../Common';
+import { OptionCard, QueryView, SearchField, Section, Stack, useScrollIntoView } from '../Common';
 import { CategoryGridSkeleton } from './CategoryGridSkeleton';
 import { CategoryGroups } from './CategoryGroups';
 import { ServiceList } from './ServiceList';
@@ -16,12 +16,14 @@ import { MAX_SEARCH_TEXT_LENGTH, ServiceMatches } from './ServiceMatches';
  * @param {object} props
  * @param {string[]} [props.selectedIds]
  * @param {(service: object) => void} props.onSelect Also called for a selected service.
+ * @param {(category: object) => void} [props.onSelectCategory] Offers a whole category too.
  * @param {boolean} [props.isMultiple] Checkboxes, and the number selected on each category.
  * @param {string} [props.initialCategoryId] The category that is open at first.
  */
 export function ServicePicker({
   selectedIds = [],
   onSelect,
+  onSelectCategory,
   isMultiple = false,
   initialCategoryId = null,
 }) {
@@ -58,6 +60,14 @@ export function ServicePicker({
         title={localizeText(category.name)}
         action={{ label: t('allCategories'), icon: 'arrow-left', onPress: showAllCategories }}
       >
+        {onSelectCategory && (
+          <OptionCard
+            artwork={category.artwork}
+            title={t('wholeCategory', { category: localizeText(category.name) })}
+            isSelected={selectedIds.includes(category.id)}
+            onPress={() => onSelectCategory(category)}
+          />
+        )}
         <ServiceList services={category.services} {...listProps} />
       </Section>
     );

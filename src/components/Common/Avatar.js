@@ -17,7 +17,7 @@ import { Text } from './Text';
  * @param {'round' | 'square'} [props.shape]
  * @param {boolean} [props.hasRing] A border in the card color, for overlapping another surface.
  */
-export function Avatar({ user, size = 44, shape = 'round', hasRing = false }) {
+export function Avatar({ user, size = 44, shape = 'round', hasRing = false, onLoad }) {
   const { colors } = useTheme();
   const [failedUrl, setFailedUrl] = useState(null);
   const { id, displayName, avatarUrl } = user;
@@ -33,7 +33,15 @@ export function Avatar({ user, size = 44, shape = 'round', hasRing = false }) {
   function renderContent() {
     if (avatarUrl && avatarUrl !== failedUrl) {
       const recordFailure = () => setFailedUrl(avatarUrl);
-      return <Photo url={avatarUrl} isThumbnail onError={recordFailure} style={styles.photo} />;
+      return (
+        <Photo
+          url={avatarUrl}
+          isThumbnail
+          onLoad={onLoad}
+          onError={recordFailure}
+          style={styles.photo}
+        />
+      );
     }
     if (!displayName) return <Icon name="account" size={size * 0.6} color="placeholder" />;
     const fontStyle = { fontSize: size * 0.36, lineHeight: size * 0.5 };

@@ -63,6 +63,11 @@ export const ProviderCard = memo(function ProviderCard({ provider, isFloating, o
   );
 });
 
+/** The `renderItem` of a list of providers. */
+export function renderProviderCard({ item }) {
+  return <ProviderCard provider={item} />;
+}
+
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + 2 },
   favoriteSpacer: { width: MIN_TOUCH_SIZE },

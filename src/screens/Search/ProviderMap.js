@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { getRegionAround } from '../../utils/mapRegion';
+import { getRegionContaining, getZoomLevel, isAtOnePosition } from './clustering';
+import { renderMapPin } from './MapPins';
+import { useMarkers } from './useMarkers';
+
+const REGION_MARGIN_FACTOR = 1.1;
+
+/**
+ * @param {object} props
+ * @param {number} props.framedRadiusKm The radius around `center` that the camera shows.
+ * @param {boolean} props.keepsCamera The user panned to `center`, so their zoom stays.
+ * @param {(providerIds: string[]) => void} props.onSelect Gets one id for a pin, several for a
+ *   cluster at one position, and none for a press on the map. Must be stable.
+ * @param {(region: ?object) => void} props.onPan Gets null when the camera returns to `center`.
+ */
+export function ProviderMap({
+  providers,
+  center,
+  radiusKm,
+  framedRadiusKm,
+  keepsCamera,
+  selectedId,
+  onSelect,
+  onPan,
+  onFailure,
+}) {
+  const { MapView } = useAdapters();
+  const { width } = useWindowDimensions();
+  const mapRef = useRef(null);
+  const framedRegion = getRegionAround(center, framedRadiusKm * REGION_MARGIN_FACTOR);
+  const [zoom, setZoom] = useState(() => getZoomLevel(framedRegion, width));
+  const markers = useMarkers({ providers, zoom, selectedId });
+  const circle = useMemo(() => ({ ...center, radiusKm }), [center, radiusKm]);
+
+  const frameResults = useEffectEvent(() => {
+    mapRef.current?.moveTo(framedRegion);
+    onPan(null);
+  });
+  useEffect(() => frameResults(), [radiusKm]);
+  useEffect(() => {
+    if (!keepsCamera) frameResults();
+  }, [center, framedRadiusKm, keepsCamera]);
+
+  const handleMarkerPress = useCallback(
+    (marker) => {
+      if (isAtOnePosition(marker.providers)) onSelect(marker.providers.map(({ id }) => id));
+      else mapRef.current?.moveTo(getRegionContaining(marker.providers));
+    },
+    [onSelect],
+  );
+
+  function handleRegionChange(region, { isGesture }) {
+    setZoom(getZoomLevel(region, width));
+    if (isGesture) onPan(region);
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={framedRegion}
+      circle={circle}
+      centerDot={center}
+      markers={markers}
+      renderMarker={renderMapPin}
+      onMarkerPress={handleMarkerPress}
+      onPress={() => onSelect([])}
+      onRegionChange={handleRegionChange}
+      onFailure={onFailure}
+    />
+  );
+}
