@@ -9,6 +9,7 @@ from dev.demo.context import DemoContext
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
+from dev.demo.search import create_favorites
 
 
 async def create_accounts(context: DemoContext) -> None:
@@ -23,6 +24,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_providers,
     create_avatars,
     create_portfolios,
+    create_favorites,
 ]
 
 
