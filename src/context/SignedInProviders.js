@@ -1,6 +1,11 @@
 import { SearchCenterProvider } from './SearchCenterContext';
+import { SocketProvider } from './SocketContext';
 
 /** The contexts that exist only while an account is signed in. Sign-out unmounts them. */
 export function SignedInProviders({ children }) {
-  return <SearchCenterProvider>{children}</SearchCenterProvider>;
+  return (
+    <SocketProvider>
+      <SearchCenterProvider>{children}</SearchCenterProvider>
+    </SocketProvider>
+  );
 }
