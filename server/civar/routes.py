@@ -4,6 +4,7 @@ from civar.catalog.router import router as catalog_router
 from civar.chat.events import CHAT_EVENTS
 from civar.chat.router import SEND_MESSAGE_EVENT
 from civar.chat.router import router as chat_router
+from civar.core.schemas import Schema
 from civar.geo.router import router as geo_router
 from civar.hiring.jobs.router import router as jobs_router
 from civar.hiring.leads.router import router as leads_router
@@ -11,7 +12,9 @@ from civar.hiring.price_changes.router import router as price_changes_router
 from civar.hiring.quote_requests.router import router as quote_requests_router
 from civar.hiring.quotes.router import router as quotes_router
 from civar.moderation.router import router as moderation_router
+from civar.notifications.delivery import NOTIFICATION_EVENT
 from civar.notifications.router import router as notifications_router
+from civar.notifications.schemas import NotificationSummary
 from civar.photos.router import router as photos_router
 from civar.pricing.router import router as pricing_router
 from civar.privacy.router import router as privacy_router
@@ -46,4 +49,4 @@ ROUTERS = [
 CLIENT_EVENTS = [SEND_MESSAGE_EVENT]
 
 # The payload type of each event that the server emits.
-SERVER_EVENTS = {**CHAT_EVENTS}
+SERVER_EVENTS: dict[str, type[Schema]] = {NOTIFICATION_EVENT: NotificationSummary, **CHAT_EVENTS}

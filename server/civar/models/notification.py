@@ -49,6 +49,12 @@ class Notification(Entity):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_awaiting_email",
+            "created_at",
+            postgresql_where=text("is_email_pending AND read_at IS NULL"),
+        ),
+        Index(None, "created_at"),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -59,4 +65,4 @@ class Notification(Entity):
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     service_id: Mapped[UUID | None]
     read_at: Mapped[datetime | None]
-    emailed_at: Mapped[datetime | None]
+    is_email_pending: Mapped[bool] = mapped_column(default=True)

@@ -175,13 +175,23 @@ def upgrade() -> None:
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("service_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_email_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        "ix_notifications_awaiting_email",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_email_pending AND read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
     op.create_index(
         "ix_notifications_unread",
         "notifications",

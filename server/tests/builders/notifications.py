@@ -1,0 +1,9 @@
+from tests.harness import read_json
+
+
+def list_notifications(user):
+    return read_json(user.get("/notifications"))["items"]
+
+
+def count_unread_notifications(user):
+    return read_json(user.get("/notifications/unread-count"))["count"]
