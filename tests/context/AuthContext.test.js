@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
+import { Button } from '../../src/components/Common';
 import { useAuth, useSignOutParticipant } from '../../src/context/AuthContext';
 import { setLanguage } from '../../src/i18n/language';
 import { buildErrorBody, getRequestBodies, mockApi } from '../support/mockApi';
@@ -15,8 +16,8 @@ function AuthControls({ warning, cleanUp }) {
   return (
     <>
       <Text>{activeRole ?? 'signed out'}</Text>
-      <Button title="Switch role" onPress={() => switchRole('provider')} />
-      <Button title="Start sign-out" onPress={confirmSignOut} />
+      <Button label="Switch role" onPress={() => switchRole('provider')} />
+      <Button label="Start sign-out" onPress={confirmSignOut} />
     </>
   );
 }
