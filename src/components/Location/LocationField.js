@@ -13,8 +13,9 @@ import { PlaceSearch } from './PlaceSearch';
 import { PositionPreview } from './PositionPreview';
 
 function usePlaceController(control, name) {
+  const latController = useController({ control, name: `${name}.lat` });
   const controllers = Object.entries({
-    lat: useController({ control, name: `${name}.lat` }),
+    lat: latController,
     lng: useController({ control, name: `${name}.lng` }),
     province: useController({ control, name: `${name}.province` }),
     district: useController({ control, name: `${name}.district` }),
@@ -22,6 +23,7 @@ function usePlaceController(control, name) {
   const place = Object.fromEntries(controllers.map(([key, { field }]) => [key, field.value]));
 
   return {
+    ref: latController.field.ref,
     place: place.district ? place : null,
     error: controllers.map(([, { fieldState }]) => fieldState.error).find(Boolean),
     setPlace: (nextPlace) =>
@@ -39,7 +41,7 @@ function usePlaceController(control, name) {
  */
 export function LocationField({ control, name, addressProps, radiusKm, ...frameProps }) {
   const { t } = useTranslation('location');
-  const { place, error, setPlace } = usePlaceController(control, name);
+  const { ref, place, error, setPlace } = usePlaceController(control, name);
   const { locate, cancel, isLocating, failure } = useLocatePlace(setPlace);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
@@ -51,7 +53,7 @@ export function LocationField({ control, name, addressProps, radiusKm, ...frameP
 
   return (
     <Stack gap="lg">
-      <FieldFrame {...frameProps} error={error}>
+      <FieldFrame {...frameProps} ref={ref} error={error}>
         <Stack>
           <Row wrap>
             <Button

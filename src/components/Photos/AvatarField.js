@@ -18,19 +18,21 @@ const AVATAR_SIZE = 104;
  */
 export function AvatarField({ control, name, user, ...frameProps }) {
   const { t } = useTranslation('photos');
-  const { field, fieldState } = useController({ control, name });
-  const url = field.value;
+  const {
+    field: { ref, value: url, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { openPicker, pickerSheet } = usePhotoPicker({
     isSquare: true,
-    onPick: ([uri]) => field.onChange(uri),
+    onPick: ([uri]) => onChange(uri),
   });
 
   return (
-    <FieldFrame {...frameProps} error={fieldState.error}>
+    <FieldFrame {...frameProps} ref={ref} error={fieldState.error}>
       <Stack align="center">
         {url && !isUploadedPhoto(url) ? (
           <View style={styles.upload}>
-            <UploadingPhoto key={url} uri={url} onUploaded={field.onChange} />
+            <UploadingPhoto key={url} uri={url} onUploaded={onChange} />
           </View>
         ) : (
           <Avatar user={{ ...user, avatarUrl: url }} size={AVATAR_SIZE} />
@@ -48,7 +50,7 @@ export function AvatarField({ control, name, user, ...frameProps }) {
               variant="destructiveText"
               size="small"
               label={t('avatar.remove')}
-              onPress={() => field.onChange(null)}
+              onPress={() => onChange(null)}
             />
           )}
         </Row>

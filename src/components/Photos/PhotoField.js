@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,27 +21,40 @@ import { usePhotoPicker } from './usePhotoPicker';
 export function PhotoField({ control, name, limit, keepsCopies = false, ...frameProps }) {
   const { t } = useTranslation('photos');
   const styles = useStyles(createStyles);
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value: urls, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { savePhotoCopy, removePhotoCopies } = useDraftPhotos();
   const [viewedIndex, setViewedIndex] = useState(null);
-  const urls = field.value;
+  const latestUrlsRef = useRef(urls);
   const { openPicker, pickerSheet } = usePhotoPicker({
     limit: limit - urls.length,
-    onPick: (uris) => field.onChange([...urls, ...uris]),
+    onPick: (uris) => updateUrls((currentUrls) => [...currentUrls, ...uris]),
   });
 
+  useEffect(() => {
+    latestUrlsRef.current = urls;
+  }, [urls]);
+
+  // An upload can end before the previous change has rendered, when `urls` is out of date.
+  function updateUrls(transform) {
+    latestUrlsRef.current = transform(latestUrlsRef.current);
+    onChange(latestUrlsRef.current);
+  }
+
   function replaceWithUpload(uri, uploadedUrl) {
-    field.onChange(urls.map((url) => (url === uri ? uploadedUrl : url)));
+    updateUrls((currentUrls) => currentUrls.map((url) => (url === uri ? uploadedUrl : url)));
     if (keepsCopies) savePhotoCopy(uploadedUrl, uri);
   }
 
   function removePhoto(removedUrl) {
-    field.onChange(urls.filter((url) => url !== removedUrl));
+    updateUrls((currentUrls) => currentUrls.filter((url) => url !== removedUrl));
     if (keepsCopies) removePhotoCopies([removedUrl]);
   }
 
   return (
-    <FieldFrame {...frameProps} error={fieldState.error}>
+    <FieldFrame {...frameProps} ref={ref} error={fieldState.error}>
       <View style={styles.grid}>
         {urls.map((url, index) => (
           <View key={url} style={styles.cell}>

@@ -1,0 +1,32 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { AvatarField } from '../../../src/components/Photos/AvatarField';
+import { avatarUrlSchema } from '../../../src/components/Photos/photoSchemas';
+import { mockApi } from '../../support/mockApi';
+import { pressButton, renderField } from '../../support/renderField';
+import { buildAccount } from '../../support/session';
+
+function renderAvatarField(defaultValue) {
+  return renderField(AvatarField, { schema: avatarUrlSchema, defaultValue, user: buildAccount() });
+}
+
+test('a picked photo replaces the avatar', async () => {
+  mockApi.onPost('/photos').reply(201, { id: 'new', url: '/photos/new' });
+  const { onSubmit } = await renderAvatarField('/photos/old');
+
+  await pressButton('Change photo');
+  await pressButton('Choose from library');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await pressButton('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith('/photos/new');
+});
+
+test('a removed avatar is submitted as null', async () => {
+  const { onSubmit } = await renderAvatarField('/photos/old');
+
+  await pressButton('Remove');
+  await pressButton('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith(null);
+});
