@@ -58,7 +58,9 @@ class Job(Entity):
     service_id: Mapped[UUID] = mapped_column(ForeignKey("services.id"))
     state: Mapped[JobState] = mapped_column(default=JobState.ACTIVE)
     # The first sort key of job lists.
-    is_active: Mapped[bool] = mapped_column(Computed("state = 'active'"), deferred=True)
+    is_active: Mapped[bool] = mapped_column(
+        Computed("state = 'active'", persisted=True), deferred=True
+    )
 
     # A copy of the accepted terms.
     initial_price_try: Mapped[int | None]

@@ -13,13 +13,13 @@ import { Touchable } from './Touchable';
  * A card of two to four figures.
  *
  * @param {object} props
- * @param {{ value: string | number, label: string, hasStar?: boolean, onPress?: () => void }[]} props.items
+ * @param {{ value: string | number, label: string, hasStar?: boolean, hasInfo?: boolean, onPress?: () => void }[]} props.items
  */
 export function StatRow({ items }) {
   return (
     <Card padding="none">
       <Row gap="none" align="stretch" style={styles.row}>
-        {items.map(({ value, label, hasStar, onPress }, index) => {
+        {items.map(({ value, label, hasStar, hasInfo, onPress }, index) => {
           const Container = onPress ? Touchable : View;
           return (
             <Fragment key={label}>
@@ -28,6 +28,7 @@ export function StatRow({ items }) {
                 <Row gap="xs">
                   {hasStar && <Icon name="star" size={18} color="star" />}
                   <Text variant="heading">{value}</Text>
+                  {hasInfo && <Icon name="information-outline" size={14} color="placeholder" />}
                 </Row>
                 <Text variant="caption" color="textSecondary" align="center">
                   {label}

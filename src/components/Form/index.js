@@ -2,6 +2,7 @@ export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
 export { FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
+export { FormSheet } from './FormSheet';
 export { NumberField } from './NumberField';
 export { PriceField } from './PriceField';
 export { SwitchField } from './SwitchField';
@@ -10,6 +11,7 @@ export { TimeField } from './TimeField';
 export { useApiForm } from './useApiForm';
 export { useConfirmDiscard } from './useConfirmDiscard';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useSheetForm } from './useSheetForm';
 export {
   buildChoiceSchema,
   buildListSchema,

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/Common';
+import { LargeHeader, Screen } from '../../components/Common';
+import { JobList } from '../../components/Jobs/JobList';
 
 export function JobsScreen() {
   const { t } = useTranslation('navigation');
 
   return (
-    <Screen>
-      <Text variant="display">{t('tabs.jobs')}</Text>
+    <Screen scroll={false} header={<LargeHeader title={t('tabs.jobs')} />}>
+      <JobList role="provider" />
     </Screen>
   );
 }

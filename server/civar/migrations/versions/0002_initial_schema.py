@@ -721,9 +721,7 @@ def upgrade() -> None:
         sa.Column(
             "is_active",
             sa.Boolean(),
-            sa.Computed(
-                "state = 'active'",
-            ),
+            sa.Computed("state = 'active'", persisted=True),
             nullable=False,
         ),
         sa.Column("initial_price_try", sa.Integer(), nullable=True),

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useJobs } from '../../hooks/useJobs';
+import { Routes } from '../../navigation/routeNames';
+import { Chip, ChipRow, EmptyState, PagedList } from '../Common';
+import { JobCard } from './JobCard';
+
+const FILTERS = ['all', 'active', 'completed', 'cancelled'];
+const EMPTY_ARTWORK = ['handshake', 'toolbox', 'calendar'];
+const EMPTY_ROUTES = { customer: Routes.RequestWizard, provider: Routes.Leads };
+
+const renderJob = ({ item }) => <JobCard job={item} />;
+
+/** The user's jobs in `role`. Put it in `<Screen scroll={false}>`. */
+export function JobList({ role, header }) {
+  const { t } = useTranslation('jobs');
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState('all');
+  const query = useJobs(role, { state: filter === 'all' ? undefined : filter });
+
+  const emptyProps =
+    filter === 'all'
+      ? {
+          title: t('list.empty.title'),
+          message: t(`list.empty.${role}.message`),
+          action: {
+            label: t(`list.empty.${role}.action`),
+            onPress: () => navigation.navigate(EMPTY_ROUTES[role]),
+          },
+        }
+      : {
+          title: t(`list.emptyFilter.${filter}`),
+          action: { label: t('list.showAll'), onPress: () => setFilter('all') },
+        };
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderJob}
+      empty={<EmptyState artwork={EMPTY_ARTWORK} {...emptyProps} />}
+      header={
+        <>
+          {header}
+          <ChipRow isInsideGutter role="radiogroup" aria-label={t('list.filterLabel')}>
+            {FILTERS.map((value) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={t(`list.filter.${value}`)}
+                isSelected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+    />
+  );
+}

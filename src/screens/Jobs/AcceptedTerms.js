@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, InfoRow, Section, Text } from '../../components/Common';
+
+export function AcceptedTerms({ job: { durationText, quoteMessage } }) {
+  const { t } = useTranslation('jobs');
+  if (!durationText && !quoteMessage) return null;
+
+  return (
+    <Section title={t('terms.title')}>
+      <Card>
+        {Boolean(quoteMessage) && <Text>{quoteMessage}</Text>}
+        {Boolean(durationText) && (
+          <InfoRow icon="clock-outline" label={t('terms.duration')} text={durationText} />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { GradientCard, Text } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../utils/text';
+
+export function AgreedPriceCard({ job }) {
+  const { t } = useTranslation('jobs');
+  const { formatPrice } = useFormat();
+  const hasPrice = job.agreedPriceTry !== null;
+  const terms = joinDetails([
+    job.priceType && t(`price.type.${job.priceType}`),
+    job.includesMaterials !== null &&
+      t(job.includesMaterials ? 'price.materialsIncluded' : 'price.materialsExcluded'),
+  ]);
+
+  return (
+    <GradientCard gradient="profile" artwork="handshake">
+      <Text variant="label" color="onGradient">
+        {t('price.agreed')}
+      </Text>
+      <Text variant={hasPrice ? 'display' : 'title'} color="onGradient">
+        {hasPrice ? formatPrice(job.agreedPriceTry) : t('price.none')}
+      </Text>
+      {terms !== '' && (
+        <Text variant="caption" color="onGradient">
+          {terms}
+        </Text>
+      )}
+    </GradientCard>
+  );
+}
