@@ -1,13 +1,63 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/Common';
+import { Chip, ChipRow, LargeHeader, PagedList, Screen } from '../../components/Common';
+import { useLeadCounts, useLeads } from '../../hooks/useLeads';
+import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
+import { joinDetails } from '../../utils/text';
+import { LeadCard } from './LeadCard';
+import { LeadsEmptyState } from './LeadsEmptyState';
 
-export function LeadsScreen() {
-  const { t } = useTranslation('navigation');
+const STATUSES = ['new', 'quoted', 'dismissed'];
+
+const renderLead = ({ item }) => <LeadCard lead={item} />;
+
+function formatCount(counts, status) {
+  const count = counts?.[status];
+  return count && (count === counts.maxCount ? `${count}+` : count);
+}
+
+export function LeadsScreen({ navigation, route }) {
+  const { t } = useTranslation('leads');
+  const status = STATUSES.find((each) => each === route.params?.status) ?? 'new';
+  const leads = useLeads(status);
+  const counts = useLeadCounts();
+  const { data: profile } = useOwnProviderProfile();
+
+  const showStatus = (nextStatus) => navigation.setParams({ status: nextStatus });
+
+  function refetchWithCounts(options) {
+    counts.refetch();
+    return leads.refetch(options);
+  }
+
+  const header = (
+    <>
+      <LargeHeader
+        title={t('title')}
+        subtitle={joinDetails([profile && t('radius', { radiusKm: profile.radiusKm }), t('free')])}
+      />
+      <ChipRow role="radiogroup" aria-label={t('filterLabel')}>
+        {STATUSES.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={joinDetails([t(`status.${each}`), formatCount(counts.data, each)])}
+            isSelected={each === status}
+            onPress={() => showStatus(each)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
 
   return (
-    <Screen>
-      <Text variant="display">{t('tabs.leads')}</Text>
+    <Screen header={header} scroll={false}>
+      <PagedList
+        key={status}
+        query={{ ...leads, refetch: refetchWithCounts }}
+        renderItem={renderLead}
+        empty={<LeadsEmptyState status={status} onShowNew={() => showStatus('new')} />}
+      />
     </Screen>
   );
 }

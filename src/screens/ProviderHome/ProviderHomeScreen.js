@@ -1,13 +1,27 @@
-import { useTranslation } from 'react-i18next';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { Screen, Text } from '../../components/Common';
+import { OfflineNotice, Screen } from '../../components/Common';
+import { AvailabilityCard } from '../../components/ProviderSetup/AvailabilityCard';
+import { CompletionChecklist } from '../../components/ProviderSetup/CompletionChecklist';
+import { useLeads } from '../../hooks/useLeads';
+import { NewestLeads } from './NewestLeads';
+import { ProviderHomeHeader } from './ProviderHomeHeader';
+import { ProviderStatistics } from './ProviderStatistics';
 
 export function ProviderHomeScreen() {
-  const { t } = useTranslation('navigation');
+  const queryClient = useQueryClient();
+  const leads = useLeads('new');
 
   return (
-    <Screen>
-      <Text variant="display">{t('tabs.home')}</Text>
+    <Screen
+      header={<ProviderHomeHeader />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      {leads.data && <OfflineNotice query={leads} />}
+      <AvailabilityCard />
+      <CompletionChecklist />
+      <ProviderStatistics />
+      <NewestLeads query={leads} />
     </Screen>
   );
 }

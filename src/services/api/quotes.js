@@ -38,7 +38,7 @@ export function declineQuote(quoteId) {
   return api.post(`/quotes/${quoteId}/decline`);
 }
 
-/** @returns {Promise<Schemas['AcceptedJob']>} Rejects with `quote_changed` if `version` is stale. */
+/** @returns {Promise<Schemas['JobDetail']>} Rejects with `quote_changed` if `version` is stale. */
 export function acceptQuote(quoteId, { version } = {}) {
   return api.post(`/quotes/${quoteId}/accept`, { version });
 }

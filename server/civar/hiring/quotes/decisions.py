@@ -9,6 +9,8 @@ from civar.access.loading import load_one
 from civar.access.quotes import select_received_quote
 from civar.access.users import lock_counterpart
 from civar.core.lifecycle import Actor
+from civar.hiring.jobs.queries import get_job
+from civar.hiring.jobs.schemas import JobDetail
 from civar.hiring.quote_requests.lifecycle import QuoteRequestAction, apply_transition
 from civar.hiring.quotes.errors import QuoteChangedError
 from civar.hiring.quotes.lifecycle import QuoteAction
@@ -41,14 +43,15 @@ async def decline_quote(session: AsyncSession, *, customer: User, quote_id: UUID
 
 async def accept_quote(
     session: AsyncSession, *, customer: User, quote_id: UUID, version: int | None
-) -> Job:
+) -> JobDetail:
     """Accept the quote and create its job. Accepting it again returns the same job."""
     quote = await load_one(session, select_received_quote(customer.id, quote_id))
     if quote.state is QuoteState.SENT:
         await lock_counterpart(session, user=customer, counterpart_id=quote.provider_id)
     quote_request = await lock_quote(session, quote)
     if quote.state is QuoteState.ACCEPTED:
-        return await load_one(session, select(Job).where(Job.quote_id == quote.id))
+        job_id = await load_one(session, select(Job.id).where(Job.quote_id == quote.id))
+        return await get_job(session, user=customer, job_id=job_id)
 
     apply_action(quote, quote_request, QuoteAction.ACCEPT, Actor.CUSTOMER)
     if version not in (None, quote.version):
@@ -69,7 +72,7 @@ async def accept_quote(
         actor=customer,
         service_id=job.service_id,
     )
-    return job
+    return await get_job(session, user=customer, job_id=job.id)
 
 
 def build_job(quote: Quote, quote_request: QuoteRequest) -> Job:

@@ -5,9 +5,9 @@ from fastapi import APIRouter
 from civar.access.sessions import CurrentCustomer, CurrentProvider
 from civar.core.pagination import Cursor, Page
 from civar.core.runtime import DatabaseSession
+from civar.hiring.jobs.schemas import JobDetail
 from civar.hiring.quotes import decisions, received, service
 from civar.hiring.quotes.schemas import (
-    AcceptedJob,
     QuoteAcceptance,
     QuoteDetail,
     QuoteInput,
@@ -77,9 +77,8 @@ async def accept_quote(
     customer: CurrentCustomer,
     session: DatabaseSession,
     acceptance: QuoteAcceptance | None = None,
-) -> AcceptedJob:
+) -> JobDetail:
     version = acceptance.version if acceptance else None
-    job = await decisions.accept_quote(
+    return await decisions.accept_quote(
         session, customer=customer, quote_id=quote_id, version=version
     )
-    return AcceptedJob.model_validate(job)

@@ -8,7 +8,6 @@ from pydantic import Field
 from civar.accounts.summaries import ProviderSummary
 from civar.core.schemas import InputSchema, PriceTry, Schema
 from civar.hiring.quotes.lifecycle import QuoteAction
-from civar.models.job import JobState
 from civar.models.quote import DeclineReason, PriceType, QuoteState
 
 
@@ -66,11 +65,3 @@ class ReceivedQuote(QuoteDetail):
     completed_job_count: int
     price_adherence_rate: float | None
     labels: list[QuoteLabel]
-
-
-class AcceptedJob(Schema):
-    id: UUID
-    request_id: UUID
-    quote_id: UUID
-    state: JobState
-    agreed_price_try: int

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Notice, Row, Stack, Tag, Text } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
+import { getQuoteStatus } from './quoteStatus';
+
+/** The provider's quote and what became of it. */
+export function OwnQuoteCard({ quote }) {
+  const { t } = useTranslation('leads');
+  const { formatDateTime, formatPrice } = useFormat();
+  const { name, tone, icon } = getQuoteStatus(quote);
+  const viewedAt = quote.viewedAt && formatDateTime(quote.viewedAt);
+
+  return (
+    <Card>
+      <Stack gap="none" accessible>
+        <Text variant="caption" color="textSecondary">
+          {t('yourQuote')}
+        </Text>
+        <Text variant="display">{formatPrice(quote.priceTry)}</Text>
+      </Stack>
+      <Row wrap>
+        <Tag label={quote.durationText} icon="clock-outline" />
+        {quote.priceType && <Tag label={t(`form.priceTypes.${quote.priceType}.label`)} />}
+        {quote.includesMaterials === true && (
+          <Tag label={t('form.materials.included')} tone="success" />
+        )}
+        {quote.includesMaterials === false && <Tag label={t('form.materials.excluded')} />}
+      </Row>
+      {Boolean(quote.message) && <Text>{quote.message}</Text>}
+      <Notice
+        tone={tone}
+        icon={icon}
+        title={t(`quoteStatus.${name}.title`)}
+        message={t(`quoteStatus.${name}.message`, { viewedAt })}
+      />
+    </Card>
+  );
+}

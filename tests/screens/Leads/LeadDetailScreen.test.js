@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { Routes } from '../../../src/navigation/routeNames';
+import { LeadDetailScreen } from '../../../src/screens/Leads/LeadDetailScreen';
+import { mockApi } from '../../support/mockApi';
+import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
+import { buildLead, buildQuotedLead } from './builders';
+
+async function openLead(lead) {
+  mockApi.onGet('/leads/request-1').reply(200, lead);
+  await renderScreen(LeadDetailScreen, { params: { requestId: 'request-1' } });
+  await screen.findByText(lead.description);
+}
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('"Ask a question" opens the chat with the customer about this request', async () => {
+  await openLead(buildLead());
+
+  pressButton('Ask a question');
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.Chat,
+    params: { customerId: 'customer-1', requestId: 'request-1' },
+  });
+});
+
+test('an urgent lead is marked', async () => {
+  await openLead(buildLead({ isUrgent: true }));
+
+  expect(screen.getByText('Urgent')).toBeOnTheScreen();
+});
+
+test('a viewed quote shows when the customer saw it', async () => {
+  await openLead(buildQuotedLead({ viewedAt: '2027-03-10T11:05:00Z' }));
+
+  expect(screen.getByText(/The customer saw your quote on .*14:05/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['declined', 'Declined'],
+  ['otherQuoteChosen', 'Another quote chosen'],
+  ['requestCancelled', 'Request cancelled'],
+  ['requestExpired', 'Request expired'],
+])('the decline reason %s is shown as "%s"', async (declineReason, expectedText) => {
+  await openLead(buildQuotedLead({ state: 'declined', declineReason, allowedActions: [] }));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the withdrawal confirmation offers editing instead', async () => {
+  await openLead(buildQuotedLead());
+
+  pressButton('Withdraw');
+  await screen.findByText(/This is final/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Edit quote' }).at(-1));
+
+  expect(getCurrentRoute().name).toBe(Routes.QuoteForm);
+});
+
+test('an accepted quote opens its job', async () => {
+  await openLead({ ...buildQuotedLead({ state: 'accepted', allowedActions: [] }), jobId: 'job-1' });
+
+  pressButton('Open job');
+
+  expect(getCurrentRoute()).toEqual({ name: Routes.JobDetail, params: { jobId: 'job-1' } });
+});

@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { QuoteFormScreen } from '../../../src/screens/Leads/QuoteFormScreen';
+import { mockApi } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderWithApp';
+import { buildLead, buildQuote, buildQuotedLead } from './builders';
+
+async function openForm(lead) {
+  mockApi.onGet('/leads/request-1').reply(200, lead);
+  mockApi.onGet('/services/service-1/price-guide').reply(200, null);
+  await renderScreen(QuoteFormScreen, { params: { requestId: 'request-1' } });
+  await screen.findByText('Leak repair');
+}
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('a price and a duration are enough to send a quote', async () => {
+  mockApi.onPost('/requests/request-1/quotes').reply(201, buildQuote());
+  await openForm(buildLead());
+
+  fireEvent.changeText(screen.getByLabelText('Price'), '1.500 TL');
+  pressButton('2 hours');
+  pressButton('Send quote');
+
+  await screen.findByText('Quote sent');
+  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
+    priceTry: 1500,
+    priceType: null,
+    includesMaterials: null,
+    durationText: '2 hours',
+    message: '',
+  });
+});
+
+test('a fractional price shows a field error and sends nothing', async () => {
+  await openForm(buildLead());
+
+  fireEvent.changeText(screen.getByLabelText('Price'), '2,4');
+  pressButton('2 hours');
+  pressButton('Send quote');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/whole/);
+  expect(mockApi.history.post).toEqual([]);
+});
+
+test('reopening and saving a quote keeps its terms', async () => {
+  const terms = {
+    priceTry: 1500,
+    priceType: 'estimate',
+    includesMaterials: false,
+    durationText: '2 hours',
+    message: 'Tomorrow.',
+  };
+  mockApi.onPut('/quotes/quote-1').reply(200, buildQuote(terms));
+  await openForm(buildQuotedLead(terms));
+
+  pressButton('Save changes');
+
+  await screen.findByText('Quote updated');
+  expect(JSON.parse(mockApi.history.put[0].data)).toEqual(terms);
+});
+
+test('the last message for the service fills the message field', async () => {
+  await openForm(buildLead({ lastQuoteMessage: 'My work has a one-year guarantee.' }));
+
+  pressButton(/Use your last message/);
+
+  expect(await screen.findByDisplayValue('My work has a one-year guarantee.')).toBeOnTheScreen();
+});
+
+test('a withdrawn quote shows its outcome instead of the form', async () => {
+  await openForm(buildQuotedLead({ state: 'withdrawn', allowedActions: [] }));
+
+  expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Price')).toBeNull();
+});
