@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Routes } from '../../navigation/routeNames';
+import { Button, Row, Sheet, Text } from '../Common';
+import { PhotoStrip } from '../Photos/PhotoStrip';
+import { PortfolioStatusTag } from './PortfolioStatusTag';
+
+const PHOTO_SIZE = 220;
+
+export function PortfolioItemSheet({ item, canReport, onClose }) {
+  const { t } = useTranslation('portfolio');
+  const navigation = useNavigation();
+
+  function reportItem() {
+    onClose();
+    navigation.navigate(Routes.Report, { targetType: 'portfolio', targetId: item.id });
+  }
+
+  return (
+    <Sheet isOpen onClose={onClose} title={item.title}>
+      <PhotoStrip urls={item.photoUrls} size={PHOTO_SIZE} />
+      {item.isCertification && (
+        <>
+          <Row>
+            <PortfolioStatusTag item={item} />
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {t(item.certVerified ? 'explanation.verified' : 'explanation.unverified')}
+          </Text>
+        </>
+      )}
+      {item.description !== '' && <Text>{item.description}</Text>}
+      {canReport && (
+        <Button
+          variant="destructiveText"
+          size="small"
+          icon="flag-outline"
+          label={t('report')}
+          onPress={reportItem}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListRow, RowGroup } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
+
+const COLLAPSED_SERVICE_COUNT = 5;
+
+/** The rows are pressable only with `onSelect(serviceId)`. */
+export function ServiceRows({ services, onSelect }) {
+  const { t } = useTranslation('providerProfile');
+  const { localizeText } = useFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleServices = isExpanded ? services : services.slice(0, COLLAPSED_SERVICE_COUNT);
+
+  return (
+    <RowGroup>
+      {visibleServices.map(({ service, priceHint }) => (
+        <ListRow
+          key={service.id}
+          artwork={service.artwork}
+          title={localizeText(service.name)}
+          value={priceHint}
+          hasChevron={false}
+          onPress={onSelect && (() => onSelect(service.id))}
+        />
+      ))}
+      {visibleServices.length < services.length && (
+        <Button
+          variant="text"
+          label={t('showAllServices', { total: services.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowGroup>
+  );
+}
