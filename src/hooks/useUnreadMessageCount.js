@@ -1,3 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchUnreadMessageCount } from '../services/api/conversations';
+import { chatKeys } from './chatCache';
+
+/** Counts the unread messages of both roles. */
 export function useUnreadMessageCount() {
-  return 0;
+  const { data } = useQuery({
+    queryKey: chatKeys.unreadCount,
+    queryFn: fetchUnreadMessageCount,
+    refetchOnWindowFocus: 'always',
+  });
+  return data?.count ?? 0;
 }

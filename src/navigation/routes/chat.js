@@ -1,1 +1,4 @@
-export const chatRoutes = [];
+import { ChatScreen } from '../../screens/Chat/ChatScreen';
+import { Routes } from '../routeNames';
+
+export const chatRoutes = [{ name: Routes.Chat, component: ChatScreen, path: 'chat' }];

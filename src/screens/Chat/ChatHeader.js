@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OverflowMenu, ProviderIdentity, ScreenHeader } from '../../components/Common';
+import { useStyles } from '../../context/ThemeContext';
+import { useFormat } from '../../hooks/useFormat';
+import { Routes } from '../../navigation/routeNames';
+import { ConversationActions } from './ConversationActions';
+
+/** `counterpart` is false while the conversation is unknown. */
+export function ChatHeader({ conversation, counterpart }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.header}>
+      {conversation ? (
+        <ConversationHeader conversation={conversation} />
+      ) : (
+        <ScreenHeader>{counterpart && <ProviderIdentity provider={counterpart} />}</ScreenHeader>
+      )}
+    </View>
+  );
+}
+
+function ConversationHeader({ conversation }) {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { localizeText } = useFormat();
+  const { counterpart, request, role, isCounterpartReachable } = conversation;
+
+  const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId: counterpart.id });
+  const hasProfile = role === 'customer' && isCounterpartReachable;
+  const profileItem = { label: t('viewProfile'), icon: 'account-outline', onPress: openProfile };
+
+  return (
+    <>
+      <ScreenHeader actions={<OverflowMenu variant="plain" items={[hasProfile && profileItem]} />}>
+        <ProviderIdentity
+          provider={{ ...counterpart, verified: conversation.isCounterpartVerified }}
+          subtitle={request && localizeText(request.service.name)}
+          onPress={hasProfile ? openProfile : undefined}
+        />
+      </ScreenHeader>
+      <ConversationActions conversation={conversation} />
+    </>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row } from '../../components/Common';
+import { useAuth } from '../../context/AuthContext';
+import { Routes } from '../../navigation/routeNames';
+import { spacing } from '../../theme/tokens';
+
+const BUTTON_STYLE = { size: 'small', shape: 'pill', grow: true };
+
+/** Links to the request and the job that the conversation concerns, and the offer to hire. */
+export function ConversationActions({ conversation }) {
+  const { t } = useTranslation('chat');
+  const { account } = useAuth();
+  const { navigate } = useNavigation();
+  const { role, request, activeJobId, providerId, isCounterpartReachable } = conversation;
+  const isCustomer = role === 'customer';
+
+  const hasRequest = request !== null && (isCustomer || request.state === 'open');
+  const canHire = isCustomer && !activeJobId && isCounterpartReachable && account.status === 'active';
+  if (!hasRequest && !activeJobId && !canHire) return null;
+
+  const openRequest = () =>
+    navigate(isCustomer ? Routes.RequestDetail : Routes.LeadDetail, { requestId: request.id });
+  const openJob = () => navigate(Routes.JobDetail, { jobId: activeJobId });
+  const hire = () => navigate(Routes.DirectHire, { providerId, serviceId: request?.service.id });
+
+  return (
+    <Row wrap style={styles.row}>
+      {hasRequest && (
+        <Button {...BUTTON_STYLE} variant="secondary" label={t('viewRequest')} onPress={openRequest} />
+      )}
+      {Boolean(activeJobId) && (
+        <Button {...BUTTON_STYLE} variant="secondary" label={t('viewJob')} onPress={openJob} />
+      )}
+      {canHire && <Button {...BUTTON_STYLE} label={t('hire')} onPress={hire} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});
