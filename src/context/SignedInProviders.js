@@ -1,3 +1,4 @@
+import { OutboxProvider } from './OutboxContext';
 import { SearchCenterProvider } from './SearchCenterContext';
 import { SocketProvider } from './SocketContext';
 
@@ -5,7 +6,9 @@ import { SocketProvider } from './SocketContext';
 export function SignedInProviders({ children }) {
   return (
     <SocketProvider>
-      <SearchCenterProvider>{children}</SearchCenterProvider>
+      <OutboxProvider>
+        <SearchCenterProvider>{children}</SearchCenterProvider>
+      </OutboxProvider>
     </SocketProvider>
   );
 }

@@ -1,7 +1,6 @@
 import { addMessages, EMPTY_HISTORY, hasSequenceGap } from '../services/chat/history';
 import { queryRoots } from './queryRoots';
 
-
 const ROOT = queryRoots.conversations;
 
 export const chatKeys = {
@@ -27,7 +26,9 @@ export function storeConversation(queryClient, conversation) {
 
 /** Searches the conversations that were opened or listed. */
 export function findCachedConversation(queryClient, predicate) {
-  const details = queryClient.getQueriesData({ queryKey: chatKeys.details }).map(([, data]) => data);
+  const details = queryClient
+    .getQueriesData({ queryKey: chatKeys.details })
+    .map(([, data]) => data);
   const pages = queryClient.getQueryData(chatKeys.list)?.pages ?? [];
   return [...details, ...pages.flatMap((page) => page.items)].filter(Boolean).find(predicate);
 }

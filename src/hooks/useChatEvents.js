@@ -3,7 +3,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { useSocketEvent } from '../context/SocketContext';
 import { advanceReadSequence } from '../services/chat/history';
-import { chatKeys, getCachedHistory, refetchQueries, storeMessage, updateHistory } from './chatCache';
+import {
+  chatKeys,
+  getCachedHistory,
+  refetchQueries,
+  storeMessage,
+  updateHistory,
+} from './chatCache';
 
 /** Applies the chat's live events to the query cache. */
 export function useChatEvents() {

@@ -57,5 +57,10 @@ export function useConversation({ conversationId, providerId, customerId, reques
   });
 
   const conversation = detailQuery.data ?? cachedConversation;
-  return { conversation, opening, pair: conversation ?? pair, query: id ? detailQuery : openingQuery };
+  return {
+    conversation,
+    opening,
+    pair: conversation ?? pair,
+    query: id ? detailQuery : openingQuery,
+  };
 }

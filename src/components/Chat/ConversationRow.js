@@ -63,7 +63,10 @@ function ConversationRowContent({ item, isCompact = false }) {
             </Text>
             {conversation?.isCounterpartVerified && <VerifiedBadge />}
           </Row>
-          <Text variant={isUnread ? 'tinyStrong' : 'tiny'} color={isUnread ? 'accent' : 'textSecondary'}>
+          <Text
+            variant={isUnread ? 'tinyStrong' : 'tiny'}
+            color={isUnread ? 'accent' : 'textSecondary'}
+          >
             {time}
           </Text>
         </Row>

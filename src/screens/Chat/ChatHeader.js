@@ -29,7 +29,8 @@ function ConversationHeader({ conversation }) {
   const { localizeText } = useFormat();
   const { counterpart, request, role, isCounterpartReachable } = conversation;
 
-  const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId: counterpart.id });
+  const openProfile = () =>
+    navigation.navigate(Routes.ProviderProfile, { providerId: counterpart.id });
   const hasProfile = role === 'customer' && isCounterpartReachable;
   const profileItem = { label: t('viewProfile'), icon: 'account-outline', onPress: openProfile };
 

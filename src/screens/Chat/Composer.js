@@ -48,7 +48,12 @@ export function Composer({ pairKey, onSend, onContactDetailsChange }) {
         </Text>
       )}
       <Row align="end">
-        <IconButton icon="camera-outline" color="accent" label={t('composer.addPhoto')} onPress={openPicker} />
+        <IconButton
+          icon="camera-outline"
+          color="accent"
+          label={t('composer.addPhoto')}
+          onPress={openPicker}
+        />
         <View style={styles.frame}>
           {/* An invisible copy of the text gives the frame its height. */}
           <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={styles.sizer}>

@@ -18,7 +18,8 @@ export function ConversationActions({ conversation }) {
   const isCustomer = role === 'customer';
 
   const hasRequest = request !== null && (isCustomer || request.state === 'open');
-  const canHire = isCustomer && !activeJobId && isCounterpartReachable && account.status === 'active';
+  const canHire =
+    isCustomer && !activeJobId && isCounterpartReachable && account.status === 'active';
   if (!hasRequest && !activeJobId && !canHire) return null;
 
   const openRequest = () =>
@@ -29,7 +30,12 @@ export function ConversationActions({ conversation }) {
   return (
     <Row wrap style={styles.row}>
       {hasRequest && (
-        <Button {...BUTTON_STYLE} variant="secondary" label={t('viewRequest')} onPress={openRequest} />
+        <Button
+          {...BUTTON_STYLE}
+          variant="secondary"
+          label={t('viewRequest')}
+          onPress={openRequest}
+        />
       )}
       {Boolean(activeJobId) && (
         <Button {...BUTTON_STYLE} variant="secondary" label={t('viewJob')} onPress={openJob} />

@@ -10,7 +10,10 @@ import { CONTROL_HEIGHT, spacing } from '../../theme/tokens';
 import { MessageActionSheet } from './MessageActionSheet';
 import { MessageRow } from './MessageRow';
 
-const VISIBLE_CONTENT_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const VISIBLE_CONTENT_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 
 const getRowId = (row) => row.id;
 const getRowType = (row) => (row.message.text === null ? 'photo' : 'text');
@@ -23,7 +26,9 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   const [selectedRow, setSelectedRow] = useState(null);
 
   const renderItem = useCallback(
-    ({ item }) => <MessageRow {...item} onOpenPhoto={setViewedPhotoUrl} onSelect={setSelectedRow} />,
+    ({ item }) => (
+      <MessageRow {...item} onOpenPhoto={setViewedPhotoUrl} onSelect={setSelectedRow} />
+    ),
     [],
   );
 
@@ -35,7 +40,9 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
     if (olderMessages.isPending) return <Spinner />;
     if (!hasOlder && !failedQuery) return null;
     const load = failedQuery ? () => failedQuery.refetch() : loadOlderMessages;
-    return <Button variant="text" size="small" icon="history" label={t('loadOlder')} onPress={load} />;
+    return (
+      <Button variant="text" size="small" icon="history" label={t('loadOlder')} onPress={load} />
+    );
   }
 
   return (

@@ -35,7 +35,12 @@ function MessageRowContent({ message, time, status, startsDay, onOpenPhoto, onSe
       )}
       <View style={status === 'received' ? styles.start : styles.end}>
         {message.text === null ? (
-          <MessagePhoto message={message} onOpen={onOpenPhoto} style={bubbleStyle} {...selectionProps} />
+          <MessagePhoto
+            message={message}
+            onOpen={onOpenPhoto}
+            style={bubbleStyle}
+            {...selectionProps}
+          />
         ) : (
           <Touchable role="none" style={[bubbleStyle, styles.text]} {...selectionProps}>
             <Text color={styleName === 'sent' ? 'onAccent' : 'text'}>{message.text}</Text>
@@ -63,5 +68,5 @@ const createStyles = ({ colors, radii, spacing }) => ({
     backgroundColor: colors.card,
   },
   sent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accent },
-  unsent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accentSoft },
+  unsent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accentTint },
 });

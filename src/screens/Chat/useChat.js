@@ -17,7 +17,7 @@ import { buildMessageRows } from './buildMessageRows';
 function useCounterpart({ conversation, params }) {
   const { t } = useTranslation('chat');
   const { providerId, customerId } = params;
-  const { data: profile } = useProvider(providerId, { enabled: false });
+  const { data: profile } = useProvider(conversation ? undefined : providerId);
   if (conversation) return conversation.counterpart;
   return {
     id: providerId ?? customerId,

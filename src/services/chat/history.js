@@ -52,7 +52,8 @@ function addNewestPage(history, { items, lastSequence, counterpartReadSequence }
 
 /** Ignores a page that no longer adjoins `history`, which was replaced during the request. */
 export function addOlderPage(history, page, before) {
-  if (page.revision !== history.revision || before !== history.messages[0]?.sequence) return history;
+  if (page.revision !== history.revision || before !== history.messages[0]?.sequence)
+    return history;
   return { ...addMessages(history, page.items), hasOlder: page.hasMore };
 }
 

@@ -26,7 +26,9 @@ export function getPairKey({ customerId, providerId }) {
 }
 
 export function findNextEntry(entries, pairKey) {
-  return entries.find(({ target, status }) => getPairKey(target) === pairKey && status !== 'refused');
+  return entries.find(
+    ({ target, status }) => getPairKey(target) === pairKey && status !== 'refused',
+  );
 }
 
 function getChanges(entry, action) {
