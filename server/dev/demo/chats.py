@@ -86,6 +86,8 @@ async def create_chats(context: DemoContext) -> None:
         .where(is_lead_of(provider.id), QuoteRequest.customer != context.get_user(DEMO_CUSTOMER))
         .options(joinedload(QuoteRequest.customer))
         .order_by(QuoteRequest.created_at)
+        # The two oldest leads are dismissed and declined.
+        .offset(2)
         .limit(len(entries["provider"]))
     )
     for lead, fields in zip(leads.all(), entries["provider"], strict=True):

@@ -5,6 +5,7 @@ from sqlalchemy import exists, select
 from civar.core.runtime import Runtime
 from civar.models.user import User
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_DOMAIN
+from dev.demo.chats import create_chats
 from dev.demo.context import DemoContext
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
@@ -24,6 +25,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_providers,
     create_avatars,
     create_portfolios,
+    create_chats,
     create_favorites,
 ]
 

@@ -1,0 +1,180 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { Routes } from '../../../src/navigation/routeNames';
+import { ChatScreen } from '../../../src/screens/Chat/ChatScreen';
+import { MessageStatus } from '../../../src/screens/Chat/MessageStatus';
+import { buildConversation, buildHistoryPage, buildMessage } from '../../support/chat';
+import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
+import { connectSocket, getSocket, receiveSocketEvent } from '../../support/mockSocket';
+import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
+
+// Each render of a row renders one MessageStatus, so its calls count the rows' renders.
+jest.mock('../../../src/screens/Chat/MessageStatus', () => ({
+  MessageStatus: jest.fn(jest.requireActual('../../../src/screens/Chat/MessageStatus').MessageStatus),
+}));
+
+const PATH = '/conversations/conversation-1';
+const WARNING = /looks like a phone number/;
+
+let storedMessages;
+
+async function renderChat(conversationOverrides) {
+  mockApi.onGet(PATH).reply(200, buildConversation(conversationOverrides));
+  mockApi.onPost(`${PATH}/read`).reply(204);
+  mockApi.onGet(`${PATH}/messages`).reply(({ params }) => {
+    const items = storedMessages.filter(({ sequence }) => sequence > (params?.after ?? 0));
+    return [200, buildHistoryPage(items, { lastSequence: storedMessages.length })];
+  });
+  await renderScreen(ChatScreen, { params: { conversationId: 'conversation-1' } });
+  await screen.findByText('Message 2');
+  await screen.findByText(/Mehmet Demir|Deleted user/);
+}
+
+const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const getRenderedTexts = () => MessageStatus.mock.calls.map(([{ message }]) => message.text);
+
+function sendText(text) {
+  typeText(text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+beforeEach(() => {
+  storedMessages = [buildMessage(1, { senderId: 'account-1' }), buildMessage(2)];
+});
+
+test('typing renders no message row', async () => {
+  await renderChat();
+  MessageStatus.mockClear();
+
+  typeText('0532');
+  typeText('0532 123 45 67');
+
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  expect(getRenderedTexts()).toEqual([]);
+});
+
+test('a new message renders only its own row', async () => {
+  await renderChat();
+  MessageStatus.mockClear();
+
+  await receiveSocketEvent('message:new', buildMessage(3));
+  await screen.findByText('Message 3');
+
+  expect(getRenderedTexts()).toEqual(['Message 3']);
+});
+
+test('a sequence gap fetches the missed message', async () => {
+  await renderChat();
+  storedMessages.push(buildMessage(3), buildMessage(4));
+
+  await receiveSocketEvent('message:new', buildMessage(4));
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
+});
+
+test('connecting fetches the messages that arrived meanwhile', async () => {
+  await renderChat();
+  storedMessages.push(buildMessage(3));
+
+  await connectSocket();
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
+});
+
+test('a visible unread message is marked as read', async () => {
+  await renderChat();
+
+  await receiveSocketEvent('message:new', buildMessage(3, { readAt: null }));
+
+  await waitFor(() => expect(getRequestBodies('post', `${PATH}/read`)).toEqual([{ sequence: 3 }]));
+});
+
+test("the counterpart's read event changes the ticks", async () => {
+  await renderChat();
+  const event = { conversationId: 'conversation-1', readerId: 'provider-1', sequence: 2 };
+
+  await receiveSocketEvent('message:read', event);
+
+  expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
+});
+
+test('a refused message shows the reason and can be deleted', async () => {
+  await renderChat();
+  await connectSocket();
+  getSocket().emitWithAck.mockResolvedValue({ error: buildErrorBody({ message: 'Unreachable.' }) });
+
+  sendText('Hello');
+  await screen.findByText('Not sent · Unreachable.');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  await waitFor(() => expect(screen.queryByText('Hello')).toBeNull());
+});
+
+test('a message with contact details is queued, and the warning stays', async () => {
+  await renderChat();
+
+  sendText('ali@example.com');
+  await screen.findByText('Waiting for connection');
+
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+test.each([
+  [2000, false],
+  [2001, true],
+])('with %i emoji, Send is disabled: %s', async (length, isDisabled) => {
+  await renderChat();
+
+  typeText('😀'.repeat(length));
+
+  expect(screen.getByRole('button', { name: 'Send', disabled: isDisabled })).toBeOnTheScreen();
+});
+
+test('a long press on a received message offers to report it', async () => {
+  await renderChat();
+
+  fireEvent(screen.getByText('Message 2'), 'longPress');
+  fireEvent.press(await screen.findByText('Report message'));
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.Report,
+    params: { targetType: 'message', targetId: 'message-2' },
+  });
+});
+
+test('"Hire this provider" opens the direct hire', async () => {
+  await renderChat();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Hire this provider' }));
+
+  expect(getCurrentRoute()).toEqual({ name: Routes.DirectHire, params: { providerId: 'provider-1' } });
+});
+
+test('the provider of a conversation is not offered to hire, whichever role is active', async () => {
+  await renderChat({ role: 'provider' });
+
+  expect(screen.queryByText('Hire this provider')).toBeNull();
+});
+
+test.each([
+  [/deleted their account/, { counterpart: { id: 'provider-1', displayName: null } }],
+  [/You blocked this person/, { isBlockedByViewer: true, isCounterpartReachable: false }],
+  [/can't be reached/, { isCounterpartReachable: false }],
+  [/once the customer replies/, { remainingMessageCount: 0 }],
+])('the notice %s replaces the composer', async (notice, overrides) => {
+  await renderChat(overrides);
+
+  expect(screen.getByText(notice)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('a first message can be queued offline', async () => {
+  onlineManager.setOnline(false);
+  await renderScreen(ChatScreen, { params: { providerId: 'provider-1' } });
+  await screen.findByText('Say hello');
+
+  sendText('Hello');
+
+  expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
+});
