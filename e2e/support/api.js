@@ -3,13 +3,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { API_URL } from './environment';
 
 /** Creates a client whose methods resolve to the response body and reject on an error status. */
-export function createApiClient(token) {
+export function createApiClient(token, apiUrl = API_URL) {
   // Each client stands for one phone, so that the suite does not share one sign-in rate limit.
   const clientAddress = `127.${randomBytes(3).join('.')}`;
 
   async function sendRequest(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(API_URL + path, {
+    const response = await fetch(apiUrl + path, {
       method,
       headers: {
         'Accept-Language': 'en',
@@ -39,20 +39,20 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-export async function fetchLastCode(email) {
+export async function fetchLastCode(email, apiUrl) {
   const query = new URLSearchParams({ email });
-  const { code } = await createApiClient().get(`/dev/mail/last-code?${query}`);
+  const { code } = await createApiClient(null, apiUrl).get(`/dev/mail/last-code?${query}`);
   return code;
 }
 
 /** Signs up a user. Returns the account's fields, its `token`, and an `api` client signed in as it. */
-export async function createUser({ displayName = 'Ayşe Kaya', roles = ['customer'] } = {}) {
+export async function createUser({ displayName = 'Ayşe Kaya', roles = ['customer'], apiUrl } = {}) {
   const email = generateEmail();
-  await createApiClient().post('/auth/code', { email });
-  const code = await fetchLastCode(email);
-  const { token } = await createApiClient().post('/auth/verify', { email, code });
+  await createApiClient(null, apiUrl).post('/auth/code', { email });
+  const code = await fetchLastCode(email, apiUrl);
+  const { token } = await createApiClient(null, apiUrl).post('/auth/verify', { email, code });
 
-  const api = createApiClient(token);
+  const api = createApiClient(token, apiUrl);
   const account = await api.patch('/me', { displayName, roles, locale: 'en', acceptTerms: true });
   return { ...account, token, api };
 }

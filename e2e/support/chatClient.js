@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addMessages,
-  EMPTY_HISTORY,
-  synchronizeHistory,
-} from '../../src/services/chat/history';
+import { addMessages, EMPTY_HISTORY, synchronizeHistory } from '../../src/services/chat/history';
 import { createOutbox } from '../../src/services/chat/outbox';
 import { createSocket, emitEvent } from '../../src/services/chat/socket';
 import { connectSocket } from './chat';
@@ -33,7 +29,8 @@ export function createChatClient({ apiUrl, user, conversation }) {
     storage: createMemoryStorage(),
     transport: {
       isConnected: () => socket.connected,
-      sendMessage: (payload) => emitEvent(socket, 'message:send', payload, ACKNOWLEDGEMENT_TIMEOUT_MS),
+      sendMessage: (payload) =>
+        emitEvent(socket, 'message:send', payload, ACKNOWLEDGEMENT_TIMEOUT_MS),
     },
   });
 
@@ -69,7 +66,9 @@ export function createChatClient({ apiUrl, user, conversation }) {
 
     async send(...texts) {
       const target = { conversationId, customerId, providerId };
-      await Promise.all(texts.map((text) => outbox.enqueue({ clientId: randomUUID(), target, text })));
+      await Promise.all(
+        texts.map((text) => outbox.enqueue({ clientId: randomUUID(), target, text })),
+      );
     },
 
     async close() {

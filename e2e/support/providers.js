@@ -14,9 +14,10 @@ export async function createProvider({
   displayName = 'Mehmet Demir',
   roles = ['provider'],
   serviceSlugs = ['leak-repair'],
+  apiUrl,
   ...profileFields
 }) {
-  const provider = await createUser({ displayName, roles });
+  const provider = await createUser({ displayName, roles, apiUrl });
   const services = await Promise.all(serviceSlugs.map(fetchService));
   const profile = await provider.api.put('/me/provider-profile', {
     baseLat: location.lat,

@@ -10,6 +10,7 @@ from dev.demo.context import DemoContext
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
+from dev.demo.quote_requests import create_quote_requests
 from dev.demo.search import create_favorites
 
 
@@ -25,6 +26,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_providers,
     create_avatars,
     create_portfolios,
+    create_quote_requests,
     create_chats,
     create_favorites,
 ]

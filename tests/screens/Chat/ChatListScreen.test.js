@@ -42,10 +42,17 @@ test('a new message moves its row up and renders no other row', async () => {
   await renderScreen(ChatListScreen);
   await screen.findByText('Elif Kaya');
   Avatar.mockClear();
-  const changes = { lastMessage: buildMessage(2), lastMessageAt: '2027-01-10T11:00:00Z', unreadCount: 1 };
+  const changes = {
+    lastMessage: buildMessage(2),
+    lastMessageAt: '2027-01-10T11:00:00Z',
+    unreadCount: 1,
+  };
   setConversations([buildConversation(changes), ELIF_CONVERSATION]);
 
-  await receiveSocketEvent('conversation:update', { conversationId: 'conversation-1', revision: 0 });
+  await receiveSocketEvent('conversation:update', {
+    conversationId: 'conversation-1',
+    revision: 0,
+  });
   await screen.findByRole('button', { name: /Message 2.*1 unread message/ });
 
   expect(Avatar.mock.calls.map(([{ user }]) => user.displayName)).toEqual(['Mehmet Demir']);

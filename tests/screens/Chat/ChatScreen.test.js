@@ -11,7 +11,9 @@ import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
 
 // Each render of a row renders one MessageStatus, so its calls count the rows' renders.
 jest.mock('../../../src/screens/Chat/MessageStatus', () => ({
-  MessageStatus: jest.fn(jest.requireActual('../../../src/screens/Chat/MessageStatus').MessageStatus),
+  MessageStatus: jest.fn(
+    jest.requireActual('../../../src/screens/Chat/MessageStatus').MessageStatus,
+  ),
 }));
 
 const PATH = '/conversations/conversation-1';
@@ -148,7 +150,10 @@ test('"Hire this provider" opens the direct hire', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Hire this provider' }));
 
-  expect(getCurrentRoute()).toEqual({ name: Routes.DirectHire, params: { providerId: 'provider-1' } });
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.DirectHire,
+    params: { providerId: 'provider-1' },
+  });
 });
 
 test('the provider of a conversation is not offered to hire, whichever role is active', async () => {

@@ -50,7 +50,9 @@ beforeEach(() => {
   transport = {
     isConnected: jest.fn(() => true),
     openConversation: jest.fn(async () => ({ id: 'opened' })),
-    uploadPhoto: jest.fn(async () => ({ url: `/photos/${transport.uploadPhoto.mock.calls.length}` })),
+    uploadPhoto: jest.fn(async () => ({
+      url: `/photos/${transport.uploadPhoto.mock.calls.length}`,
+    })),
     sendMessage: jest.fn(async () => {}),
   };
 });
