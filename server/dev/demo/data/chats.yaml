@@ -18,7 +18,7 @@ customer:
       - [customer, 1650, "Merhaba, fiyata cam silme de dahil mi?"]
       - [provider, 1610, "Merhaba, camlar ve balkon dahil. Malzemeleri de ben getiriyorum."]
       - [customer, 1600, "Evde bir kedim var, sorun olur mu?"]
-      - [provider, 95, "Hiç sorun değil, benim de iki kedim var 🙂"]
+      - [provider, 95, "Hiç sorun değil, benim de iki kedim var."]
   - service: boiler-service
     provider_index: 1
     messages:
@@ -37,4 +37,4 @@ provider:
       - [customer, 130, "Kolay gelsin, gelip bakmak için ücret alıyor musunuz?"]
       - [provider, 118, "Teşekkürler, keşif ücretsiz. Fiyatı işe başlamadan netleştiriyoruz."]
       - [customer, 110, "Çok iyi, teklifinizi bekliyorum."]
-      - [provider, 104, "Bugün içinde gönderiyorum 👍"]
+      - [provider, 104, "Bugün içinde gönderiyorum."]
