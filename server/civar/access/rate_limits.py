@@ -46,6 +46,9 @@ PHOTO_LIMIT = RateLimit(
 REPORT_LIMIT = RateLimit(
     "report", 50, HOUR, LocalizedText(tr="saatte {count} şikâyet", en="{count} reports an hour")
 )
+EXPORT_LIMIT = RateLimit(
+    "export", 10, HOUR, LocalizedText(tr="saatte {count} indirme", en="{count} downloads an hour")
+)
 CLIENT_CODE_LIMIT = RateLimit(
     "client_code",
     300,
