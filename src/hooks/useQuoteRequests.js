@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   cancelQuoteRequest,
@@ -27,8 +27,21 @@ export function useQuoteRequest(requestId) {
   });
 }
 
+/**
+ * After a timeout, the server may have stored a first attempt, which it then returns for the same
+ * `clientId`. Changes that the customer made since are applied as an edit.
+ */
+async function postLatestContent({ clientId, serviceId, providerId, ...content }) {
+  const stored = await createQuoteRequest({ clientId, serviceId, providerId, ...content });
+  const isOutdated = Object.keys(content).some(
+    (name) => hashKey([stored[name]]) !== hashKey([content[name]]),
+  );
+  const canEdit = stored.allowedActions.includes('edit');
+  return isOutdated && canEdit ? updateQuoteRequest(stored.id, content) : stored;
+}
+
 export function useCreateQuoteRequest() {
-  return useMutation({ mutationFn: createQuoteRequest, meta });
+  return useMutation({ mutationFn: postLatestContent, meta });
 }
 
 export function useUpdateQuoteRequest(requestId) {

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
-import { formatPlaceName } from '../../utils/placeName';
 import { Card, Divider, InfoRow, Text } from '../Common';
 import { PhotoStrip } from '../Photos/PhotoStrip';
 import { AnswerList } from './AnswerList';
+import { formatAddress } from './formatAddress';
 
 /** What the customer asked for. `quoteRequest` is a request or a lead; a lead has no `address`. */
 export function RequestDetails({ quoteRequest }) {
   const { t } = useTranslation('requests');
   const { formatDateRange, formatPrice } = useFormat();
-  const { address, answerDetails, budgetTry, dateFrom, dateTo } = quoteRequest;
+  const { answerDetails, budgetTry, dateFrom, dateTo } = quoteRequest;
 
   return (
     <Card>
@@ -27,7 +27,7 @@ export function RequestDetails({ quoteRequest }) {
       <InfoRow
         icon="map-marker-outline"
         label={t('details.location')}
-        text={[address, formatPlaceName(quoteRequest)].filter(Boolean).join('\n')}
+        text={formatAddress(quoteRequest)}
       />
       <InfoRow
         icon="wallet-outline"

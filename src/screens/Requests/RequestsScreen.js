@@ -1,13 +1,39 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, Text } from '../../components/Common';
+import { LargeHeader, Screen, SegmentedControl } from '../../components/Common';
+import { JobList } from '../../components/Jobs/JobList';
+import { spacing } from '../../theme/tokens';
+import { RequestList } from './RequestList';
 
-export function RequestsScreen() {
-  const { t } = useTranslation('navigation');
+const SEGMENTS = ['requests', 'jobs'];
+
+/** The segment and the filter are route params, so that other screens can choose them. */
+export function RequestsScreen({ navigation, route }) {
+  const { t } = useTranslation('requests');
+  const segment = route.params?.segment === 'jobs' ? 'jobs' : 'requests';
 
   return (
-    <Screen>
-      <Text variant="display">{t('tabs.requests')}</Text>
+    <Screen scroll={false} header={<LargeHeader title={t('title')} />}>
+      <View style={styles.segments}>
+        <SegmentedControl
+          options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
+      </View>
+      {segment === 'jobs' ? (
+        <JobList role="customer" />
+      ) : (
+        <RequestList
+          filter={route.params?.filter}
+          onFilterChange={(filter) => navigation.setParams({ filter })}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { useApiForm } from '../../components/Form';
+import { useService } from '../../hooks/useCatalog';
+import { buildRequestContent } from './formValues';
+import { buildStepSchema, findIncompleteStep, FORM_FIELD_NAMES, STEPS } from './wizardSteps';
+
+/**
+ * One form across all steps. `form.submit` validates the current step and then advances; on the
+ * review step it calls `onSubmit(content, form)`.
+ */
+export function useWizardForm({ initialValues, initialStep, onSubmit }) {
+  const [step, setStep] = useState(initialStep);
+  // True after a jump from the review step, so that Continue returns there.
+  const [isRevising, setIsRevising] = useState(false);
+  const [serviceId, setServiceId] = useState(initialValues.serviceId);
+  const serviceQuery = useService(serviceId);
+  const questions = serviceQuery.data?.questions ?? [];
+
+  const form = useApiForm({
+    schema: buildStepSchema(step, questions),
+    defaultValues: initialValues,
+    fieldNames: FORM_FIELD_NAMES,
+    onSubmit: (values) =>
+      step === 'review'
+        ? onSubmit(buildRequestContent(values), form)
+        : openStep(isRevising ? 'review' : STEPS[STEPS.indexOf(step) + 1]),
+  });
+
+  function openStep(nextStep) {
+    form.clearErrors();
+    setIsRevising(false);
+    setStep(nextStep);
+  }
+
+  function reviseStep(revisedStep) {
+    setIsRevising(true);
+    setStep(revisedStep);
+  }
+
+  function selectService(service) {
+    if (service.id !== serviceId) {
+      setServiceId(service.id);
+      form.reset({ ...form.getValues(), clientId: randomUUID(), serviceId: service.id, answers: {} });
+    }
+    openStep('questions');
+  }
+
+  // A resumed draft's dates may have passed, and the server may refuse a field of any step.
+  const { errors } = form.formState;
+  if (step === 'review' && serviceQuery.data) {
+    const incompleteStep = findIncompleteStep({ values: form.getValues(), errors, questions });
+    if (incompleteStep) reviseStep(incompleteStep);
+  }
+
+  return { form, serviceQuery, step, isRevising, openStep, reviseStep, selectService };
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ProviderIdentity, Row, Stack, Tag, Text } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
+import { Routes } from '../../navigation/routeNames';
+import { QuoteLabels } from './QuoteLabels';
+
+function QuoteTags({ quote: { state, version, durationText, includesMaterials, labels } }) {
+  const { t } = useTranslation('requests');
+  return (
+    <Row wrap gap="xs">
+      {state === 'accepted' && (
+        <Tag label={t('quote.states.accepted')} tone="success" icon="check" />
+      )}
+      {state === 'declined' && <Tag label={t('quote.states.declined')} tone="error" />}
+      {state === 'sent' && version > 1 && <Tag label={t('quote.updated')} tone="warning" hasDot />}
+      <Tag label={durationText} icon="clock-outline" />
+      {includesMaterials === true && <Tag label={t('quote.materialsIncluded')} tone="success" />}
+      {includesMaterials === false && <Tag label={t('quote.materialsExcluded')} />}
+      <QuoteLabels labels={labels} />
+    </Row>
+  );
+}
+
+/** `decisions` is the result of `useQuoteDecisions`. */
+export function QuoteCard({ quote, decisions }) {
+  const { t } = useTranslation('requests');
+  const navigation = useNavigation();
+  const { formatDisplayName, formatDistance, formatPrice } = useFormat();
+  const { id, requestId, provider, priceType, distanceKm, allowedActions } = quote;
+  const isDeclined = quote.state === 'declined';
+  const isDeleted = provider.displayName === null;
+
+  const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId: provider.id });
+  const openChat = () => navigation.navigate(Routes.Chat, { providerId: provider.id, requestId });
+
+  const price = (
+    <Stack gap="none" align="end">
+      <Text variant="title" color={isDeclined ? 'textSecondary' : 'text'}>
+        {formatPrice(quote.priceTry)}
+      </Text>
+      {priceType && (
+        <Text variant="tiny" color="textSecondary">
+          {t(`quote.priceTypes.${priceType}`)}
+        </Text>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Card role="group" aria-label={t('quote.label', { name: formatDisplayName(provider) })}>
+      <ProviderIdentity
+        provider={provider}
+        detail={distanceKm !== null && formatDistance(distanceKm)}
+        onPress={isDeleted ? undefined : openProfile}
+        trailing={price}
+      />
+      {Boolean(quote.message) && (
+        <Text variant="caption" color={isDeclined ? 'textSecondary' : 'text'}>
+          {quote.message}
+        </Text>
+      )}
+      <QuoteTags quote={quote} />
+      {!isDeclined && !isDeleted && (
+        <Row wrap>
+          {allowedActions.includes('decline') && (
+            <Button
+              grow
+              label={t('decline.action')}
+              variant="secondary"
+              size="small"
+              isBusy={decisions.decliningId === id}
+              disabled={decisions.isPending}
+              onPress={() => decisions.confirmDecline(quote)}
+            />
+          )}
+          <Button
+            grow
+            label={t('quote.chat')}
+            variant="secondary"
+            size="small"
+            icon="chat-outline"
+            onPress={openChat}
+          />
+          {allowedActions.includes('accept') && (
+            <Button
+              grow
+              label={t('accept.action')}
+              size="small"
+              isBusy={decisions.acceptingId === id}
+              disabled={decisions.isPending}
+              onPress={() => decisions.confirmAccept(quote)}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
