@@ -52,9 +52,9 @@ export function useSnackbar() {
 }
 
 /**
- * Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive, alternative })`,
- * which resolves to true only for the confirm button. `alternative` is an optional third action,
- * `{ label, onPress }`.
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel, hasCancelButton, isDestructive,
+ * alternative })`, which resolves to true only for the confirm button. `alternative` is an optional
+ * third action, `{ label, onPress }`.
  */
 export function useConfirm() {
   return useContext(FeedbackContext).confirm;

@@ -30,6 +30,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  hasCancelButton = true,
   alternative,
   onClose,
 }) {
@@ -63,7 +64,9 @@ export function ConfirmDialog({
               {alternative && (
                 <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />
               )}
-              <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={cancel} />
+              {hasCancelButton && (
+                <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={cancel} />
+              )}
             </Stack>
           </ScrollView>
         </View>

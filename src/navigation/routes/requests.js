@@ -6,5 +6,9 @@ import { Routes } from '../routeNames';
 export const requestsRoutes = [
   { name: Routes.RequestWizard, component: RequestWizardScreen, path: 'request-wizard' },
   { name: Routes.RequestDetail, component: RequestDetailScreen, path: 'requests/:requestId' },
-  { name: Routes.CompareQuotes, component: CompareQuotesScreen, path: 'requests/:requestId/compare' },
+  {
+    name: Routes.CompareQuotes,
+    component: CompareQuotesScreen,
+    path: 'requests/:requestId/compare',
+  },
 ];

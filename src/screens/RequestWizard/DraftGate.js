@@ -59,11 +59,7 @@ export function DraftGate({ createDraft }) {
 
   const footer = (
     <>
-      <Button
-        label={t('draft.resume')}
-        isBusy={status === 'resuming'}
-        onPress={resumeDraft}
-      />
+      <Button label={t('draft.resume')} isBusy={status === 'resuming'} onPress={resumeDraft} />
       <Button
         label={t('draft.discard')}
         variant="destructiveText"

@@ -25,7 +25,13 @@ export function NewRequestWizard({ draft }) {
     const { clientId, serviceId, providerId } = getValues();
     const photoUrls = await renewPhotoUrls(content.photoUrls);
     setValue('photoUrls', photoUrls);
-    await createQuoteRequest.mutateAsync({ ...content, photoUrls, clientId, serviceId, providerId });
+    await createQuoteRequest.mutateAsync({
+      ...content,
+      photoUrls,
+      clientId,
+      serviceId,
+      providerId,
+    });
 
     await closeDraft();
     await removePhotoCopies([...new Set([...content.photoUrls, ...photoUrls])]);

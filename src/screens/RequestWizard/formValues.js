@@ -56,7 +56,14 @@ export function hasEnteredDetails({ answers, description }) {
 }
 
 /** Converts the review step's parsed values to a `QuoteRequestUpdate`. */
-export function buildRequestContent({ answers, description, photoUrls, location, dates, budgetTry }) {
+export function buildRequestContent({
+  answers,
+  description,
+  photoUrls,
+  location,
+  dates,
+  budgetTry,
+}) {
   return {
     answers: Object.fromEntries(Object.entries(answers).filter(([, value]) => value !== null)),
     description,

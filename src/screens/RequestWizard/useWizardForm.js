@@ -42,7 +42,12 @@ export function useWizardForm({ initialValues, initialStep, onSubmit }) {
   function selectService(service) {
     if (service.id !== serviceId) {
       setServiceId(service.id);
-      form.reset({ ...form.getValues(), clientId: randomUUID(), serviceId: service.id, answers: {} });
+      form.reset({
+        ...form.getValues(),
+        clientId: randomUUID(),
+        serviceId: service.id,
+        answers: {},
+      });
     }
     openStep('questions');
   }

@@ -61,7 +61,9 @@ const datesSchema = z
 export function buildStepSchema(step, questions) {
   const schema = z.object({
     serviceId: buildChoiceSchema(),
-    answers: z.object(Object.fromEntries(questions.map((question) => [question.id, buildAnswerSchema(question)]))),
+    answers: z.object(
+      Object.fromEntries(questions.map((question) => [question.id, buildAnswerSchema(question)])),
+    ),
     description: buildTextSchema(limits.description),
     photoUrls: photoUrlsSchema,
     location: buildLocationSchema(buildTextSchema(limits.address)),

@@ -41,7 +41,8 @@ const Value = (props) => <Text variant="label" align="center" {...props} />;
 function useComparisonRows() {
   const { t } = useTranslation('requests');
   const { formatDistance, formatNumber, formatPercent, formatPrice } = useFormat();
-  const renderLabel = ({ labels }, name) => labels.includes(name) && <QuoteLabels labels={[name]} />;
+  const renderLabel = ({ labels }, name) =>
+    labels.includes(name) && <QuoteLabels labels={[name]} />;
 
   return {
     price: (quote) => (
@@ -57,7 +58,10 @@ function useComparisonRows() {
     ),
     rating: (quote) => (
       <>
-        <RatingLabel ratingAvg={quote.provider.ratingAvg} ratingCount={quote.provider.ratingCount} />
+        <RatingLabel
+          ratingAvg={quote.provider.ratingAvg}
+          ratingCount={quote.provider.ratingCount}
+        />
         {renderLabel(quote, 'topRated')}
       </>
     ),

@@ -32,7 +32,8 @@ export function QuoteCard({ quote, decisions }) {
   const isDeclined = quote.state === 'declined';
   const isDeleted = provider.displayName === null;
 
-  const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId: provider.id });
+  const openProfile = () =>
+    navigation.navigate(Routes.ProviderProfile, { providerId: provider.id });
   const openChat = () => navigation.navigate(Routes.Chat, { providerId: provider.id, requestId });
 
   const price = (

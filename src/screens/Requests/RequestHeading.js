@@ -24,7 +24,10 @@ export function RequestHeading({ quoteRequest, variant = 'heading' }) {
       <ArtworkTile name={service.artwork} size={52} />
       <TitleBlock
         title={localizeText(service.name)}
-        subtitle={joinDetails([formatDistrictName(quoteRequest), formatDateRange(dateFrom, dateTo)])}
+        subtitle={joinDetails([
+          formatDistrictName(quoteRequest),
+          formatDateRange(dateFrom, dateTo),
+        ])}
         variant={variant}
       />
       <Stack gap="xs" align="end">

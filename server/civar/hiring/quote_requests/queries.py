@@ -91,7 +91,7 @@ async def get_quote_request(
     )
     is_invited = and_(
         ProviderProfile.user_id == QuoteRequest.invited_provider_id,
-        is_reachable(QuoteRequest.invited_provider_id, customer.id),
+        is_reachable(ProviderProfile.user_id, customer.id),
     )
     result = await session.execute(
         select_own_quote_request(customer.id, request_id)

@@ -6,10 +6,18 @@ import { InvitedProviderNotice } from '../InvitedProviderNotice';
 
 function QuestionField({ control, question: { id, type, text, options, unit } }) {
   const { localizeText } = useFormat();
-  const props = { control, name: `answers.${id}`, label: localizeText(text), labelVariant: 'title' };
+  const props = {
+    control,
+    name: `answers.${id}`,
+    label: localizeText(text),
+    labelVariant: 'title',
+  };
 
   if (type === 'choice') {
-    const choices = options.map((option) => ({ value: option.id, label: localizeText(option.text) }));
+    const choices = options.map((option) => ({
+      value: option.id,
+      label: localizeText(option.text),
+    }));
     return <ChoiceField {...props} options={choices} />;
   }
   if (type === 'text') return <TextField {...props} isOptional />;

@@ -58,16 +58,16 @@ export function ScheduleStep({ form, service }) {
 
   return (
     <Stack gap="xxl">
-<Stack>
-      <LocationField
-        control={form.control}
-        name="location"
-        label={t('schedule.where')}
-        labelVariant="title"
-        addressProps={{ hint: t('schedule.addressHint'), isOptional: true }}
-      />
-<CoverageBanner control={form.control} />
-</Stack>
+      <Stack>
+        <LocationField
+          control={form.control}
+          name="location"
+          label={t('schedule.where')}
+          labelVariant="title"
+          addressProps={{ hint: t('schedule.addressHint'), isOptional: true }}
+        />
+        <CoverageBanner control={form.control} />
+      </Stack>
       <Stack>
         <Text variant="title" role="heading">
           {t('schedule.when')}
