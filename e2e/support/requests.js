@@ -1,26 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
+import { fetchService } from './providers';
+
 export const REQUEST_ADDRESS = 'Moda Cad. No: 12 D: 5';
 export const REQUEST_DESCRIPTION = 'The pipe under the sink leaks.';
-
-/** Returns the service with the given `slug`, including its questions. */
-export async function fetchService(user, slug) {
-  const { items } = await user.api.get('/services');
-  return user.api.get(`/services/${items.find((service) => service.slug === slug).id}`);
-}
 
 /** Posts a request at `location`. `bodyOverrides` have the API's field names. */
 export async function createQuoteRequest(
   customer,
   { location, serviceSlug = 'leak-repair', ...bodyOverrides },
 ) {
-  const service = await fetchService(customer, serviceSlug);
+  const { id: serviceId } = await fetchService(serviceSlug);
+  const service = await customer.api.get(`/services/${serviceId}`);
   const choiceQuestions = service.questions.filter((question) => question.type === 'choice');
   // The Swedish locale formats dates as YYYY-MM-DD.
   const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Istanbul' });
   return customer.api.post('/requests', {
     clientId: randomUUID(),
-    serviceId: service.id,
+    serviceId,
     answers: Object.fromEntries(choiceQuestions.map(({ id, options }) => [id, options[0].id])),
     description: REQUEST_DESCRIPTION,
     lat: location.lat,

@@ -7,3 +7,8 @@ def list_notifications(user):
 
 def count_unread_notifications(user):
     return read_json(user.get("/notifications/unread-count"))["count"]
+
+
+def list_notification_types(user):
+    """Newest first."""
+    return [notification["type"] for notification in list_notifications(user)]

@@ -5,9 +5,13 @@ import time_machine
 
 from civar.core.clock import get_today
 from tests.builders.accounts import create_customer
-from tests.builders.photos import upload_photo
 from tests.builders.catalog import get_service_id
-from tests.builders.quote_requests import build_required_answers, create_quote_request, post_quote_request
+from tests.builders.photos import upload_photo
+from tests.builders.quote_requests import (
+    build_required_answers,
+    create_quote_request,
+    post_quote_request,
+)
 from tests.harness import read_json
 
 CHOICE_ANSWERS = {"leak_location": "kitchen", "is_water_shut_off": "yes"}
