@@ -16,12 +16,14 @@ from sqlalchemy import (
     Integer,
     Row,
     Select,
+    Subquery,
     Uuid,
     any_,
     bindparam,
     cast,
     func,
     literal_column,
+    null,
     select,
     true,
     tuple_,
@@ -41,7 +43,7 @@ from civar.search.listings import PROFILE_COLUMNS, select_listings
 from civar.search.schemas import SearchFilters
 
 CENTER = func.cube(bindparam("center", type_=ARRAY(Double)))
-CHORD_KM = ProviderProfile.search_position.op("<->", return_type=Double)(CENTER)
+CHORD_KM = ProviderProfile.search_position.op("<->", return_type=Double)(CENTER).label("chord_km")
 MAX_CHORD_KM = bindparam("max_chord_km", type_=Double)
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
@@ -57,48 +59,56 @@ class StatementShape(NamedTuple):
     has_cursor: bool
 
 
-def list_conditions(shape: StatementShape) -> list[ColumnElement[bool]]:
+def build_index_scan(shape: StatementShape) -> Subquery:
+    """Select profiles in order of distance, with only the conditions that the index serves."""
     bounding_cube = func.cube_enlarge(CENTER, MAX_CHORD_KM, literal_column("3"))
-    conditions = [
-        ProviderProfile.is_listed.expression,
-        ProviderProfile.search_position.bool_op("<@")(bounding_cube),
-        CHORD_KM <= MAX_CHORD_KM,
-        ProviderProfile.user_id != VIEWER_ID,
-        is_unblocked(ProviderProfile.user_id, VIEWER_ID),
-    ]
+    statement = select(*PROFILE_COLUMNS, CHORD_KM).where(
+        ProviderProfile.is_listed, ProviderProfile.search_position.bool_op("<@")(bounding_cube)
+    )
     # The index serves a condition only if the parameter has exactly the column's type.
     if shape.has_catalog_filter:
         numbers = bindparam("catalog_numbers", type_=ARRAY(Integer))
-        conditions.append(ProviderProfile.catalog_numbers.contains(numbers))
+        statement = statement.where(ProviderProfile.catalog_numbers.contains(numbers))
     if shape.has_min_rating:
-        conditions.append(ProviderProfile.search_rating >= cast(bindparam("min_rating"), REAL))
+        min_rating = cast(bindparam("min_rating"), REAL)
+        statement = statement.where(ProviderProfile.search_rating >= min_rating)
     if shape.requires_availability:
         # PostgreSQL 15 simplifies `= true` to the bare column, which GiST then does not serve.
-        conditions.append(ProviderProfile.available_now.bool_op(">=")(true()))
+        statement = statement.where(ProviderProfile.available_now.bool_op(">=")(true()))
+    # The planner has no statistics for `<@`, expects a few rows in all of İstanbul, and would read
+    # and sort them all. Under a limit that it cannot evaluate, it picks the plan that starts
+    # fastest, which is the ordered scan. The value is null, so this limits nothing.
+    opaque_limit = select(cast(null(), Integer)).scalar_subquery()
+    return statement.order_by(CHORD_KM).limit(opaque_limit).subquery("scan")
+
+
+def list_row_conditions(shape: StatementShape, scan: Subquery) -> list[ColumnElement[bool]]:
+    conditions = [
+        scan.c.chord_km <= MAX_CHORD_KM,
+        scan.c.user_id != VIEWER_ID,
+        # `IS TRUE` keeps this a filter. As an anti join it could lose the order and need a sort.
+        is_unblocked(scan.c.user_id, VIEWER_ID).is_(true()),
+    ]
     if shape.requires_coverage:
-        distance_km = build_distance_km_expression(
-            ProviderProfile.public_lat,
-            ProviderProfile.public_lng,
-            bindparam("lat", type_=Double),
-            bindparam("lng", type_=Double),
-        )
-        conditions.append(distance_km <= ProviderProfile.radius_km)
+        lat, lng = bindparam("lat", type_=Double), bindparam("lng", type_=Double)
+        distance_km = build_distance_km_expression(scan.c.public_lat, scan.c.public_lng, lat, lng)
+        conditions.append(distance_km <= scan.c.radius_km)
     if shape.has_cursor:
         boundary = tuple_(bindparam("after_km", type_=Double), bindparam("after_id", type_=Uuid))
-        conditions.append(tuple_(CHORD_KM, ProviderProfile.user_id) > boundary)
+        conditions.append(tuple_(scan.c.chord_km, scan.c.user_id) > boundary)
     return conditions
 
 
 @cache
 def build_statement(shape: StatementShape) -> Select[*tuple[Any, ...]]:
-    # A literal, because a generic plan assumes that a bound limit fetches a tenth of the rows.
+    # A literal, so that a generic plan knows the row count and joins through the primary keys.
     row_limit = literal_column(str(shape.row_limit), Integer)
-    chord_km = CHORD_KM.label("chord_km")
+    scan = build_index_scan(shape)
     # The index orders by distance alone, so fetch the ties too and order those by id afterwards.
     nearest = (
-        select(*PROFILE_COLUMNS, chord_km)
-        .where(*list_conditions(shape))
-        .order_by(chord_km)
+        select(scan)
+        .where(*list_row_conditions(shape, scan))
+        .order_by(scan.c.chord_km)
         .fetch(row_limit, with_ties=True)
         .subquery("nearest")
     )
