@@ -7,6 +7,8 @@ from civar.models.user import User
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_DOMAIN
 from dev.demo.chats import create_chats
 from dev.demo.context import DemoContext
+from dev.demo.job_history import create_job_history
+from dev.demo.jobs import create_jobs
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
@@ -26,6 +28,8 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_providers,
     create_avatars,
     create_portfolios,
+    create_job_history,
+    create_jobs,
     create_quote_requests,
     create_chats,
     create_favorites,

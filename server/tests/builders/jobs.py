@@ -1,4 +1,8 @@
+from datetime import timedelta
+
+from civar.core.clock import get_now
 from tests.builders.catalog import get_service_id
+from tests.builders.notifications import list_notifications
 from tests.builders.quote_requests import create_quote_request
 from tests.builders.quotes import accept_quote, create_quote
 from tests.harness import read_json
@@ -57,3 +61,27 @@ def post_reply(provider, review, *, text="Thank you."):
 
 def list_reviews(viewer, provider):
     return read_json(viewer.get(f"/providers/{provider.id}/reviews"))["items"]
+
+
+def get_own_profile(provider):
+    return read_json(provider.get("/me/provider-profile"))
+
+
+def list_job_notifications(user, job):
+    """Return the types of `user`'s notifications about `job`, oldest first."""
+    notifications = reversed(list_notifications(user))
+    return [each["type"] for each in notifications if each["targetId"] == job["id"]]
+
+
+def put_appointment(user, job, *, days_ahead=2):
+    appointment_at = get_now().replace(second=0, microsecond=0) + timedelta(days=days_ahead)
+    body = {"appointmentAt": appointment_at.isoformat()}
+    return user.put(f"/jobs/{job['id']}/appointment", json=body)
+
+
+def put_paid_price(customer, job, paid_price_try=1500):
+    return customer.put(f"/jobs/{job['id']}/paid-price", json={"paidPriceTry": paid_price_try})
+
+
+def post_price_decision(customer, price_change, decision):
+    return customer.post(f"/price-changes/{price_change['id']}/{decision}")
