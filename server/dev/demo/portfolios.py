@@ -19,6 +19,11 @@ CERTIFICATION_WEIGHTS = {
     CertificationState.REJECTED: 1,
     None: 47,
 }
+CERTIFICATION_AGES_DAYS = {
+    CertificationState.VERIFIED: 3,
+    CertificationState.PENDING: 4,
+    CertificationState.REJECTED: 60,
+}
 
 
 def add_item(
@@ -53,7 +58,7 @@ def add_project(
 def add_certification(
     context: DemoContext, profile: ProviderProfile, title: str, state: CertificationState
 ) -> None:
-    item = add_item(context, profile, title, age_days=2 if state == "pending" else 60)
+    item = add_item(context, profile, title, age_days=CERTIFICATION_AGES_DAYS[state])
     item.certification_state = state
     item.document_photo_id = add_attached_photo(
         context, profile.user, draw_document_image(), AttachmentType.CERTIFICATION_DOCUMENT, item.id
@@ -65,7 +70,7 @@ def add_trade_portfolio(context: DemoContext, profile: ProviderProfile) -> None:
     service = catalog.services[profile.services[0].service_id]
     trade = TRADES[catalog.categories[service.category_id].slug]
     if context.random.random() < 0.8:
-        add_project(context, profile, trade.project, [service.artwork], age_days=30)
+        add_project(context, profile, trade.project, [service.artwork], age_days=2)
     [state] = context.random.choices([*CERTIFICATION_WEIGHTS], [*CERTIFICATION_WEIGHTS.values()])
     if state:
         add_certification(context, profile, trade.certificate, state)
