@@ -29,7 +29,14 @@ const SHARED_FIELDS = {
 
 export function buildOwnProfile(overrides) {
   const privateFields = { baseLat: 40.9876, baseLng: 29.0312, baseAddress: 'Moda Cd. 12' };
-  return { ...SHARED_FIELDS, ...privateFields, phone: null, showPhone: false, ...overrides };
+  return {
+    ...SHARED_FIELDS,
+    ...privateFields,
+    phone: null,
+    formattedPhone: null,
+    showPhone: false,
+    ...overrides,
+  };
 }
 
 export function buildPublicProfile(overrides) {

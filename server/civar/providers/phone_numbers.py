@@ -23,3 +23,8 @@ def normalize_phone_number(text: str | None) -> str | None:
     if not phonenumbers.is_valid_number(number):
         raise InvalidValueError(INVALID_PHONE)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def format_phone_number(e164_number: str) -> str:
+    """Return the number as it is dialed in Turkey, such as "0532 123 45 67"."""
+    return phonenumbers.format_out_of_country_calling_number(phonenumbers.parse(e164_number), "TR")

@@ -84,6 +84,7 @@ class SharedProfileFields(ProviderSummary):
 
 class OwnProviderProfile(SharedProfileFields):
     phone: str | None
+    formatted_phone: str | None
     show_phone: bool
     base_lat: float
     base_lng: float

@@ -5,6 +5,7 @@ from typing import Any
 from civar.accounts.summaries import summarize_provider
 from civar.catalog.service import summarize_service
 from civar.models.provider import ProviderProfile
+from civar.providers.phone_numbers import format_phone_number
 from civar.providers.schemas import OfferedService, OwnProviderProfile
 from civar.providers.weekly_hours import get_opening_status
 
@@ -37,6 +38,7 @@ def build_own_profile(profile: ProviderProfile) -> OwnProviderProfile:
     return OwnProviderProfile(
         **collect_shared_fields(profile),
         phone=profile.phone,
+        formatted_phone=profile.phone and format_phone_number(profile.phone),
         show_phone=profile.show_phone,
         base_lat=profile.base_lat,
         base_lng=profile.base_lng,

@@ -86,6 +86,13 @@ def test_typed_phone_is_stored_in_e164(new_provider, typed_phone, expected_phone
     assert read_json(save_profile(new_provider, phone=typed_phone))["phone"] == expected_phone
 
 
+@pytest.mark.parametrize("phone", ["+905321234567", "+902163456789", "+4915123456789"])
+def test_saving_the_formatted_phone_keeps_the_number(new_provider, phone):
+    formatted_phone = read_json(save_profile(new_provider, phone=phone))["formattedPhone"]
+
+    assert read_json(save_profile(new_provider, phone=formatted_phone))["phone"] == phone
+
+
 @pytest.mark.parametrize(
     ("overrides", "field_name"),
     [

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton, Row, Sheet } from '../../components/Common';
-import { useAdapters } from '../../context/AdaptersContext';
-import { useSnackbar } from '../../context/FeedbackContext';
+import { useDial } from '../../hooks/useDial';
 import { Routes } from '../../navigation/routeNames';
 import { ServiceRows } from './ServiceRows';
 
@@ -16,17 +15,10 @@ const MIN_WIDTH_FOR_MESSAGE_LABEL = 375;
 export function ContactActions({ provider, serviceId, onRequestQuote }) {
   const { t } = useTranslation('providerProfile');
   const navigation = useNavigation();
-  const { systemLinks } = useAdapters();
-  const showSnackbar = useSnackbar();
+  const dial = useDial();
   const { width, fontScale } = useWindowDimensions();
   const [isChoosingService, setIsChoosingService] = useState(false);
   const { phone, services } = provider;
-
-  function callProvider() {
-    systemLinks
-      .dial(phone)
-      .catch(() => showSnackbar(t('callFailed', { phone }), { tone: 'error' }));
-  }
 
   function startRequest() {
     const serviceIds = services.map(({ service }) => service.id);
@@ -53,7 +45,7 @@ export function ContactActions({ provider, serviceId, onRequestQuote }) {
         <IconButton
           icon="phone-outline"
           label={t('call')}
-          onPress={callProvider}
+          onPress={() => dial(phone)}
           {...squareProps}
         />
       )}

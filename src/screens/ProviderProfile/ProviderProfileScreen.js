@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Section, Text } from '../../components/Common';
+import { ProviderFigures } from '../../components/Jobs/ProviderFigures';
 import { PortfolioCarousel } from '../../components/Portfolio/PortfolioCarousel';
 import { ProfileLayout } from '../../components/ProviderProfile/ProfileLayout';
+import { ProviderReviewsSection } from '../../components/Reviews/ProviderReviewsSection';
 import { FavoriteButton } from '../../components/Search/FavoriteButton';
 import { useAuth } from '../../context/AuthContext';
 import { useProvider } from '../../hooks/useProviderProfile';
@@ -50,6 +52,7 @@ export function ProviderProfileScreen({ navigation, route }) {
     >
       {(provider) => (
         <>
+          <ProviderFigures provider={provider} />
           <Section title={t('services')}>
             <ServiceRows
               services={provider.services}
@@ -58,6 +61,7 @@ export function ProviderProfileScreen({ navigation, route }) {
           </Section>
           <PortfolioCarousel items={provider.portfolio} canReport={!isOwnProfile} />
           <AboutSection provider={provider} />
+          <ProviderReviewsSection provider={provider} />
           <HoursSection provider={provider} />
           <AreaSection provider={provider} />
         </>

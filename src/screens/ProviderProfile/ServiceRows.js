@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, ListRow, RowGroup } from '../../components/Common';
+import { Button, ListRow, RowGroup, Text } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 
 const COLLAPSED_SERVICE_COUNT = 5;
@@ -20,7 +21,11 @@ export function ServiceRows({ services, onSelect }) {
           key={service.id}
           artwork={service.artwork}
           title={localizeText(service.name)}
-          value={priceHint}
+          trailing={
+            <Text variant="label" align="right" style={styles.priceHint}>
+              {priceHint}
+            </Text>
+          }
           hasChevron={false}
           onPress={onSelect && (() => onSelect(service.id))}
         />
@@ -35,3 +40,7 @@ export function ServiceRows({ services, onSelect }) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  priceHint: { maxWidth: '45%' },
+});

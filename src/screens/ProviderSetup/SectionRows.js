@@ -44,7 +44,7 @@ export function SectionRows({ profile }) {
     contact: {
       icon: 'phone-outline',
       tone: 'accent',
-      summary: profile.phone && joinDetails([profile.phone, callSetting]),
+      summary: profile.phone && joinDetails([profile.formattedPhone, callSetting]),
     },
   };
 

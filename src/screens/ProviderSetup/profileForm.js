@@ -65,7 +65,7 @@ export function toFormValues(profile) {
     avatarUrl: profile.avatarUrl,
     bio: profile.bio,
     experienceYears: String(profile.experienceYears ?? ''),
-    phone: profile.phone ?? '',
+    phone: profile.formattedPhone ?? '',
     showPhone: profile.showPhone,
   };
 }

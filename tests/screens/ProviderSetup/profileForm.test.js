@@ -26,15 +26,23 @@ test('"same every day" applies the shared hours to the open days only', () => {
 });
 
 test('a profile is unchanged by opening and saving the form', () => {
-  const fields = { bio: 'Usta', experienceYears: 0, phone: '+905321234567', showPhone: true };
+  const fields = {
+    bio: 'Usta',
+    experienceYears: 0,
+    formattedPhone: '0532 123 45 67',
+    showPhone: true,
+  };
   const services = [{ service: LEAK_REPAIR, priceHint: '₺750' }];
   const profile = buildOwnProfile({ ...fields, services, weeklyHours: { monday: OFFICE } });
 
-  const { services: sentServices, ...sentFields } = toProfileBody(
-    profileSchema.parse(toFormValues(profile)),
-  );
+  const {
+    services: sentServices,
+    phone,
+    ...sentFields
+  } = toProfileBody(profileSchema.parse(toFormValues(profile)));
 
   expect(sentServices).toEqual([{ serviceId: LEAK_REPAIR.id, priceHint: '₺750' }]);
+  expect(phone).toBe(profile.formattedPhone);
   expect(profile).toMatchObject(sentFields);
 });
 

@@ -8,7 +8,7 @@ export function useServiceSelection(form) {
     const isSelected = serviceIds.includes(id);
     field.onChange(isSelected ? serviceIds.filter((each) => each !== id) : [...serviceIds, id]);
     // An invalid hint of a removed service would block the form with no visible error.
-    if (isSelected) form.unregister(`priceHints.${id}`);
+    if (isSelected) form.setValue(`priceHints.${id}`, '', { shouldValidate: true });
   }
 
   return { serviceIds, toggleService, error: fieldState.error, fieldRef: field.ref };
