@@ -32,6 +32,7 @@ class QuoteRequest(Entity):
             "ix_quote_requests_leads",
             "service_id",
             "public_lat",
+            postgresql_include=["public_lng", "created_at", "id"],
             postgresql_where=text("state = 'open'"),
         ),
         Index("ix_quote_requests_expiry", "expires_at", postgresql_where=text("state = 'open'")),
@@ -77,6 +78,7 @@ class QuoteRequest(Entity):
 
 class LeadDismissal(Model):
     __tablename__ = "lead_dismissals"
+    __table_args__ = (Index(None, "provider_id", "created_at", "request_id"),)
 
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     request_id: Mapped[UUID] = mapped_column(

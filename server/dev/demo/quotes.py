@@ -2,7 +2,6 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
 
 from civar.access.quote_requests import is_lead_of, is_open
 from civar.catalog.service import summarize_service
@@ -72,7 +71,6 @@ async def answer_demo_leads(context: DemoContext) -> None:
     leads = await session.scalars(
         select(QuoteRequest)
         .where(is_lead_of(provider.id), QuoteRequest.customer != context.get_user(DEMO_CUSTOMER))
-        .options(joinedload(QuoteRequest.customer))
         .order_by(QuoteRequest.created_at)
     )
     dismissed_lead, declined_lead, viewed_lead, *new_leads = leads.all()
@@ -80,13 +78,15 @@ async def answer_demo_leads(context: DemoContext) -> None:
     await dismiss_lead(session, provider=provider, request_id=dismissed_lead.id)
 
     quote_id = await add_quote(context, declined_lead, provider, 0)
+    customer = await session.get_one(User, declined_lead.customer_id)
     with context.travel_back(hours=30):
-        await decline_quote(session, customer=declined_lead.customer, quote_id=quote_id)
+        await decline_quote(session, customer=customer, quote_id=quote_id)
 
     quote_id = await add_quote(context, viewed_lead, provider, 0)
+    customer = await session.get_one(User, viewed_lead.customer_id)
     with context.travel_back(hours=3):
         await mark_quotes_viewed(
-            session, customer=viewed_lead.customer, request_id=viewed_lead.id, quote_ids=[quote_id]
+            session, customer=customer, request_id=viewed_lead.id, quote_ids=[quote_id]
         )
 
     for lead in new_leads[:-2:2]:

@@ -3,17 +3,20 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, Subquery, and_, desc, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.quote_requests import is_lead_of
 from civar.access.users import is_reachable
+from civar.core.clock import get_now
 from civar.core.errors import NotFoundError
 from civar.core.geometry import EARTH_RADIUS_KM
+from civar.core.pagination import SortKey
 from civar.hiring.leads.schemas import LeadStatus
+from civar.hiring.quote_requests.service import OPEN_DURATION
 from civar.models.provider import ProviderProfile, ProviderService
 from civar.models.quote import Quote
-from civar.models.quote_request import LeadDismissal, QuoteRequest
+from civar.models.quote_request import LeadDismissal, QuoteRequest, QuoteRequestState
 
 
 @dataclass(frozen=True)
@@ -25,6 +28,15 @@ class Coverage:
     lng: float
     radius_km: int
     service_ids: list[UUID]
+
+
+@dataclass(frozen=True)
+class LeadSelection:
+    """Selects quote requests; the quoted ones each with the provider's quote."""
+
+    statement: Select[*tuple[Any, ...]]
+    # The time at which the lead entered its list, and an id.
+    sort_keys: list[SortKey]
 
 
 async def load_coverage(session: AsyncSession, provider_id: UUID) -> Coverage:
@@ -43,16 +55,40 @@ async def load_coverage(session: AsyncSession, provider_id: UUID) -> Coverage:
     return Coverage(provider_id, *row)
 
 
-def is_candidate(coverage: Coverage) -> ColumnElement[bool]:
-    """Match a superset of the leads with conditions that the indexes can answer."""
-    radius_degrees = math.degrees(coverage.radius_km / EARTH_RADIUS_KM)
-    is_nearby = and_(
-        QuoteRequest.service_id.in_(coverage.service_ids),
-        QuoteRequest.public_lat.between(
-            coverage.lat - radius_degrees, coverage.lat + radius_degrees
-        ),
+def is_in_bounding_box(coverage: Coverage) -> ColumnElement[bool]:
+    radius_radians = coverage.radius_km / EARTH_RADIUS_KM
+    lat_delta = math.degrees(radius_radians)
+    lng_delta = math.degrees(
+        math.asin(math.sin(radius_radians) / math.cos(math.radians(coverage.lat)))
     )
-    return or_(is_nearby, QuoteRequest.invited_provider_id == coverage.provider_id)
+    return and_(
+        QuoteRequest.public_lat.between(coverage.lat - lat_delta, coverage.lat + lat_delta),
+        QuoteRequest.public_lng.between(coverage.lng - lng_delta, coverage.lng + lng_delta),
+    )
+
+
+def select_candidates(coverage: Coverage) -> Subquery:
+    """Select a superset of the provider's leads, newest first.
+
+    The partial index alone answers the nearby part. Sorting here lets PostgreSQL run the costlier
+    access checks only until a page is full.
+    """
+    is_nearby = and_(
+        QuoteRequest.service_id.in_(coverage.service_ids), is_in_bounding_box(coverage)
+    )
+    open_requests = select(QuoteRequest.created_at, QuoteRequest.id).where(
+        QuoteRequest.state == QuoteRequestState.OPEN
+    )
+    return (
+        open_requests.where(is_nearby)
+        .union_all(
+            open_requests.where(
+                QuoteRequest.invited_provider_id == coverage.provider_id, ~is_nearby
+            )
+        )
+        .order_by(desc("created_at"), desc("id"))
+        .subquery()
+    )
 
 
 def is_quote_of(provider_id: UUID) -> ColumnElement[bool]:
@@ -65,21 +101,32 @@ def is_dismissal_of(provider_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def select_leads(coverage: Coverage, status: LeadStatus) -> Select[*tuple[Any, ...]]:
-    """Select the quote requests in `status`; for `QUOTED`, each with the provider's quote."""
+def select_leads(coverage: Coverage, status: LeadStatus) -> LeadSelection:
     provider_id = coverage.provider_id
     if status is LeadStatus.QUOTED:
-        return (
+        return LeadSelection(
             select(QuoteRequest, Quote)
             .join(Quote, is_quote_of(provider_id))
-            .where(is_reachable(QuoteRequest.customer_id, provider_id))
+            .where(is_reachable(QuoteRequest.customer_id, provider_id)),
+            sort_keys=[Quote.created_at, Quote.id],
         )
 
     unquoted_leads = select(QuoteRequest).where(
         is_lead_of(provider_id), ~exists().where(is_quote_of(provider_id))
     )
     if status is LeadStatus.DISMISSED:
-        return unquoted_leads.join(LeadDismissal, is_dismissal_of(provider_id))
-    return unquoted_leads.where(
-        is_candidate(coverage), ~exists().where(is_dismissal_of(provider_id))
+        return LeadSelection(
+            unquoted_leads.join(LeadDismissal, is_dismissal_of(provider_id)).where(
+                # The request of an older dismissal has closed, so the scan can stop there.
+                LeadDismissal.created_at > get_now() - OPEN_DURATION
+            ),
+            sort_keys=[LeadDismissal.created_at, LeadDismissal.request_id],
+        )
+
+    candidates = select_candidates(coverage)
+    return LeadSelection(
+        unquoted_leads.join(candidates, candidates.c.id == QuoteRequest.id).where(
+            ~exists().where(is_dismissal_of(provider_id))
+        ),
+        sort_keys=[candidates.c.created_at, candidates.c.id],
     )

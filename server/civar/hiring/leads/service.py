@@ -28,22 +28,16 @@ from civar.models.user import User
 
 MAX_LEAD_COUNT = 50
 
-# Each list is newest first, by the event that put the lead into it.
-SORT_TIMES = {
-    LeadStatus.NEW: QuoteRequest.created_at,
-    LeadStatus.QUOTED: Quote.created_at,
-    LeadStatus.DISMISSED: LeadDismissal.created_at,
-}
-
 
 async def list_leads(
     session: AsyncSession, *, provider: User, status: LeadStatus, cursor: str | None
 ) -> Page[Lead]:
     coverage = await load_coverage(session, provider.id)
+    selection = select_leads(coverage, status)
     return await fetch_page(
         session,
-        select_leads(coverage, status),
-        sort_keys=[SORT_TIMES[status], QuoteRequest.id],
+        selection.statement,
+        sort_keys=selection.sort_keys,
         cursor=cursor,
         build_item=partial(build_lead, coverage, status),
     )
@@ -53,7 +47,7 @@ async def count_leads(session: AsyncSession, *, provider: User) -> LeadCounts:
     coverage = await load_coverage(session, provider.id)
 
     def select_count(status: LeadStatus) -> ScalarSelect[int]:
-        ids = select_leads(coverage, status).with_only_columns(QuoteRequest.id)
+        ids = select_leads(coverage, status).statement.with_only_columns(QuoteRequest.id)
         return (
             select(func.count()).select_from(ids.limit(MAX_LEAD_COUNT).subquery()).scalar_subquery()
         )

@@ -66,6 +66,8 @@ def rank_quotes(quote_request: QuoteRequest, sort: QuoteSort) -> Subquery:
         .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
         .where(Quote.request_id == quote_request.id)
         .where(or_(Quote.state == QuoteState.ACCEPTED, is_offered))
+        # Sorting here lets PostgreSQL join only one page of providers.
+        .order_by("state_rank", "score", Quote.id)
         .subquery()
     )
 

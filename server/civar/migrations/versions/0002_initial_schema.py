@@ -539,6 +539,7 @@ def upgrade() -> None:
         "quote_requests",
         ["service_id", "public_lat"],
         unique=False,
+        postgresql_include=["public_lng", "created_at", "id"],
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_table(
@@ -604,6 +605,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("provider_id", "request_id", name=op.f("pk_lead_dismissals")),
+    )
+    op.create_index(
+        op.f("ix_lead_dismissals_provider_id_created_at_request_id"),
+        "lead_dismissals",
+        ["provider_id", "created_at", "request_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_lead_dismissals_request_id"), "lead_dismissals", ["request_id"], unique=False
