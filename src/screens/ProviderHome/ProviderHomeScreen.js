@@ -4,6 +4,7 @@ import { OfflineNotice, Screen } from '../../components/Common';
 import { AvailabilityCard } from '../../components/ProviderSetup/AvailabilityCard';
 import { CompletionChecklist } from '../../components/ProviderSetup/CompletionChecklist';
 import { useLeads } from '../../hooks/useLeads';
+import { ActiveJobs } from './ActiveJobs';
 import { NewestLeads } from './NewestLeads';
 import { ProviderHomeHeader } from './ProviderHomeHeader';
 import { ProviderStatistics } from './ProviderStatistics';
@@ -22,6 +23,7 @@ export function ProviderHomeScreen() {
       <CompletionChecklist />
       <ProviderStatistics />
       <NewestLeads query={leads} />
+      <ActiveJobs />
     </Screen>
   );
 }
