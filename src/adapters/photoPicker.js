@@ -3,6 +3,13 @@ import * as ImagePicker from 'expo-image-picker';
 
 const MAX_SIZE_PX = 1600;
 const JPEG_QUALITY = 0.85;
+const MAX_UNCONVERTED_PNG_BYTES = 1024 * 1024;
+
+// JPEG conversion can turn transparency black, which hides a logo's or a document's dark text.
+// Such files are small, and the server puts them on white.
+function isSmallPng({ mimeType, fileSize }) {
+  return mimeType === 'image/png' && fileSize <= MAX_UNCONVERTED_PNG_BYTES;
+}
 
 async function convertToJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
@@ -20,7 +27,8 @@ async function convertToJpeg(uri) {
 /**
  * Opens the camera or the system photo picker, which needs no permission.
  * @param {{source: 'camera' | 'library', limit?: number, isSquare?: boolean}} options
- * @returns {Promise<{isDenied: boolean, uris: string[]}>} Temporary JPEG files of at most 1,600 px.
+ * @returns {Promise<{isDenied: boolean, uris: string[]}>} Temporary files: JPEGs of at most
+ *   1,600 px, or small PNGs.
  */
 export async function pickPhotos({ source, limit = 1, isSquare = false }) {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
@@ -39,7 +47,7 @@ export async function pickPhotos({ source, limit = 1, isSquare = false }) {
   // One at a time, because a decoded camera photo takes 50 MB or more.
   const uris = [];
   for (const asset of (assets ?? []).slice(0, limit)) {
-    uris.push(await convertToJpeg(asset.uri));
+    uris.push(isSmallPng(asset) ? asset.uri : await convertToJpeg(asset.uri));
   }
   return { isDenied: false, uris };
 }

@@ -18,6 +18,7 @@ function getCopyFile(name) {
 export const photos = {
   pickPhotos,
 
+  // The server detects the format from the content, so a small PNG can have this type too.
   async createUploadPart(uri) {
     return { uri, name: 'photo.jpg', type: 'image/jpeg' };
   },

@@ -4,7 +4,7 @@ import { useAdapters } from '../context/AdaptersContext';
 import { fetchNearbyPlaces, resolvePlaces } from '../services/api/geo';
 import { queryRoots } from './queryRoots';
 
-const lookupOptions = { staleTime: Infinity, gcTime: 60_000, meta: { persist: false } };
+const lookupOptions = { staleTime: Infinity, meta: { persist: false } };
 
 function buildNearbyPlacesQuery({ lat, lng }) {
   return {

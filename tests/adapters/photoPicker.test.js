@@ -37,6 +37,16 @@ test('library photos are converted to JPEG', async () => {
   });
 });
 
+test.each([
+  [50_000, 'logo.png'],
+  [3_000_000, 'logo.png.jpeg'],
+])('only a small PNG keeps its transparency (%d bytes)', async (fileSize, expectedUri) => {
+  const asset = { uri: 'logo.png', mimeType: 'image/png', fileSize };
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
+
+  expect((await pickPhotos({ source: 'library' })).uris).toEqual([expectedUri]);
+});
+
 test('the library opens without a permission request', async () => {
   await pickPhotos({ source: 'library' });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PhotoField } from '../../../src/components/Photos/PhotoField';
 import { photoUrlsSchema } from '../../../src/components/Photos/photoSchemas';
@@ -20,7 +20,7 @@ function acceptUpload(id) {
 
 async function addPhoto(source = 'Choose from library') {
   await pressButton('Add photo');
-  await pressButton(source);
+  fireEvent.press(screen.getByRole('button', { name: source }));
 }
 
 test('picked photos are submitted as URLs in the order picked', async () => {
@@ -37,7 +37,11 @@ test('picked photos are submitted as URLs in the order picked', async () => {
 });
 
 test('a photo that is still uploading stops the form', async () => {
-  mockApi.onPost('/photos').reply(() => new Promise(() => {}));
+  mockApi
+    .onPost('/photos')
+    .reply(
+      ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
   const { onSubmit } = await renderPhotoField();
 
   await addPhoto();
