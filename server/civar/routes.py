@@ -11,6 +11,7 @@ from civar.hiring.leads.router import router as leads_router
 from civar.hiring.price_changes.router import router as price_changes_router
 from civar.hiring.quote_requests.router import router as quote_requests_router
 from civar.hiring.quotes.router import router as quotes_router
+from civar.moderation.restriction import ACCOUNT_EVENT, AccountStatusChange
 from civar.moderation.router import router as moderation_router
 from civar.notifications.delivery import NOTIFICATION_EVENT
 from civar.notifications.router import router as notifications_router
@@ -49,4 +50,8 @@ ROUTERS = [
 CLIENT_EVENTS = [SEND_MESSAGE_EVENT]
 
 # The payload type of each event that the server emits.
-SERVER_EVENTS: dict[str, type[Schema]] = {NOTIFICATION_EVENT: NotificationSummary, **CHAT_EVENTS}
+SERVER_EVENTS: dict[str, type[Schema]] = {
+    ACCOUNT_EVENT: AccountStatusChange,
+    NOTIFICATION_EVENT: NotificationSummary,
+    **CHAT_EVENTS,
+}

@@ -37,9 +37,7 @@ def can_moderate(photo: Photo) -> ColumnElement[bool]:
     portfolio_types = (AttachmentType.PORTFOLIO_ITEM, AttachmentType.CERTIFICATION_DOCUMENT)
     if photo.attachment_type in portfolio_types:
         return true()
-    return exists().where(
-        Report.reported_user_id == photo.owner_id, Report.target_id == photo.attachment_id
-    )
+    return exists().where(Report.photo_ids.contains([photo.id]))
 
 
 async def load_visible_photo(session: AsyncSession, *, viewer: User, photo_id: UUID) -> Photo:

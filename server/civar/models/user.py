@@ -2,13 +2,20 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from civar.core.clock import get_now
 from civar.core.localization import Locale
 from civar.models.base import Entity, Model, check_distinct, check_length
+
+# The name and the e-mail address, normalized like `core.text.fold_text`.
+SEARCH_TEXT_EXPRESSION = (
+    "lower(regexp_replace(normalize(replace("
+    "coalesce(display_name, '') || ' ' || coalesce(auth_subject, ''), 'ı', 'i'), NFKD), "
+    "'[\\u0300-\\u036f]', '', 'g'))"
+)
 
 
 class Role(StrEnum):
@@ -35,6 +42,12 @@ class User(Entity):
             "deletion_requested_at",
             postgresql_where=text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
         ),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     # The normalized e-mail address; null after erasure.
@@ -52,6 +65,9 @@ class User(Entity):
     suspension_reason: Mapped[str | None]
     deletion_requested_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
+    search_text: Mapped[str] = mapped_column(
+        Computed(SEARCH_TEXT_EXPRESSION, persisted=True), deferred=True
+    )
 
     @property
     def status(self) -> UserStatus:
@@ -63,7 +79,10 @@ class User(Entity):
 
 class Block(Model):
     __tablename__ = "blocks"
-    __table_args__ = (check_distinct("blocker_id", "blocked_id"),)
+    __table_args__ = (
+        check_distinct("blocker_id", "blocked_id"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
+    )
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)

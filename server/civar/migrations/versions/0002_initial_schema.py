@@ -62,6 +62,15 @@ def upgrade() -> None:
         sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(replace(coalesce(display_name, '') || ' ' || coalesce(auth_subject, ''), 'ı', 'i'), NFKD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "roles <@ ARRAY['customer', 'provider', 'moderator']", name=op.f("ck_users_known_roles")
@@ -78,6 +87,14 @@ def upgrade() -> None:
         ["deletion_requested_at"],
         unique=False,
         postgresql_where=sa.text("deletion_requested_at IS NOT NULL AND erased_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_users_search_text"),
+        "users",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "auth_sessions",
@@ -103,6 +120,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_blocked_id"),
+        "blocks",
+        ["blocker_id", "created_at", "blocked_id"],
+        unique=False,
+    )
     op.create_table(
         "favorites",
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -118,6 +141,78 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("customer_id", "provider_id", name=op.f("pk_favorites")),
     )
     op.create_index(op.f("ix_favorites_provider_id"), "favorites", ["provider_id"], unique=False)
+    op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "review",
+                "reply",
+                "message",
+                "portfolio",
+                "user",
+                name="targettype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewed_provider_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "actioned",
+                "dismissed",
+                name="reportstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_moderation_cases_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+    )
+    op.create_index(
+        "ix_moderation_cases_queue",
+        "moderation_cases",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_moderation_cases_queue_by_type",
+        "moderation_cases",
+        ["target_type", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_reviewed_provider_id"),
+        "moderation_cases",
+        ["reviewed_provider_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_subject_id"), "moderation_cases", ["subject_id"], unique=False
+    )
+    op.create_index(
+        "uq_moderation_cases_open",
+        "moderation_cases",
+        ["target_id", "target_type"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -357,10 +452,34 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_listed"),
     )
     op.create_table(
-        "reports",
+        "services",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("reporter_id", sa.Uuid(), nullable=False),
-        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_services_category_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_table(
+        "moderation_decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "hide",
+                "dismiss",
+                "suspend",
+                "verify",
+                "reject",
+                name="decisionaction",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "target_type",
             sa.Enum(
@@ -377,52 +496,47 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("reason", sa.Text(), nullable=False),
-        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "open",
-                "actioned",
-                "dismissed",
-                name="reportstate",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewed_provider_id", sa.Uuid(), nullable=True),
+        sa.Column("case_id", sa.Uuid(), nullable=True),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("excerpt", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
-            "reporter_id <> reported_user_id", name=op.f("ck_reports_distinct_users")
+            "char_length(reason) BETWEEN 1 AND 500",
+            name=op.f("ck_moderation_decisions_reason_length"),
+        ),
+        sa.CheckConstraint(
+            "moderator_id <> subject_id", name=op.f("ck_moderation_decisions_distinct_users")
         ),
         sa.ForeignKeyConstraint(
-            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_moderation_decisions_case_id")
         ),
-        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
-    )
-    op.create_index(
-        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
-    )
-    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
-    op.create_index(
-        "uq_reports_open",
-        "reports",
-        ["target_id", "target_type", "reporter_id"],
-        unique=True,
-        postgresql_where=sa.text("state = 'open'"),
-    )
-    op.create_table(
-        "services",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("category_id", sa.Uuid(), nullable=False),
-        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
-            ["category_id"], ["categories.id"], name=op.f("fk_services_category_id")
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_decisions_moderator_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+        sa.ForeignKeyConstraint(
+            ["reversed_by_id"], ["users.id"], name=op.f("fk_moderation_decisions_reversed_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_moderation_decisions_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_decisions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_decisions_created_at_id"),
+        "moderation_decisions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_decisions_subject_id_created_at_id"),
+        "moderation_decisions",
+        ["subject_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "provider_services",
@@ -542,6 +656,53 @@ def upgrade() -> None:
         postgresql_include=["public_lng", "created_at", "id"],
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "jobNotDone",
+                "harassment",
+                "fraud",
+                "spam",
+                "inappropriate",
+                "misleading",
+                "personalData",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=True),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "char_length(details) BETWEEN 1 AND 1000", name=op.f("ck_reports_details_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_reports_case_id_reporter_id")),
+    )
+    op.create_index(
+        op.f("ix_reports_case_id_created_at_id"),
+        "reports",
+        ["case_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_photo_ids"), "reports", ["photo_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
