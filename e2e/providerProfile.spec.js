@@ -1,0 +1,44 @@
+import { createUser } from './support/api';
+import { expect, test } from './support/fixtures';
+import { createProvider } from './support/providers';
+
+const PHONE = '+905321234567';
+
+async function openProfile(openApp, providerOptions) {
+  const provider = await createProvider(providerOptions);
+  const page = await openApp({ user: await createUser(), path: `/providers/${provider.id}` });
+  await expect(page.getByRole('heading', { name: provider.displayName })).toBeVisible();
+  return page;
+}
+
+test('a hidden phone shows no Call button and no number', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location, phone: PHONE, showPhone: false });
+
+  await expect(page.getByRole('button', { name: 'Message' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call' })).toHaveCount(0);
+  await expect(page.getByText(/532\D*123/)).toHaveCount(0);
+});
+
+test('Call opens the dialer when the provider allows calls', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location, phone: PHONE, showPhone: true });
+
+  await page.getByRole('button', { name: 'Call' }).click();
+
+  await expect.poll(() => page.evaluate(() => globalThis.openedLinks)).toEqual([`tel:${PHONE}`]);
+});
+
+test('Request quote opens the wizard with the service', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location });
+
+  await page.getByRole('button', { name: 'Request quote' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Leak repair' })).toBeVisible();
+});
+
+test('Message opens a chat with the provider', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location });
+
+  await page.getByRole('button', { name: 'Message' }).click();
+
+  await expect(page.getByRole('textbox')).toBeVisible();
+});
