@@ -40,14 +40,18 @@ def create_database_if_missing(database_url: str) -> None:
             )
 
 
-@contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new database on the server of TEST_DATABASE_URL or DATABASE_URL."""
-    server_url = (
+def get_test_server_url() -> str:
+    return (
         os.environ.get("TEST_DATABASE_URL")
         or os.environ.get("DATABASE_URL")
         or "postgresql://127.0.0.1/postgres"
     )
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new database on the test server."""
+    server_url = get_test_server_url()
     database_name = f"civar_test_{secrets.token_hex(6)}"
     database_url = replace_database_name(server_url, database_name)
     create_database_if_missing(database_url)

@@ -7,7 +7,7 @@ from aiosmtpd.controller import Controller
 
 from civar.core.mail import Mail, MailUnavailableError, SmtpMailer
 from civar.core.settings import SmtpSettings
-from tests.ports import find_free_port
+from dev.ports import find_free_port
 
 MAIL = Mail("ali@example.com", "Civar kodun: 012345", "Kod 10 dakika geçerli.\n")
 
