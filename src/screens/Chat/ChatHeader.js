@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OverflowMenu, ProviderIdentity, ScreenHeader } from '../../components/Common';
+import { OverflowMenu, ScreenHeader } from '../../components/Common';
 import { useStyles } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
+import { ChatTitle } from './ChatTitle';
 import { ConversationActions } from './ConversationActions';
 
 /** `counterpart` is false while the conversation is unknown. */
@@ -17,7 +18,7 @@ export function ChatHeader({ conversation, counterpart }) {
       {conversation ? (
         <ConversationHeader conversation={conversation} />
       ) : (
-        <ScreenHeader>{counterpart && <ProviderIdentity provider={counterpart} />}</ScreenHeader>
+        <ScreenHeader>{counterpart && <ChatTitle user={counterpart} />}</ScreenHeader>
       )}
     </View>
   );
@@ -27,18 +28,19 @@ function ConversationHeader({ conversation }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { localizeText } = useFormat();
-  const { counterpart, request, role, isCounterpartReachable } = conversation;
+  const { counterpart, providerId, request, role, isCounterpartReachable } = conversation;
 
-  const openProfile = () =>
-    navigation.navigate(Routes.ProviderProfile, { providerId: counterpart.id });
+  const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId });
   const hasProfile = role === 'customer' && isCounterpartReachable;
   const profileItem = { label: t('viewProfile'), icon: 'account-outline', onPress: openProfile };
+  const menuItems = [hasProfile && profileItem];
 
   return (
     <>
-      <ScreenHeader actions={<OverflowMenu variant="plain" items={[hasProfile && profileItem]} />}>
-        <ProviderIdentity
-          provider={{ ...counterpart, verified: conversation.isCounterpartVerified }}
+      <ScreenHeader actions={<OverflowMenu variant="plain" items={menuItems} />}>
+        <ChatTitle
+          user={counterpart}
+          isVerified={conversation.isCounterpartVerified}
           subtitle={request && localizeText(request.service.name)}
           onPress={hasProfile ? openProfile : undefined}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Row } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
@@ -14,13 +15,15 @@ export function ConversationActions({ conversation }) {
   const { t } = useTranslation('chat');
   const { account } = useAuth();
   const { navigate } = useNavigation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { role, request, activeJobId, providerId, isCounterpartReachable } = conversation;
   const isCustomer = role === 'customer';
 
   const hasRequest = request !== null && (isCustomer || request.state === 'open');
   const canHire =
     isCustomer && !activeJobId && isCounterpartReachable && account.status === 'active';
-  if (!hasRequest && !activeJobId && !canHire) return null;
+  // On a small phone, the keyboard leaves little room for the messages.
+  if (isKeyboardVisible || !(hasRequest || activeJobId || canHire)) return null;
 
   const openRequest = () =>
     navigate(isCustomer ? Routes.RequestDetail : Routes.LeadDetail, { requestId: request.id });

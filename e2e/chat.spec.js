@@ -1,0 +1,217 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { createUser, fetchLastCode } from './support/api';
+import { createConversation, fetchTexts, sendMessages } from './support/chat';
+import { API_URL } from './support/environment';
+import { test as baseTest, expect } from './support/fixtures';
+import { createProvider } from './support/providers';
+import { createQuoteRequest } from './support/requests';
+
+const PHOTO_PATH = 'assets/icon.png';
+
+const test = baseTest.extend({
+  customer: ({}, use) => createUser().then(use),
+  provider: ({ location }, use) => createProvider({ location }).then(use),
+
+  /** The pair's conversation, with one message from the provider, and its deep link as `path`. */
+  conversation: async ({ customer, provider }, use) => {
+    const conversation = await createConversation(customer, provider);
+    await sendMessages(provider, conversation, ['How can I help?']);
+    await use({ ...conversation, path: `/chat?conversationId=${conversation.id}` });
+  },
+});
+
+const getMessage = (page, text) => page.getByTestId('message').filter({ hasText: text });
+const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
+
+async function sendText(page, text) {
+  await getComposer(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+async function openChat(openApp, user, conversation) {
+  const page = await openApp({ user, path: conversation.path });
+  await expect(getMessage(page, 'How can I help?')).toBeVisible();
+  return page;
+}
+
+/** Restarts the app without a network. A phone needs none to load the app itself. */
+async function restartOffline(page) {
+  await page.context().setOffline(true);
+  await page.route(
+    (url) => url.origin !== API_URL,
+    async (route) => route.fulfill({ response: await route.fetch() }),
+  );
+  await page.reload();
+}
+
+test('a message sent offline is pending, then delivered once and seen live', async ({
+  openApp,
+  customer,
+  provider,
+  conversation,
+}) => {
+  const providerPage = await openChat(openApp, provider, conversation);
+  const customerPage = await openChat(openApp, customer, conversation);
+
+  await customerPage.context().setOffline(true);
+  await sendText(customerPage, 'The sink leaks.');
+  await expect(getMessage(customerPage, 'The sink leaks.')).toContainText('Waiting for connection');
+  await customerPage.context().setOffline(false);
+
+  await expect(getMessage(providerPage, 'The sink leaks.')).toBeVisible({ timeout: 20_000 });
+  await expect(getMessage(customerPage, 'The sink leaks.').getByLabel('Read')).toBeVisible();
+  expect(await fetchTexts(provider, conversation)).toEqual(['How can I help?', 'The sink leaks.']);
+});
+
+test('a photo queued offline is sent after a restart', async ({
+  openApp,
+  customer,
+  provider,
+  conversation,
+}) => {
+  const page = await openChat(openApp, customer, conversation);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await expect(page.getByText('Waiting for connection')).toBeVisible();
+
+  await restartOffline(page);
+  await expect(page.getByText('Waiting for connection')).toBeVisible();
+  await page.context().setOffline(false);
+
+  const providerPage = await openChat(openApp, provider, conversation);
+  await providerPage.getByRole('button', { name: 'Open photo' }).click();
+  await expect(providerPage.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  expect(await fetchTexts(provider, conversation)).toEqual(['How can I help?', null]);
+});
+
+test('a chat and its draft open from the cache after a restart without a network', async ({
+  openApp,
+  customer,
+  conversation,
+}) => {
+  const page = await openChat(openApp, customer, conversation);
+  await getComposer(page).fill('Half a sent');
+  await page.waitForFunction(
+    (key) => localStorage.getItem(key)?.includes('syncedSequence'),
+    `account/${customer.id}/queryCache`,
+  );
+
+  await restartOffline(page);
+
+  await expect(getMessage(page, 'How can I help?')).toBeVisible();
+  await expect(
+    page
+      .getByText(/offline/i)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
+  await expect(getComposer(page)).toHaveValue('Half a sent');
+});
+
+test('Message on a cached profile creates the conversation on reconnect', async ({
+  openApp,
+  customer,
+  provider,
+}) => {
+  const providerPage = await openApp({ user: provider, path: '/chats' });
+  const page = await openApp({ user: customer, path: `/providers/${provider.id}` });
+  const messageButton = page.getByRole('button', { name: 'Message', exact: true });
+  await expect(messageButton).toBeVisible();
+
+  await page.context().setOffline(true);
+  await messageButton.click();
+  await sendText(page, 'Are you free today?');
+  await page.context().setOffline(false);
+
+  await expect(providerPage.getByRole('button', { name: /Are you free today/ })).toBeVisible();
+  await expect(providerPage.getByRole('tab', { name: 'Chats, 1 unread' })).toBeVisible();
+});
+
+test("the next account neither sees nor sends the previous account's queued message", async ({
+  openApp,
+  customer,
+  provider,
+  conversation,
+}) => {
+  const nextUser = await createUser({ displayName: 'Can Aksoy' });
+  const page = await openChat(openApp, customer, conversation);
+  await page.context().setOffline(true);
+  await sendText(page, 'Private');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('You have 1 unsent message.')).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out' }).last().click();
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(nextUser.email);
+  await page.context().setOffline(false);
+  const sentFrames = [];
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => sentFrames.push(payload)),
+  );
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(page.getByLabel('Sign-in code')).toBeVisible();
+  await page.getByLabel('Sign-in code').fill(await fetchLastCode(nextUser.email));
+  await expect(page).toHaveURL('/location');
+  await expect.poll(() => sentFrames.length).toBeGreaterThan(0);
+  await page.goto(conversation.path);
+
+  await expect(page.getByText("We couldn't find this.")).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Private|How can I/);
+  expect(sentFrames.filter((frame) => frame.includes('message:send'))).toEqual([]);
+  expect(await fetchTexts(provider, conversation)).toEqual(['How can I help?']);
+});
+
+test('a provider asks about a lead three times, and writes again after the reply', async ({
+  openApp,
+  customer,
+  provider,
+  location,
+}) => {
+  const { id: requestId } = await createQuoteRequest(customer, { location });
+  const path = `/chat?customerId=${customer.id}&requestId=${requestId}`;
+  const page = await openApp({ user: provider, path });
+
+  for (const remainingCount of [3, 2, 1]) {
+    await expect(page.getByText(`You can send ${remainingCount} more`)).toBeVisible();
+    await sendText(page, 'Which floor?');
+  }
+  await expect(page.getByText('You can write again once the customer replies.')).toBeVisible();
+  await sendMessages(customer, await createConversation(customer, provider), ['The third.']);
+
+  await expect(getComposer(page)).toBeVisible();
+});
+
+test('a long chat opens at its newest message and loads older ones on scroll', async ({
+  openApp,
+  customer,
+  conversation,
+}) => {
+  const texts = Array.from({ length: 90 }, (_, index) => `Message ${index + 1}.`);
+  await sendMessages(customer, conversation, texts);
+  const page = await openApp({ user: customer, path: conversation.path });
+  await expect(getMessage(page, 'Message 90.')).toBeInViewport();
+
+  await page.getByTestId('messages').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(getMessage(page, 'How can I help?')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+  await sendText(page, 'Newest');
+
+  await expect(getMessage(page, 'Newest')).toBeInViewport();
+});
+
+test('the chat has no accessibility violation', async ({ openApp, customer, conversation }) => {
+  const page = await openChat(openApp, customer, conversation);
+  await sendText(page, 'Hello');
+  await expect(getMessage(page, 'Hello').getByLabel('Sent')).toBeVisible();
+
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+
+  expect(violations).toEqual([]);
+});
