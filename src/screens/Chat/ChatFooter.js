@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
-import { Routes } from '../../navigation/routeNames';
+import { useBlockActions } from '../../hooks/useSafetyActions';
 import { Composer } from './Composer';
 
 /** Returns why the user cannot write, as a key of `chat:restriction`, or null. */
@@ -19,13 +18,13 @@ function findRestriction(account, conversation) {
 export function ChatFooter({ conversation, ...composerProps }) {
   const { t } = useTranslation('chat');
   const { account } = useAuth();
-  const navigation = useNavigation();
+  const { confirmUnblock } = useBlockActions();
   const restriction = findRestriction(account, conversation);
 
   if (restriction) {
     const action = restriction === 'blocked' && {
-      label: t('restriction.manageBlocks'),
-      onPress: () => navigation.navigate(Routes.BlockedUsers),
+      label: t('safety:unblock.label'),
+      onPress: () => confirmUnblock(conversation.counterpart),
     };
     return <Notice tone="neutral" message={t(`restriction.${restriction}`)} action={action} />;
   }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { OverflowMenu, ScreenHeader } from '../../components/Common';
 import { useStyles } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { ChatTitle } from './ChatTitle';
 import { ConversationActions } from './ConversationActions';
@@ -29,11 +30,14 @@ function ConversationHeader({ conversation }) {
   const navigation = useNavigation();
   const { localizeText } = useFormat();
   const { counterpart, providerId, request, role, isCounterpartReachable } = conversation;
+  const safetyItems = useUserSafetyActions(counterpart, {
+    isBlocked: conversation.isBlockedByViewer,
+  });
 
   const openProfile = () => navigation.navigate(Routes.ProviderProfile, { providerId });
   const hasProfile = role === 'customer' && isCounterpartReachable;
   const profileItem = { label: t('viewProfile'), icon: 'account-outline', onPress: openProfile };
-  const menuItems = [hasProfile && profileItem];
+  const menuItems = [hasProfile && profileItem, ...safetyItems];
 
   return (
     <>
