@@ -1,11 +1,9 @@
 import asyncio
-from pathlib import Path
 from typing import IO
 from uuid import UUID
 
 import structlog
 from sqlalchemy import ColumnElement, delete, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.rate_limits import PHOTO_LIMIT, consume_rate_limit
 from civar.access.sessions import load_session_user
@@ -49,15 +47,16 @@ async def create_photo(runtime: Runtime, *, owner_id: UUID, file: IO[bytes]) -> 
     return photo.id
 
 
-async def delete_photo_batch(
-    session: AsyncSession, *, photo_directory: Path, condition: ColumnElement[bool]
-) -> int:
-    """Delete up to `DELETION_BATCH_SIZE` matching photos and their files; return the count.
+async def delete_photos(runtime: Runtime, *, condition: ColumnElement[bool]) -> None:
+    """Delete the matching photos and their files, in batches.
 
-    The files go before the commit, so a failure leaves the rows for the next attempt.
+    A batch's files go before its commit, so a failure leaves the rows for the next attempt.
     """
     batch = select(Photo.id).where(condition).limit(DELETION_BATCH_SIZE).with_for_update()
     deletion = delete(Photo).where(Photo.id.in_(batch)).returning(Photo.id)
-    photo_ids = (await session.scalars(deletion)).all()
-    await asyncio.to_thread(delete_photo_files, photo_directory, photo_ids)
-    return len(photo_ids)
+    while True:
+        async with runtime.database.begin() as session:
+            photo_ids = (await session.scalars(deletion)).all()
+            await asyncio.to_thread(delete_photo_files, runtime.settings.photo_directory, photo_ids)
+        if len(photo_ids) < DELETION_BATCH_SIZE:
+            return

@@ -8,7 +8,7 @@ from civar.core.runtime import Runtime
 from civar.core.scheduling import ScheduledTask
 from civar.models.moderation import ModerationCase, Report, ReportState
 from civar.models.photo import Photo
-from civar.photos.service import DELETION_BATCH_SIZE, delete_photo_batch
+from civar.photos.service import delete_photos
 
 UNATTACHED_PHOTO_RETENTION = timedelta(days=7)
 
@@ -22,12 +22,7 @@ IS_IN_OPEN_REPORT = exists().where(
 async def delete_unattached_photos(runtime: Runtime) -> None:
     cutoff = get_now() - UNATTACHED_PHOTO_RETENTION
     is_expired = Photo.attachment_id.is_(None) & (Photo.created_at < cutoff) & ~IS_IN_OPEN_REPORT
-    deleted_count = DELETION_BATCH_SIZE
-    while deleted_count == DELETION_BATCH_SIZE:
-        async with runtime.database.begin() as session:
-            deleted_count = await delete_photo_batch(
-                session, photo_directory=runtime.settings.photo_directory, condition=is_expired
-            )
+    await delete_photos(runtime, condition=is_expired)
 
 
 TASKS = [ScheduledTask(delete_unattached_photos, timedelta(hours=1))]

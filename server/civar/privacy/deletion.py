@@ -12,10 +12,9 @@ from civar.core.clock import get_now
 from civar.core.errors import UnauthenticatedError
 from civar.hiring.jobs.service import cancel_active_jobs
 from civar.hiring.quote_requests.service import cancel_open_requests
-from civar.hiring.quotes.service import withdraw_sent_quotes
 from civar.models.user import User
+from civar.moderation.restriction import apply_account_status
 from civar.privacy.errors import ErasureDueError
-from civar.providers.listing import lock_profile, refresh_listing
 
 
 async def lock_own_account(session: AsyncSession, user_id: UUID) -> User:
@@ -25,20 +24,14 @@ async def lock_own_account(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def refresh_user_listing(session: AsyncSession, user: User) -> None:
-    if profile := await lock_profile(session, user.id):
-        refresh_listing(profile)
-
-
 async def request_deletion(session: AsyncSession, *, user_id: UUID) -> Account:
     """A repeated request keeps the first erasure date."""
     user = await lock_own_account(session, user_id)
     if user.deletion_requested_at is None:
         user.deletion_requested_at = get_now()
-        await withdraw_sent_quotes(session, provider=user)
         await cancel_open_requests(session, customer=user)
         await cancel_active_jobs(session, user=user)
-        await refresh_user_listing(session, user)
+        await apply_account_status(session, user=user)
     return await get_account(session, user=user)
 
 
@@ -52,5 +45,5 @@ async def cancel_deletion(session: AsyncSession, *, user_id: UUID) -> Account:
     if user.deletion_requested_at and user.deletion_requested_at + ERASURE_DELAY <= get_now():
         raise ErasureDueError
     user.deletion_requested_at = None
-    await refresh_user_listing(session, user)
+    await apply_account_status(session, user=user)
     return await get_account(session, user=user)

@@ -10,7 +10,7 @@ from civar.access.jobs import is_job_party
 from civar.models.base import Model
 from civar.models.conversation import Conversation, Message
 from civar.models.job import Job, PriceChange
-from civar.models.moderation import Report
+from civar.models.moderation import Decision, DecisionAction, Report
 from civar.models.notification import Notification
 from civar.models.photo import Photo
 from civar.models.portfolio import PortfolioItem
@@ -36,7 +36,7 @@ def build_sections(user_id: UUID) -> dict[str, Section]:
     conversation_ids = select(Conversation.id).where(is_conversation_member(user_id))
     job_ids = select(Job.id).where(is_job_party(user_id))
     return {
-        "account": select_rows(User, User.id == user_id),
+        "account": select_rows(User, User.id == user_id, omitted_columns=("search_text",)),
         "providerProfile": select_rows(
             ProviderProfile, ProviderProfile.user_id == user_id, omitted_columns=SEARCH_COLUMNS
         ),
@@ -63,8 +63,15 @@ def build_sections(user_id: UUID) -> dict[str, Section]:
         "favorites": select_rows(Favorite, Favorite.customer_id == user_id),
         "blocks": select_rows(Block, Block.blocker_id == user_id),
         "reports": select_rows(
-            Report, Report.reporter_id == user_id, omitted_columns=("snapshot",)
+            Report, Report.reporter_id == user_id, omitted_columns=("snapshot", "photo_ids")
         ),
+        "moderationDecisions": select(
+            Decision.created_at,
+            Decision.action,
+            Decision.target_type,
+            Decision.reason,
+            Decision.reversed_at,
+        ).where(Decision.subject_id == user_id, Decision.action != DecisionAction.DISMISS),
         "notifications": select_rows(Notification, Notification.user_id == user_id),
         "photos": select_rows(Photo, Photo.owner_id == user_id),
     }
