@@ -42,3 +42,13 @@ test('Message opens a chat with the provider', async ({ openApp, location }) => 
 
   await expect(page.getByRole('textbox')).toBeVisible();
 });
+
+test('blocking a provider closes their profile', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location });
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: /Block$/ }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Section, Text } from '../../components/Common';
+import { Button, OverflowMenu, Section, Text } from '../../components/Common';
 import { ProviderFigures } from '../../components/Jobs/ProviderFigures';
 import { PortfolioCarousel } from '../../components/Portfolio/PortfolioCarousel';
 import { ProfileLayout } from '../../components/ProviderProfile/ProfileLayout';
@@ -8,6 +8,7 @@ import { ProviderReviewsSection } from '../../components/Reviews/ProviderReviews
 import { FavoriteButton } from '../../components/Search/FavoriteButton';
 import { useAuth } from '../../context/AuthContext';
 import { useProvider } from '../../hooks/useProviderProfile';
+import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { AboutSection } from './AboutSection';
 import { AreaSection } from './AreaSection';
@@ -47,7 +48,9 @@ export function ProviderProfileScreen({ navigation, route }) {
   return (
     <ProfileLayout
       query={useProvider(providerId)}
-      renderActions={(provider) => !isOwnProfile && <HeaderActions provider={provider} />}
+      renderActions={(provider) =>
+        !isOwnProfile && <HeaderActions provider={provider} onBlocked={navigation.goBack} />
+      }
       renderFooter={renderFooter}
     >
       {(provider) => (
@@ -70,10 +73,12 @@ export function ProviderProfileScreen({ navigation, route }) {
   );
 }
 
-function HeaderActions({ provider }) {
+function HeaderActions({ provider, onBlocked }) {
+  const safetyItems = useUserSafetyActions(provider, { onBlocked });
   return (
     <>
       <FavoriteButton providerId={provider.id} variant="outlined" />
+      <OverflowMenu items={safetyItems} />
     </>
   );
 }
