@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../context/AdaptersContext';
 import { spacing } from '../../theme/tokens';
-import { getRegionAround } from '../../utils/mapRegion';
+import { CIRCLE_MARGIN_FACTOR, getRegionAround } from '../../utils/mapRegion';
 import { Button, Stack, Text } from '../Common';
 import { CenterPin } from './CenterPin';
 import { PinPicker } from './PinPicker';
 
 const DEFAULT_VIEW_RADIUS_KM = 2;
-const CIRCLE_MARGIN_FACTOR = 1.15;
 
 /** A static map of a position, with a button that opens the pin picker. */
 export function PositionPreview({ lat, lng, radiusKm, onMove }) {

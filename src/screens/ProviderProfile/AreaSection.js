@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow, Section } from '../../components/Common';
 import { useAdapters } from '../../context/AdaptersContext';
-import { getRegionAround } from '../../utils/mapRegion';
+import { CIRCLE_MARGIN_FACTOR, getRegionAround } from '../../utils/mapRegion';
 import { formatPlaceName } from '../../utils/placeName';
-
-const CIRCLE_MARGIN_FACTOR = 1.15;
 
 export function AreaSection({ provider }) {
   const { t } = useTranslation('providerProfile');
