@@ -13,6 +13,7 @@ from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
 from dev.demo.quote_requests import create_quote_requests
+from dev.demo.quotes import create_quotes
 from dev.demo.search import create_favorites
 
 
@@ -31,6 +32,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_job_history,
     create_jobs,
     create_quote_requests,
+    create_quotes,
     create_chats,
     create_favorites,
 ]
