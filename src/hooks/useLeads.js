@@ -1,4 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import {
   dismissLead,
@@ -20,6 +22,17 @@ export function useLeads(status) {
     queryKey: [queryRoots.leads, 'list', status],
     fetchPage: (cursor) => fetchLeads({ status, cursor }),
   });
+}
+
+/** For a tab, which stays mounted. Only the nearest providers are notified of a new lead. */
+export function useRefetchLeadsOnFocus() {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: [queryRoots.leads], type: 'active', stale: true };
+      queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
 }
 
 export function useLeadCounts() {

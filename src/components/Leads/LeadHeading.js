@@ -4,7 +4,7 @@ import { joinDetails } from '../../utils/text';
 import { ArtworkTile, Row, TitleBlock } from '../Common';
 
 /** The service of `lead`, over its district, distance and age. */
-export function LeadHeading({ lead, variant = 'heading', trailing }) {
+export function LeadHeading({ lead, variant = 'heading' }) {
   const { formatDistance, formatRelativeTime, localizeText } = useFormat();
   const subtitle = joinDetails([
     formatDistrictName(lead),
@@ -16,7 +16,6 @@ export function LeadHeading({ lead, variant = 'heading', trailing }) {
     <Row gap="md">
       <ArtworkTile name={lead.service.artwork} size={48} />
       <TitleBlock title={localizeText(lead.service.name)} subtitle={subtitle} variant={variant} />
-      {trailing}
     </Row>
   );
 }

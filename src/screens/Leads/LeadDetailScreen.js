@@ -14,6 +14,7 @@ import { hasDisplayableData } from '../../components/Common/QueryFallback';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { RequestDetails } from '../../components/Requests/RequestDetails';
 import { useLead } from '../../hooks/useLeads';
+import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { LeadCustomerCard } from './LeadCustomerCard';
 import { LeadTags } from './LeadTags';
@@ -27,6 +28,7 @@ export function LeadDetailScreen({ navigation, route }) {
   const query = useLead(requestId);
   const lead = hasDisplayableData(query) ? query.data : null;
   const { dismissLead, restoreLead, withdrawQuote, isWithdrawing } = useLeadActions();
+  const safetyItems = useUserSafetyActions(lead?.customer, { onBlocked: navigation.goBack });
 
   const openQuoteForm = () => navigation.navigate(Routes.QuoteForm, { requestId });
 
@@ -65,7 +67,7 @@ export function LeadDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={[]} />} />}
+      header={<ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyItems} />} />}
       footer={lead && renderFooter()}
       onRefresh={query.refetch}
     >

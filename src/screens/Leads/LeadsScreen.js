@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, LargeHeader, PagedList, Screen } from '../../components/Common';
-import { useLeadCounts, useLeads } from '../../hooks/useLeads';
+import { useLeadCounts, useLeads, useRefetchLeadsOnFocus } from '../../hooks/useLeads';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { joinDetails } from '../../utils/text';
 import { LeadCard } from './LeadCard';
@@ -22,6 +22,7 @@ export function LeadsScreen({ navigation, route }) {
   const leads = useLeads(status);
   const counts = useLeadCounts();
   const { data: profile } = useOwnProviderProfile();
+  useRefetchLeadsOnFocus();
 
   const showStatus = (nextStatus) => navigation.setParams({ status: nextStatus });
 

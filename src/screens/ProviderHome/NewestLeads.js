@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, Icon, QueryView, Section, Text } from '../../components/Common';
+import { Card, EmptyState, QueryView, Row, Section, Text } from '../../components/Common';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { UrgentTag } from '../../components/Leads/UrgentTag';
 import { Routes } from '../../navigation/routeNames';
@@ -20,7 +20,6 @@ export function NewestLeads({ query }) {
   };
 
   function renderLead(lead) {
-    const chevron = <Icon name="chevron-right" color="placeholder" />;
     return (
       <Card
         key={lead.id}
@@ -28,14 +27,13 @@ export function NewestLeads({ query }) {
         gap="sm"
         onPress={() => navigation.navigate(Routes.LeadDetail, { requestId: lead.id })}
       >
-        <LeadHeading
-          lead={lead}
-          variant="bodyStrong"
-          trailing={lead.isUrgent ? <UrgentTag /> : chevron}
-        />
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {lead.description}
-        </Text>
+        <LeadHeading lead={lead} variant="bodyStrong" />
+        <Row>
+          {lead.isUrgent && <UrgentTag />}
+          <Text variant="caption" numberOfLines={1} grow>
+            {lead.description}
+          </Text>
+        </Row>
       </Card>
     );
   }

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { OfflineNotice, Screen } from '../../components/Common';
 import { AvailabilityCard } from '../../components/ProviderSetup/AvailabilityCard';
 import { CompletionChecklist } from '../../components/ProviderSetup/CompletionChecklist';
-import { useLeads } from '../../hooks/useLeads';
+import { useLeads, useRefetchLeadsOnFocus } from '../../hooks/useLeads';
 import { ActiveJobs } from './ActiveJobs';
 import { NewestLeads } from './NewestLeads';
 import { ProviderHomeHeader } from './ProviderHomeHeader';
@@ -12,6 +12,7 @@ import { ProviderStatistics } from './ProviderStatistics';
 export function ProviderHomeScreen() {
   const queryClient = useQueryClient();
   const leads = useLeads('new');
+  useRefetchLeadsOnFocus();
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Routes } from '../../../src/navigation/routeNames';
 import { LeadDetailScreen } from '../../../src/screens/Leads/LeadDetailScreen';
@@ -23,6 +23,20 @@ test('"Ask a question" opens the chat with the customer about this request', asy
     name: Routes.Chat,
     params: { customerId: 'customer-1', requestId: 'request-1' },
   });
+});
+
+test('the menu reports the customer', async () => {
+  await openLead(buildLead());
+
+  pressButton('More actions');
+  fireEvent.press(await screen.findByRole('button', { name: /Report/ }));
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({
+      name: Routes.Report,
+      params: { targetType: 'user', targetId: 'customer-1' },
+    }),
+  );
 });
 
 test('an urgent lead is marked', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { QuoteFormScreen } from '../../../src/screens/Leads/QuoteFormScreen';
 import { mockApi } from '../../support/mockApi';
@@ -12,15 +12,15 @@ async function openForm(lead) {
   await screen.findByText('Leak repair');
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test('a price and a duration are enough to send a quote', async () => {
   mockApi.onPost('/requests/request-1/quotes').reply(201, buildQuote());
   await openForm(buildLead());
 
-  fireEvent.changeText(screen.getByLabelText('Price'), '1.500 TL');
-  pressButton('2 hours');
-  pressButton('Send quote');
+  await userEvent.paste(screen.getByLabelText('Price'), '1.500 TL');
+  await pressButton('2 hours');
+  await pressButton('Send quote');
 
   await screen.findByText('Quote sent');
   expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
@@ -35,9 +35,9 @@ test('a price and a duration are enough to send a quote', async () => {
 test('a fractional price shows a field error and sends nothing', async () => {
   await openForm(buildLead());
 
-  fireEvent.changeText(screen.getByLabelText('Price'), '2,4');
-  pressButton('2 hours');
-  pressButton('Send quote');
+  await userEvent.paste(screen.getByLabelText('Price'), '2,4');
+  await pressButton('2 hours');
+  await pressButton('Send quote');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/whole/);
   expect(mockApi.history.post).toEqual([]);
@@ -54,7 +54,7 @@ test('reopening and saving a quote keeps its terms', async () => {
   mockApi.onPut('/quotes/quote-1').reply(200, buildQuote(terms));
   await openForm(buildQuotedLead(terms));
 
-  pressButton('Save changes');
+  await pressButton('Save changes');
 
   await screen.findByText('Quote updated');
   expect(JSON.parse(mockApi.history.put[0].data)).toEqual(terms);
@@ -63,7 +63,7 @@ test('reopening and saving a quote keeps its terms', async () => {
 test('the last message for the service fills the message field', async () => {
   await openForm(buildLead({ lastQuoteMessage: 'My work has a one-year guarantee.' }));
 
-  pressButton(/Use your last message/);
+  await pressButton(/Use your last message/);
 
   expect(await screen.findByDisplayValue('My work has a one-year guarantee.')).toBeOnTheScreen();
 });
