@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import bindparam, case
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -57,26 +57,34 @@ CLIENT_CODE_LIMIT = RateLimit(
 )
 
 
+HAS_RESET = RateLimitCounter.resets_at <= bindparam("now")
+# Built once, because every message runs it.
+INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("counter_key"), count=1, resets_at=bindparam("window_end"))
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "count": case((HAS_RESET, 1), else_=RateLimitCounter.count + 1),
+            "resets_at": case(
+                (HAS_RESET, bindparam("window_end")), else_=RateLimitCounter.resets_at
+            ),
+        },
+    )
+    .returning(RateLimitCounter.count, RateLimitCounter.resets_at)
+    .execution_options(dml_strategy="raw")
+)
+
+
 async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
     """Count one use of `limit` by `subject`. A rollback returns the use."""
     now = get_now()
-    has_reset = RateLimitCounter.resets_at <= now
-    count, resets_at = (
-        await session.execute(
-            insert(RateLimitCounter)
-            .values(key=f"{limit.name}:{subject}", count=1, resets_at=now + limit.window)
-            .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key],
-                set_={
-                    "count": case((has_reset, 1), else_=RateLimitCounter.count + 1),
-                    "resets_at": case(
-                        (has_reset, now + limit.window), else_=RateLimitCounter.resets_at
-                    ),
-                },
-            )
-            .returning(RateLimitCounter.count, RateLimitCounter.resets_at)
-        )
-    ).one()
+    parameters = {
+        "counter_key": f"{limit.name}:{subject}",
+        "now": now,
+        "window_end": now + limit.window,
+    }
+    count, resets_at = (await session.execute(INCREMENT_COUNTER, parameters)).one()
     if count > limit.max_count:
         raise TooManyRequestsError(
             limit=limit.description.format(count=limit.max_count), retry_at=resets_at

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -53,6 +53,14 @@ def is_reachable(other_id: UserId, viewer_id: UserId) -> ColumnElement[bool]:
     return and_(is_other_active, is_unblocked(other_id, viewer_id))
 
 
+# Built once, because every message runs it.
+LOCKED_COUNTERPART = (
+    select(User)
+    .where(User.id == bindparam("id"), is_active(), is_unblocked(User.id, bindparam("user_id")))
+    .with_for_update(read=True, key_share=True, of=User)
+)
+
+
 async def lock_counterpart(session: AsyncSession, *, user: User, counterpart_id: UUID) -> User:
     """Load the user whom `user` messages, quotes or hires, and keep them active until the commit.
 
@@ -61,9 +69,7 @@ async def lock_counterpart(session: AsyncSession, *, user: User, counterpart_id:
     if counterpart_id == user.id:
         raise OwnAccountError
     counterpart = await session.scalar(
-        select(User)
-        .where(User.id == counterpart_id, is_active(), is_unblocked(counterpart_id, user.id))
-        .with_for_update(read=True, key_share=True, of=User)
+        LOCKED_COUNTERPART, {"id": counterpart_id, "user_id": user.id}
     )
     if counterpart is None:
         raise CounterpartUnavailableError

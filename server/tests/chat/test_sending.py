@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from civar.models.auth import RateLimitCounter
 from tests.builders.chat import (
     build_message,
     create_conversation,
@@ -130,12 +131,22 @@ def test_status_change_applies_to_an_open_socket(
     assert acknowledgement["error"]["code"] == expected_code
 
 
-def test_121st_message_in_a_minute_is_refused(customer, conversation, advance_clock):
+def test_121st_message_in_a_minute_is_refused(customer, conversation):
     with connect_socket(customer) as socket:
         results = [socket.call("message:send", build_message(conversation)) for _ in range(121)]
 
     assert results[119]["sequence"] == 120
     assert results[120]["error"]["code"] == "rate_limit_exceeded"
+
+
+def test_rate_limit_resets_after_a_minute(server, customer, conversation, advance_clock):
+    send_message(customer, conversation)
+    with server.open_session() as session:
+        session.get(RateLimitCounter, f"message:{customer.id}").count = 120
+
+    advance_clock(seconds=61)
+
+    assert send_message(customer, conversation)["sequence"] == 2
 
 
 def test_only_members_can_fetch_a_message_photo(customer, provider, stranger, conversation):
