@@ -9,6 +9,7 @@ export const queryRoots = Object.freeze({
   me: 'me',
   moderation: 'moderation',
   notifications: 'notifications',
+  operator: 'operator',
   places: 'places',
   portfolio: 'portfolio',
   priceGuide: 'priceGuide',
