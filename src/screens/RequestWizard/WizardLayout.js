@@ -76,6 +76,7 @@ export function WizardLayout({ wizard, submitLabel, onBack, isEditing = false })
             <DetailStep
               form={form}
               service={service}
+              content={wizard.reviewedContent}
               isEditing={isEditing}
               onRevise={wizard.reviseStep}
             />

@@ -45,9 +45,9 @@ export function useDraftWriter() {
 
   const saveDraft = useCallback(
     (draft) => {
-      if (!isClosedRef.current && hasEnteredDetails(draft.values)) {
-        storage.setItem(STORAGE_NAME, draft);
-      }
+      if (isClosedRef.current) return;
+      if (hasEnteredDetails(draft.values)) storage.setItem(STORAGE_NAME, draft);
+      else storage.removeItem(STORAGE_NAME);
     },
     [storage],
   );

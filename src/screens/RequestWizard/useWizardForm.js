@@ -17,9 +17,10 @@ export function useWizardForm({ initialValues, initialStep, onSubmit }) {
   const [serviceId, setServiceId] = useState(initialValues.serviceId);
   const serviceQuery = useService(serviceId);
   const questions = serviceQuery.data?.questions ?? [];
+  const schema = buildStepSchema(step, questions);
 
   const form = useApiForm({
-    schema: buildStepSchema(step, questions),
+    schema,
     defaultValues: initialValues,
     fieldNames: FORM_FIELD_NAMES,
     onSubmit: (values) =>
@@ -54,10 +55,22 @@ export function useWizardForm({ initialValues, initialStep, onSubmit }) {
 
   // A resumed draft's dates may have passed, and the server may refuse a field of any step.
   const { errors } = form.formState;
+  let reviewedContent = null;
   if (step === 'review' && serviceQuery.data) {
-    const incompleteStep = findIncompleteStep({ values: form.getValues(), errors, questions });
+    const values = form.getValues();
+    const incompleteStep = findIncompleteStep({ values, errors, questions });
     if (incompleteStep) reviseStep(incompleteStep);
+    else reviewedContent = buildRequestContent(schema.parse(values));
   }
 
-  return { form, serviceQuery, step, isRevising, openStep, reviseStep, selectService };
+  return {
+    form,
+    serviceQuery,
+    step,
+    isRevising,
+    reviewedContent,
+    openStep,
+    reviseStep,
+    selectService,
+  };
 }

@@ -7,9 +7,7 @@ import { formatAddress } from '../../../components/Requests/formatAddress';
 import { useFormat } from '../../../hooks/useFormat';
 
 import { CoverageBanner } from '../CoverageBanner';
-import { buildRequestContent } from '../formValues';
 import { InvitedProviderNotice } from '../InvitedProviderNotice';
-import { buildStepSchema } from '../wizardSteps';
 
 /** Builds the `answerDetails` that the server will return for `answers`. */
 function describeAnswers(questions, answers) {
@@ -36,12 +34,9 @@ function StepSummary({ step, onRevise, children }) {
   );
 }
 
-export function ReviewStep({ form, service, onRevise }) {
+export function ReviewStep({ form, service, content, onRevise }) {
   const { t } = useTranslation(['wizard', 'requests']);
   const { formatDateRange, formatPrice } = useFormat();
-  const content = buildRequestContent(
-    buildStepSchema('review', service.questions).parse(form.getValues()),
-  );
   const { answers, budgetTry, dateFrom, dateTo, isUrgent } = content;
 
   return (

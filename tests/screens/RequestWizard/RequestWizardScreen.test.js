@@ -1,0 +1,209 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { RequestWizardScreen } from '../../../src/screens/RequestWizard/RequestWizardScreen';
+import { createAccountStorage } from '../../../src/services/storage/storage';
+import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
+import {
+  buildFormValues,
+  buildQuoteRequest,
+  DESCRIPTION,
+  LEAK_REPAIR,
+} from '../../support/quoteRequests';
+import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
+import { buildAccount } from '../../support/session';
+
+const storage = createAccountStorage(buildAccount().id);
+
+beforeEach(() => {
+  mockApi.onGet(`/services/${LEAK_REPAIR.id}`).reply(200, LEAK_REPAIR);
+  mockApi.onGet(/price-guide/).reply(200, null);
+  mockApi.onGet('/providers/coverage').reply(200, { count: 50, hasMore: true, providers: [] });
+});
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function startRequest() {
+  return renderScreen(RequestWizardScreen, { params: { serviceId: LEAK_REPAIR.id } });
+}
+
+async function resumeDraft(step, valueOverrides) {
+  await storage.setItem('requestDraft', { step, values: buildFormValues(valueOverrides) });
+  const result = await renderScreen(RequestWizardScreen);
+  await pressButton('Continue the draft');
+  return result;
+}
+
+const waitUntilClosed = () => waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+
+test('coverage beyond the counting limit shows as 50+', async () => {
+  await startRequest();
+
+  expect(await screen.findByText('50+ pros serve your area')).toBeOnTheScreen();
+});
+
+test('an unanswered choice question stops the step', async () => {
+  await startRequest();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Make a selection.')).toBeOnTheScreen();
+  expect(screen.getByText('Step 2 of 6 · Details')).toBeOnTheScreen();
+});
+
+test('the step and the typed text are saved as a draft', async () => {
+  await startRequest();
+  fireEvent.press(await screen.findByRole('radio', { name: /Not sure/ }));
+  await pressButton('Continue');
+
+  fireEvent.changeText(await screen.findByLabelText('Describe the job'), 'The pipe');
+
+  expect(await storage.getItem('requestDraft')).toMatchObject({
+    step: 'description',
+    values: { answers: { room: 'not_sure' }, description: 'The pipe' },
+  });
+});
+
+test('a stored draft is offered before a request for another service replaces it', async () => {
+  const draft = { step: 'budget', values: buildFormValues() };
+  await storage.setItem('requestDraft', draft);
+
+  await renderScreen(RequestWizardScreen, { params: { serviceId: 'service-2' } });
+
+  expect(await screen.findByText('Leak repair')).toBeOnTheScreen();
+  expect(await storage.getItem('requestDraft')).toEqual(draft);
+});
+
+test('starting over deletes the draft', async () => {
+  await storage.setItem('requestDraft', { step: 'budget', values: buildFormValues() });
+  await startRequest();
+
+  await pressButton('Delete it and start over');
+
+  expect(await screen.findByRole('radio', { name: /Kitchen/ })).not.toBeChecked();
+  expect(await storage.getItem('requestDraft')).toBeNull();
+});
+
+test("Android's back button opens the previous step", async () => {
+  await resumeDraft('description');
+  await screen.findByDisplayValue(DESCRIPTION);
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByRole('radio', { name: /Kitchen/ })).toBeChecked();
+});
+
+test('a resumed draft whose dates have passed opens at the dates', async () => {
+  const dates = { isUrgent: false, dateFrom: '2020-03-01', dateTo: '2020-03-05' };
+
+  await resumeDraft('review', { dates });
+
+  expect(await screen.findByText('Step 4 of 6 · Place and dates')).toBeOnTheScreen();
+});
+
+test('an urgent water request offers to call 112', async () => {
+  const { adapters } = await resumeDraft('schedule', { dates: { isUrgent: true } });
+
+  await pressButton('Call 112');
+
+  expect(adapters.systemLinks.dial).toHaveBeenCalledWith('112');
+});
+
+test('sending deletes the draft', async () => {
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest());
+  await resumeDraft('review');
+
+  await pressButton('Send request');
+
+  await waitUntilClosed();
+  expect(await storage.getItem('requestDraft')).toBeNull();
+  expect(mockApi.history.put).toHaveLength(0);
+});
+
+test('a retry after a timeout sends the same clientId', async () => {
+  mockApi.onPost('/requests').timeoutOnce().onPost('/requests').reply(201, buildQuoteRequest());
+  await resumeDraft('review');
+
+  await pressButton('Send request');
+  await pressButton('Try again');
+
+  await waitUntilClosed();
+  const clientIds = getRequestBodies('post', '/requests').map(({ clientId }) => clientId);
+  expect(clientIds).toEqual(['client-1', 'client-1']);
+});
+
+test('changes made after a stored first attempt are applied as an edit', async () => {
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest({ budgetTry: 1000 }));
+  mockApi.onPut('/requests/request-1').reply(200, buildQuoteRequest());
+  await resumeDraft('review', { budgetTry: '1500' });
+
+  await pressButton('Send request');
+
+  await waitUntilClosed();
+  expect(getRequestBodies('put', '/requests/request-1')).toMatchObject([{ budgetTry: 1500 }]);
+});
+
+test("a field error from the server opens that field's step", async () => {
+  const fieldErrors = { dateTo: 'Choose a day within the next two years.' };
+  mockApi.onPost('/requests').reply(422, buildErrorBody({ fieldErrors }));
+  await resumeDraft('review');
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText(fieldErrors.dateTo)).toBeOnTheScreen();
+});
+
+test('an expired photo is uploaded again from its copy', async () => {
+  const photoUrls = ['/photos/renewed'];
+  mockApi.onGet('/photos/expired/thumbnail').reply(404, buildErrorBody({ code: 'not_found' }));
+  mockApi.onGet('/photos/renewed/thumbnail').reply(200);
+  mockApi.onPost('/photos').reply(201, { id: 'renewed', url: photoUrls[0] });
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest({ photoUrls }));
+  await resumeDraft('review', { photoUrls: ['/photos/expired'] });
+
+  await pressButton('Send request');
+
+  await waitUntilClosed();
+  expect(getRequestBodies('post', '/requests')).toMatchObject([{ photoUrls }]);
+});
+
+test('a request whose chosen provider is unavailable can be sent without them', async () => {
+  mockApi.onGet('/providers/provider-1').reply(404, buildErrorBody({ code: 'not_found' }));
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest());
+  await resumeDraft('review', { providerId: 'provider-1' });
+
+  await pressButton('Continue without this pro');
+  await pressButton('Send request');
+
+  await waitUntilClosed();
+  expect(getRequestBodies('post', '/requests')).toMatchObject([{ providerId: null }]);
+});
+
+describe('editing', () => {
+  beforeEach(() => {
+    mockApi.onGet('/requests/request-1').reply(200, buildQuoteRequest());
+    return renderScreen(RequestWizardScreen, { params: { editRequestId: 'request-1' } });
+  });
+
+  test('closing without changes asks nothing', async () => {
+    await screen.findByText(DESCRIPTION);
+
+    await pressButton('Close');
+
+    await waitUntilClosed();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('closing with changes asks before discarding them', async () => {
+    const [, editDescriptionButton] = await screen.findAllByRole('button', { name: /Edit/ });
+    fireEvent.press(editDescriptionButton);
+    fireEvent.changeText(await screen.findByLabelText('Describe the job'), 'A new text');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
