@@ -21,7 +21,7 @@ class RequestEntry(BaseModel):
     service: str
     age_hours: float
     description: str
-    answers: dict[str, AnswerValue] | None = None
+    answers: dict[str, AnswerValue]
     artwork: list[str] = []
     budget_try: int | None = None
     is_urgent: bool = False
@@ -68,9 +68,7 @@ async def post_request(
 async def post_entry(
     context: DemoContext, customer: User, position: tuple[float, float], entry: RequestEntry
 ) -> None:
-    body = entry.model_dump(
-        include={"description", "answers", "budget_try", "is_urgent"}, exclude_none=True
-    )
+    body = entry.model_dump(include={"description", "answers", "budget_try", "is_urgent"})
     with context.travel_back(hours=entry.age_hours):
         images = [draw_artwork_image(name, len(name)) for name in entry.artwork]
         body["photo_urls"] = [add_photo(context, customer, image).id for image in images]
