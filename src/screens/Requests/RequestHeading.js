@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ArtworkTile, Row, Stack, Tag, TitleBlock } from '../../components/Common';
+import { ArtworkTile, Row, Stack, Tag, Text } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDistrictName } from '../../utils/placeName';
 import { joinDetails } from '../../utils/text';
@@ -22,19 +22,19 @@ export function RequestHeading({ quoteRequest, variant = 'heading' }) {
   return (
     <Row gap="md">
       <ArtworkTile name={service.artwork} size={52} />
-      <TitleBlock
-        title={localizeText(service.name)}
-        subtitle={joinDetails([
-          formatDistrictName(quoteRequest),
-          formatDateRange(dateFrom, dateTo),
-        ])}
-        variant={variant}
-      />
-      <Stack gap="xs" align="end">
-        <Tag label={t(`states.${state}`)} tone={STATE_TONES[state]} />
-        {isUrgent && state === 'open' && (
-          <Tag label={t('urgent')} tone="error" icon="lightning-bolt" />
-        )}
+      <Stack gap="none" grow>
+        <Text variant={variant}>{localizeText(service.name)}</Text>
+        <Row gap="xs" justify="between" wrap>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([formatDistrictName(quoteRequest), formatDateRange(dateFrom, dateTo)])}
+          </Text>
+          <Row gap="xs">
+            {isUrgent && state === 'open' && (
+              <Tag label={t('urgent')} tone="error" icon="lightning-bolt" />
+            )}
+            <Tag label={t(`states.${state}`)} tone={STATE_TONES[state]} />
+          </Row>
+        </Row>
       </Stack>
     </Row>
   );
