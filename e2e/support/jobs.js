@@ -1,3 +1,6 @@
+import { createUser } from './api';
+import { test as baseTest } from './fixtures';
+import { createProvider } from './providers';
 import { acceptQuote, createQuote } from './quotes';
 import { createQuoteRequest } from './requests';
 
@@ -20,4 +23,28 @@ export async function createReview(
 ) {
   const job = await createCompletedJob(customer, provider, jobOptions);
   return customer.api.post('/reviews', { jobId: job.id, stars, text });
+}
+
+/** Adds the fixtures of a customer, a provider at the test's location, and their active job. */
+export const test = baseTest.extend({
+  customer: async ({}, use) => use(await createUser()),
+  provider: async ({ location }, use) => use(await createProvider({ location })),
+  job: async ({ customer, provider, location }, use) =>
+    use(await createJob(customer, provider, { location })),
+});
+
+export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+export const getField = (page, name) => page.getByRole('textbox', { name });
+
+export async function markCompleted(page, { paidPrice } = {}) {
+  await getButton(page, 'Mark completed').click();
+  if (paidPrice) await getField(page, 'What did you pay?').fill(paidPrice);
+  await getButton(page, "Yes, it's done").click();
+}
+
+export async function submitReview(page, { stars, text = '' }) {
+  await page.getByRole('radio', { name: `${stars} stars` }).click();
+  await getField(page, 'Your review').fill(text);
+  await getButton(page, 'Submit review').click();
+  await page.getByText('Your review is published').waitFor();
 }

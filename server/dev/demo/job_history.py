@@ -125,7 +125,7 @@ async def create_job_history(context: DemoContext) -> None:
     for profile in await list_profiles(context):
         weights = random.choices(STAR_WEIGHTS, [35, 40, 18, 7])[0]
         builder = HistoryBuilder(
-            context, profile, STAR_WEIGHTS[0] if profile.user in demo_users else weights
+            context, profile, STAR_WEIGHTS[1] if profile.user in demo_users else weights
         )
         job_count = choose_job_count(context, profile)
         cancellation_interval = random.randint(20, DEMO_PROVIDER_JOB_COUNT)

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { GradientCard, Text } from '../../components/Common';
+import { Card, GradientCard, InfoRow, Text } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../utils/text';
 
@@ -8,6 +8,16 @@ export function AgreedPriceCard({ job }) {
   const { t } = useTranslation('jobs');
   const { formatPrice } = useFormat();
   const hasPrice = job.agreedPriceTry !== null;
+  if (!hasPrice && job.state !== 'active') return null;
+
+  if (job.state === 'cancelled') {
+    return (
+      <Card>
+        <InfoRow icon="cash" label={t('price.agreed')} text={formatPrice(job.agreedPriceTry)} />
+      </Card>
+    );
+  }
+
   const terms = joinDetails([
     job.priceType && t(`price.type.${job.priceType}`),
     job.includesMaterials !== null &&

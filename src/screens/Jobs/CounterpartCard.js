@@ -10,7 +10,7 @@ import {
   ProviderIdentity,
 } from '../../components/Common';
 import { getCounterpart, isAllowed } from '../../components/Jobs/jobFields';
-import { useAdapters } from '../../context/AdaptersContext';
+import { useDial } from '../../hooks/useDial';
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
 import { formatPlaceName } from '../../utils/placeName';
@@ -18,7 +18,7 @@ import { formatPlaceName } from '../../utils/placeName';
 function ContactButtons({ job }) {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
-  const { systemLinks } = useAdapters();
+  const dial = useDial();
   const chatParams = {
     [job.role === 'customer' ? 'providerId' : 'customerId']: getCounterpart(job).id,
     requestId: job.requestId ?? undefined,
@@ -31,7 +31,7 @@ function ContactButtons({ job }) {
           icon="phone-outline"
           color="accent"
           label={t('detail.call')}
-          onPress={() => systemLinks.dial(job.providerPhone)}
+          onPress={() => dial(job.providerPhone)}
         />
       )}
       <IconButton

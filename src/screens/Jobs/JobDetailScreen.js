@@ -58,7 +58,7 @@ function JobContent({ job, onOpenSheet }) {
       {pendingChange && <PendingPriceChangeCard job={job} priceChange={pendingChange} />}
       {job.state === 'completed' && <JobReview job={job} />}
       <CounterpartCard job={job} onEditAppointment={() => onOpenSheet('setAppointment')} />
-      {(job.state === 'active' || job.agreedPriceTry !== null) && <AgreedPriceCard job={job} />}
+      <AgreedPriceCard job={job} />
       <PriceHistory job={job} />
       <AcceptedTerms job={job} />
       <JobActionList job={job} onOpenSheet={onOpenSheet} />
