@@ -68,7 +68,10 @@ test('a request is quoted, accepted, completed and reviewed on the profile by tw
   await getButton(page, 'Mark completed').waitFor();
 
   await providerPage.getByRole('tab', { name: 'Jobs' }).click();
-  await providerPage.getByRole('button', { name: /Leak repair.*Active.*Ayşe Kaya/ }).last().click();
+  await providerPage
+    .getByRole('button', { name: /Leak repair.*Active.*Ayşe Kaya/ })
+    .last()
+    .click();
   await markCompleted(providerPage);
 
   await getButton(page, 'Write a review').click();

@@ -1,9 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, QueryView, Screen, ScreenHeader } from '../../components/Common';
-import { isAllowed } from '../../components/Jobs/jobFields';
+import {
+  Button,
+  Notice,
+  OverflowMenu,
+  QueryView,
+  Screen,
+  ScreenHeader,
+} from '../../components/Common';
+import { getCounterpart, isAllowed } from '../../components/Jobs/jobFields';
 import { useJob } from '../../hooks/useJobs';
+import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { AcceptedTerms } from './AcceptedTerms';
 import { AgreedPriceCard } from './AgreedPriceCard';
@@ -70,6 +78,7 @@ export function JobDetailScreen({ navigation, route }) {
   const { t } = useTranslation('jobs');
   const query = useJob(route.params.jobId);
   const [sheetAction, openSheet] = useState(null);
+  const safetyActions = useUserSafetyActions(query.data && getCounterpart(query.data));
   const ActionSheet = SHEETS_BY_ACTION[sheetAction];
   const mainActions = query.data
     ? listMainActions(query.data, { navigate: navigation.navigate, openSheet })
@@ -77,7 +86,9 @@ export function JobDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('detail.title')} />}
+      header={
+        <ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyActions} />} />
+      }
       onRefresh={query.refetch}
       footer={
         mainActions.length > 0 &&
