@@ -5,8 +5,8 @@ from tests.builders.jobs import (
     post_completion,
     post_direct_hire,
 )
+from tests.builders.moderation import block_user
 from tests.builders.providers import create_provider
-from tests.chat.state import store_block
 from tests.harness import read_error, read_json, run_simultaneously
 
 
@@ -45,7 +45,7 @@ def test_hiring_oneself_is_refused(server):
 
 
 def test_a_block_stops_a_direct_hire(customer, provider):
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     assert read_error(post_direct_hire(customer, provider)) == (403, "counterpart_unavailable")
 

@@ -17,8 +17,8 @@ from tests.builders.jobs import (
     put_paid_price,
 )
 from tests.builders.locations import KADIKOY
+from tests.builders.moderation import block_user
 from tests.builders.providers import create_provider
-from tests.chat.state import store_block
 from tests.harness import read_error, read_json, run_simultaneously
 
 
@@ -132,7 +132,7 @@ def test_the_amount_paid_is_final_after_60_days(advance_clock, customer, complet
 
 
 def test_a_block_does_not_stop_a_review(customer, provider, completed_job):
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     assert post_review(customer, completed_job).status_code == 201
 

@@ -15,9 +15,9 @@ from tests.builders.jobs import (
     post_price_change,
     put_appointment,
 )
+from tests.builders.moderation import block_user
 from tests.builders.providers import save_profile
 from tests.builders.quote_requests import REQUEST_ADDRESS
-from tests.chat.state import store_block
 from tests.harness import read_error, read_json
 
 PHONE = "+905321234567"
@@ -68,7 +68,7 @@ def test_a_hidden_phone_is_absent(customer, provider, job):
 def test_a_block_hides_the_address_and_the_phone(customer, provider, job):
     read_json(save_profile(provider, phone=PHONE, showPhone=True))
 
-    store_block(customer, provider)
+    block_user(customer, provider)
 
     assert get_job(provider, job)["address"] is None
     assert "providerPhone" not in get_job(customer, job)
@@ -76,13 +76,13 @@ def test_a_block_hides_the_address_and_the_phone(customer, provider, job):
 
 @pytest.mark.parametrize("send_action", [put_appointment, post_price_change])
 def test_a_block_stops_appointments_and_price_changes(customer, provider, job, send_action):
-    store_block(customer, provider)
+    block_user(customer, provider)
 
     assert read_error(send_action(provider, job)) == (403, "counterpart_unavailable")
 
 
 def test_a_job_can_be_closed_after_a_block(customer, provider, job):
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     assert read_json(post_completion(customer, job))["state"] == "completed"
 

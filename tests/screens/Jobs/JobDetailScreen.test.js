@@ -73,7 +73,7 @@ test('a cancellation without a reason sends nothing', async () => {
   fireEvent.press(screen.getByText('Cancel the job'));
   pressButton('Yes, cancel it');
 
-  expect(await screen.findByText(/required/)).toBeOnTheScreen();
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   expect(getRequestBodies('post', '/jobs/job-1/cancel')).toEqual([]);
 });
 
