@@ -29,3 +29,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('socket.io-client', () => require('./mockSocket'));
+
+// A throttled write would store one test's query cache after the next test has cleared the storage.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const library = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options) =>
+      library.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});

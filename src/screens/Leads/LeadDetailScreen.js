@@ -67,7 +67,9 @@ export function LeadDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyItems} />} />}
+      header={
+        <ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyItems} />} />
+      }
       footer={lead && renderFooter()}
       onRefresh={query.refetch}
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, LargeHeader, PagedList, Screen } from '../../components/Common';
+import { NotificationBell } from '../../components/Notifications/NotificationBell';
 import { useLeadCounts, useLeads, useRefetchLeadsOnFocus } from '../../hooks/useLeads';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { joinDetails } from '../../utils/text';
@@ -36,6 +37,7 @@ export function LeadsScreen({ navigation, route }) {
       <LargeHeader
         title={t('title')}
         subtitle={joinDetails([profile && t('radius', { radiusKm: profile.radiusKm }), t('free')])}
+        actions={<NotificationBell />}
       />
       <ChipRow role="radiogroup" aria-label={t('filterLabel')}>
         {STATUSES.map((each) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Icon, Row, Stack, Text, Touchable } from '../../components/Common';
+import { NotificationBell } from '../../components/Notifications/NotificationBell';
 import { useAuth } from '../../context/AuthContext';
 import { Routes } from '../../navigation/routeNames';
 import { spacing } from '../../theme/tokens';
@@ -32,6 +33,7 @@ export function ProviderHomeHeader() {
           </Row>
         </Stack>
       </Touchable>
+      <NotificationBell />
     </Row>
   );
 }
