@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import GoogleMapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -19,6 +19,15 @@ function toNativeRegion({ lat, lng, latDelta, lngDelta }) {
 function fromNativeRegion({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta: longitudeDelta };
 }
+
+const CenterDotMarker = memo(function CenterDotMarker({ lat, lng, colorScheme }) {
+  return (
+    <MapMarker
+      marker={{ lat, lng, contentKey: colorScheme }}
+      renderContent={() => <MapCenterDot colors={mapColors[colorScheme]} />}
+    />
+  );
+});
 
 /**
  * @param {object} props
@@ -108,10 +117,7 @@ export function MapView({
         />
       )}
       {centerDot && (
-        <MapMarker
-          marker={{ lat: centerDot.lat, lng: centerDot.lng, contentKey: colorScheme }}
-          renderContent={() => <MapCenterDot colors={colors} />}
-        />
+        <CenterDotMarker lat={centerDot.lat} lng={centerDot.lng} colorScheme={colorScheme} />
       )}
       {markers.map((marker) => (
         <MapMarker

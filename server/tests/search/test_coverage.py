@@ -3,7 +3,10 @@ from uuid import UUID
 from civar.search.service import find_covering_provider_ids
 from tests.builders.accounts import create_customer
 from tests.builders.catalog import get_service_id
+from tests.builders.leads import list_leads
 from tests.builders.locations import KADIKOY, move_north
+from tests.builders.providers import create_provider
+from tests.builders.quote_requests import create_quote_request
 from tests.builders.search import add_provider, insert_provider, list_ids
 from tests.harness import read_json
 
@@ -62,3 +65,20 @@ def test_available_only_leaves_out_unavailable_providers(server):
     available_id = add_provider(server, available_now=True)
 
     assert find_ids(create_customer(server), available_only=True) == [available_id]
+
+
+def test_the_covering_providers_are_those_who_get_the_lead(server):
+    # The request's public position is 0.44 km south of this, which changes who covers it.
+    position = {**KADIKOY, "lat": KADIKOY["lat"] + 0.004}
+    providers = [
+        create_provider(
+            server, position=move_north(KADIKOY, km), service_slugs=["home-cleaning"], radiusKm=5
+        )
+        for km in (-5.2, -4.8, 4.8, 5.2)
+    ]
+    customer = create_customer(server)
+    create_quote_request(customer, service_slug="home-cleaning", **position)
+
+    ids_with_lead = {provider.id for provider in providers if list_leads(provider)}
+
+    assert set(find_ids(customer, position)) == ids_with_lead == {providers[1].id, providers[2].id}

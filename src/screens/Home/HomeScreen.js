@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryGrid } from '../../components/Catalog/CategoryGrid';
 import { CategoryGridSkeleton } from '../../components/Catalog/CategoryGridSkeleton';
+import { RecentChats } from '../../components/Chat/RecentChats';
 import {
   IconButton,
   OfflineNotice,
@@ -74,6 +75,7 @@ export function HomeScreen({ navigation }) {
           )}
         </QueryView>
       </Section>
+      <RecentChats />
     </Screen>
   );
 }

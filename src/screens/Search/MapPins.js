@@ -28,7 +28,8 @@ function ProviderPin({ provider, isSelected, onAvatarLoad }) {
 function ClusterPin({ count }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.halo}>
+    <View style={styles.frame}>
+      <View style={styles.halo} />
       <View style={styles.cluster}>
         <Text variant="label" color="onAccent" allowFontScaling={false}>
           {count}
@@ -70,7 +71,13 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     borderColor: colors.card,
     backgroundColor: colors.success,
   },
-  halo: { padding: 5, borderRadius: radii.pill, backgroundColor: colors.accentSoft },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    opacity: 0.25,
+  },
   cluster: {
     alignItems: 'center',
     justifyContent: 'center',

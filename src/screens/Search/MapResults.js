@@ -13,10 +13,6 @@ import { MapStatus } from './MapStatus';
 import { NoProviders } from './NoProviders';
 import { ProviderMap } from './ProviderMap';
 
-// The server's limit for `GET /providers/pins`.
-const MAX_PIN_COUNT = 200;
-const MIN_FRAMED_RADIUS_KM = 0.5;
-
 /** @param {object} props.area The result of `useSearchArea`. */
 export function MapResults({
   header,
@@ -32,15 +28,18 @@ export function MapResults({
   const pinsQuery = useProviderPins(area.center, filters);
   const [selectedIds, setSelectedIds] = useState([]);
   const [pan, setPan] = useState(null);
+  const [areaRadiusKm, setAreaRadiusKm] = useState(null);
 
   const providers = pinsQuery.data ?? listQuery.items;
   const selectedProviders = providers.filter(({ id }) => selectedIds.includes(id));
   const selectedProvider = selectedProviders.length === 1 ? selectedProviders[0] : null;
   const isEmpty = pinsQuery.data?.length === 0 && !pinsQuery.isPlaceholderData;
-  const isTruncated = pinsQuery.data?.length === MAX_PIN_COUNT;
-  const framedRadiusKm = isTruncated
-    ? Math.max(providers[MAX_PIN_COUNT - 1].distanceKm, MIN_FRAMED_RADIUS_KM)
-    : filters.radiusKm;
+  const isAtPannedArea = area.isAreaSearch && areaRadiusKm === filters.radiusKm;
+
+  function searchPannedArea() {
+    setAreaRadiusKm(filters.radiusKm);
+    area.searchAround(pan.region);
+  }
 
   function handlePan(region) {
     area.clearFailure();
@@ -53,8 +52,7 @@ export function MapResults({
         providers={providers}
         center={area.center}
         radiusKm={filters.radiusKm}
-        framedRadiusKm={framedRadiusKm}
-        keepsCamera={area.isAreaSearch}
+        keepsCamera={isAtPannedArea || pinsQuery.isPlaceholderData}
         selectedId={selectedProvider?.id}
         onSelect={setSelectedIds}
         onPan={handlePan}
@@ -64,7 +62,7 @@ export function MapResults({
         {header}
         <View style={styles.overlay}>
           <LocateFailureNotice failure={area.failure} />
-          <MapStatus pinsQuery={pinsQuery} listQuery={listQuery} isTruncated={isTruncated} />
+          <MapStatus pinsQuery={pinsQuery} listQuery={listQuery} />
           {pan?.from === area.center && (
             <View style={styles.centered}>
               <Button
@@ -73,7 +71,7 @@ export function MapResults({
                 shape="pill"
                 size="small"
                 isBusy={area.isLocatingArea}
-                onPress={() => area.searchAround(pan.region)}
+                onPress={searchPannedArea}
               />
             </View>
           )}

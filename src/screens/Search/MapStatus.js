@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Card, Notice, OfflineNotice, Row, Spinner, Text } from '../../components/Common';
 import { spacing } from '../../theme/tokens';
 
+// The server's limit for `GET /providers/pins`.
+const MAX_PIN_COUNT = 200;
+
 function StatusPill({ label, isBusy }) {
   return (
     <Card isFloating padding="sm" role="status" style={styles.pill}>
@@ -16,7 +19,7 @@ function StatusPill({ label, isBusy }) {
 }
 
 /** The loading, offline and error states of the map. Offline, it shows the list's cached results. */
-export function MapStatus({ pinsQuery, listQuery, isTruncated }) {
+export function MapStatus({ pinsQuery, listQuery }) {
   const { t } = useTranslation('search');
   const { data: pins, error } = pinsQuery;
 
@@ -27,7 +30,9 @@ export function MapStatus({ pinsQuery, listQuery, isTruncated }) {
     return (
       <>
         <OfflineNotice query={pinsQuery} />
-        {isTruncated && <StatusPill label={t('map.pinLimit', { count: pins.length })} />}
+        {pins.length === MAX_PIN_COUNT && (
+          <StatusPill label={t('map.pinLimit', { count: pins.length })} />
+        )}
       </>
     );
   }

@@ -2,26 +2,22 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } fro
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '../../context/AdaptersContext';
-import { getRegionAround } from '../../utils/mapRegion';
-import { getRegionContaining, getZoomLevel, isAtOnePosition } from './clustering';
+import { getZoomLevel, isAtOnePosition } from './clustering';
+import { getRegionContaining, getResultsRegion } from './framing';
 import { renderMapPin } from './MapPins';
 import { useMarkers } from './useMarkers';
 
-const REGION_MARGIN_FACTOR = 1.1;
-
 /**
  * @param {object} props
- * @param {number} props.framedRadiusKm The radius around `center` that the camera shows.
- * @param {boolean} props.keepsCamera The user panned to `center`, so their zoom stays.
+ * @param {boolean} props.keepsCamera Stops the camera from following the results.
  * @param {(providerIds: string[]) => void} props.onSelect Gets one id for a pin, several for a
  *   cluster at one position, and none for a press on the map. Must be stable.
- * @param {(region: ?object) => void} props.onPan Gets null when the camera returns to `center`.
+ * @param {(region: ?object) => void} props.onPan Gets null when the camera returns to the results.
  */
 export function ProviderMap({
   providers,
   center,
   radiusKm,
-  framedRadiusKm,
   keepsCamera,
   selectedId,
   onSelect,
@@ -31,7 +27,7 @@ export function ProviderMap({
   const { MapView } = useAdapters();
   const { width } = useWindowDimensions();
   const mapRef = useRef(null);
-  const framedRegion = getRegionAround(center, framedRadiusKm * REGION_MARGIN_FACTOR);
+  const framedRegion = getResultsRegion({ center, radiusKm, providers });
   const [zoom, setZoom] = useState(() => getZoomLevel(framedRegion, width));
   const markers = useMarkers({ providers, zoom, selectedId });
   const circle = useMemo(() => ({ ...center, radiusKm }), [center, radiusKm]);
@@ -40,10 +36,9 @@ export function ProviderMap({
     mapRef.current?.moveTo(framedRegion);
     onPan(null);
   });
-  useEffect(() => frameResults(), [radiusKm]);
   useEffect(() => {
     if (!keepsCamera) frameResults();
-  }, [center, framedRadiusKm, keepsCamera]);
+  }, [center, framedRegion.lat, framedRegion.lng, framedRegion.latDelta, keepsCamera]);
 
   const handleMarkerPress = useCallback(
     (marker) => {

@@ -1,15 +1,14 @@
 import Supercluster from 'supercluster';
 
 const TILE_SIZE_PX = 256;
-// About the width of a pin. Zoom levels are rounded down, so pins are at least this far apart.
-const CLUSTER_RADIUS_PX = 56;
+const CLUSTER_RADIUS_PX = 52;
 // Past the map's own limit, so that providers at one position are a cluster at every zoom level.
 const MAX_ZOOM = 22;
 const WORLD_BOUNDS = [-180, -85, 180, 85];
 
 export function getZoomLevel(region, mapWidthPx) {
   const zoom = Math.log2((360 / region.lngDelta) * (mapWidthPx / TILE_SIZE_PX));
-  return Math.min(Math.floor(zoom), MAX_ZOOM);
+  return Math.min(Math.round(zoom), MAX_ZOOM);
 }
 
 export function createClusterIndex(providers) {
@@ -35,14 +34,4 @@ export function listClusters(index, zoom) {
 
 export function isAtOnePosition([first, ...others]) {
   return others.every(({ lat, lng }) => lat === first.lat && lng === first.lng);
-}
-
-/** Returns a region in which `providers` fill the middle of the map. */
-export function getRegionContaining(providers) {
-  const lats = providers.map(({ lat }) => lat);
-  const lngs = providers.map(({ lng }) => lng);
-  const [south, north] = [Math.min(...lats), Math.max(...lats)];
-  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
-  const span = 1.8 * Math.max(north - south, east - west);
-  return { lat: (south + north) / 2, lng: (west + east) / 2, latDelta: span, lngDelta: span };
 }

@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { Routes } from '../../../src/navigation/routeNames';
+import { SearchScreen } from '../../../src/screens/Search/SearchScreen';
+import { mockApi } from '../../support/mockApi';
+import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
+import { buildListing, getLastSearchParams, mockSearch } from '../../support/search';
+
+const USKUDAR = { lat: 41.02, lng: 29.02, province: 'İstanbul', district: 'Üsküdar' };
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function renderList(listings, params) {
+  mockSearch(listings);
+  await renderScreen(SearchScreen, { params: { view: 'list', ...params } });
+  await screen.findByText(listings[0]?.displayName ?? 'No available providers nearby');
+}
+
+function expectSearchWith(params) {
+  return waitFor(() => expect(getLastSearchParams()).toMatchObject(params));
+}
+
+async function searchPannedArea(nearbyPlaces) {
+  mockSearch([buildListing()]);
+  mockApi.onGet('/geo/reverse').reply(200, { items: nearbyPlaces });
+  await renderScreen(SearchScreen);
+  await waitFor(() => expect(screen.getByTestId('map').props.markers).toHaveLength(1));
+
+  const region = { lat: 41.03, lng: 29.04, latDelta: 0.1, lngDelta: 0.1 };
+  fireEvent(screen.getByTestId('map'), 'regionChange', region, { isGesture: true });
+  await pressControl('button', 'Search this area');
+}
+
+test('a search starts at 10 km around the search center, with "Available now" off', async () => {
+  await renderList([buildListing()], { categoryId: 'plumbing' });
+
+  expect(getLastSearchParams()).toEqual({
+    lat: 40.99,
+    lng: 29.03,
+    radius: 10,
+    category: 'plumbing',
+    availableNow: false,
+  });
+});
+
+test('the filter sheet sets the radius and the minimum rating', async () => {
+  await renderList([buildListing()]);
+
+  await pressControl('button', 'Filters');
+  await pressControl('radio', '25 km');
+  await pressControl('radio', '4.0+');
+
+  await expectSearchWith({ radius: 25, minRating: 4 });
+});
+
+test('choosing a whole category replaces the service filter', async () => {
+  await renderList([buildListing()], { serviceId: 'leak-repair' });
+
+  await pressControl('button', 'Change service: Leak repair');
+  await pressControl('radio', /All of Plumbing/);
+
+  await expectSearchWith({ category: 'plumbing', service: undefined });
+});
+
+test('a provider whose radius does not reach the center is marked', async () => {
+  await renderList([buildListing({ coversCenter: false, availableNow: false })]);
+
+  expect(screen.getByText('Outside their service area')).toBeOnTheScreen();
+});
+
+test('a provider without reviews is shown as new', async () => {
+  await renderList([buildListing({ ratingAvg: null, ratingCount: 0 })]);
+
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test('a card opens the profile with its service', async () => {
+  await renderList([buildListing()]);
+
+  await pressControl('button', /Mehmet Demir/);
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.ProviderProfile,
+    params: { providerId: 'provider-1', serviceId: 'leak-repair' },
+  });
+});
+
+test('the empty state starts a quote request for the searched service', async () => {
+  await renderList([], { serviceId: 'leak-repair' });
+
+  await pressControl('button', 'Post a quote request');
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.RequestWizard,
+    params: { serviceId: 'leak-repair' },
+  });
+});
+
+test('at 50 km the empty state no longer offers to widen', async () => {
+  await renderList([]);
+
+  await pressControl('button', 'Widen to 25 km');
+  await pressControl('button', 'Widen to 50 km');
+
+  expect(await screen.findByText(/within 50 km/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Widen/ })).toBeNull();
+});
+
+test('"Search this area" searches around the middle of the map and names its district', async () => {
+  await searchPannedArea([USKUDAR]);
+
+  await expectSearchWith({ lat: 41.03, lng: 29.04 });
+  expect(screen.getByText('Üsküdar')).toBeOnTheScreen();
+});
+
+test('"Search this area" outside Turkey keeps the center and says why', async () => {
+  await searchPannedArea([]);
+
+  expect(await screen.findAllByText(/Turkey|Türkiye/)).not.toHaveLength(0);
+  expect(getLastSearchParams()).toMatchObject({ lat: 40.99, lng: 29.03 });
+});
+
+test('an account without a search center is asked for one', async () => {
+  await renderScreen(SearchScreen, { searchCenter: null });
+
+  await pressControl('button', 'Choose a location');
+
+  expect(getCurrentRoute().name).toBe(Routes.Location);
+});
