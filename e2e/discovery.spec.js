@@ -121,7 +121,12 @@ test('offline, the last results stay on the map and are marked', async ({ openAp
 
   await page.context().setOffline(true);
 
-  await expect(page.getByText(/^Offline/).filter({ visible: true }).last()).toBeVisible();
+  await expect(
+    page
+      .getByText(/^Offline/)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
   await getButton(page, 'List').click();
   await expect(page.getByTestId('provider-card')).toContainText('Mehmet Demir');
 });

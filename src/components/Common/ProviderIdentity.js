@@ -49,7 +49,7 @@ export function ProviderIdentity({
             {provider.verified && <VerifiedBadge />}
           </Row>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           )}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatDistrictName } from '../../utils/placeName';
 import { joinDetails } from '../../utils/text';
 import { Card, Divider, ProviderIdentity, Row, Tag, Text } from '../Common';
@@ -70,6 +70,6 @@ export function renderProviderCard({ item }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + 2 },
-  favoriteSpacer: { width: MIN_TOUCH_SIZE },
+  favoriteSpacer: { width: spacing.xxxl },
   favorite: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

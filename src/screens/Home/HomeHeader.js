@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconButton, Row, Text, Touchable } from '../../components/Common';
+import { NotificationBell } from '../../components/Notifications/NotificationBell';
 import { useAuth } from '../../context/AuthContext';
 import { useSearchCenter } from '../../context/SearchCenterContext';
 import { Routes } from '../../navigation/routeNames';
@@ -46,6 +47,7 @@ export function HomeHeader() {
         label={t('search:favorites.title')}
         onPress={() => navigation.navigate(Routes.Favorites)}
       />
+      <NotificationBell />
     </Row>
   );
 }

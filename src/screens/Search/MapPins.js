@@ -14,7 +14,7 @@ function ProviderPin({ provider, isSelected, onAvatarLoad }) {
   return (
     <View style={styles.frame}>
       <View style={[styles.pin, isSelected && styles.selectedPin]}>
-        <Avatar user={provider} size={isSelected ? 34 : 28} onLoad={onAvatarLoad} />
+        <Avatar user={provider} size={30} onLoad={onAvatarLoad} />
         {provider.ratingAvg && <Icon name="star" size={13} color={isSelected ? color : 'star'} />}
         <Text variant="label" color={color} allowFontScaling={false}>
           {provider.ratingAvg ? formatRating(provider.ratingAvg) : t('rating.new')}

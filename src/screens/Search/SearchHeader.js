@@ -40,7 +40,6 @@ export function SearchHeader({ center, filters, onChange }) {
         <Stack grow>
           <InputFrame
             isSubtle
-            icon={subject ? undefined : 'magnify'}
             aria-label={t('changeService', { service: subjectName })}
             onPress={() => setOpenSheet('service')}
           >
