@@ -36,7 +36,7 @@ export function ConversationActions({ conversation }) {
         <Button
           {...BUTTON_STYLE}
           variant="secondary"
-          label={t('viewRequest')}
+          label={t(canHire ? 'request' : 'viewRequest')}
           onPress={openRequest}
         />
       )}
