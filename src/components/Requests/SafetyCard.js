@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../context/AdaptersContext';
+import { useDial } from '../../hooks/useDial';
 import { Button, Card, Icon, Row, Text } from '../Common';
 
 const EMERGENCY_NUMBER = '112';
@@ -8,7 +8,7 @@ const EMERGENCY_NUMBER = '112';
 /** `emergency` is a service's emergency type. Renders nothing for a service without one. */
 export function SafetyCard({ emergency }) {
   const { t } = useTranslation('requests');
-  const { systemLinks } = useAdapters();
+  const dial = useDial();
   if (!emergency) return null;
 
   return (
@@ -25,7 +25,7 @@ export function SafetyCard({ emergency }) {
         variant="destructive"
         size="small"
         icon="phone"
-        onPress={() => systemLinks.dial(EMERGENCY_NUMBER)}
+        onPress={() => dial(EMERGENCY_NUMBER)}
       />
       {['first', 'second'].map((key, index) => (
         <Row key={key} align="start">
