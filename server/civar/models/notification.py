@@ -37,7 +37,7 @@ class NotificationType(StrEnum):
     # The target is a portfolio item.
     CERTIFICATION_VERIFIED = "certificationVerified"
     CERTIFICATION_REJECTED = "certificationRejected"
-    # The target is a report.
+    # The target is a moderation case.
     REPORT_ACTIONED = "reportActioned"
     REPORT_DISMISSED = "reportDismissed"
 

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.core.schemas import Schema
 from civar.models.conversation import Message
@@ -100,3 +101,25 @@ def build_user_target(user: User, **texts: str | None) -> Target:
         content={"title": user.display_name, **texts},
         photo_ids=[user.avatar_photo_id] if user.avatar_photo_id else [],
     )
+
+
+async def find_target(
+    session: AsyncSession, target_type: TargetType, target_id: UUID
+) -> Target | None:
+    """Load the latest state of a target, hidden or not. Return None if it was deleted."""
+    match target_type:
+        case TargetType.REVIEW:
+            review = await session.get(Review, target_id, populate_existing=True)
+            return build_review_target(review) if review else None
+        case TargetType.REPLY:
+            review = await session.get(Review, target_id, populate_existing=True)
+            return build_reply_target(review) if review and review.reply_text else None
+        case TargetType.MESSAGE:
+            message = await session.get(Message, target_id, populate_existing=True)
+            return build_message_target(message) if message else None
+        case TargetType.PORTFOLIO:
+            item = await session.get(PortfolioItem, target_id, populate_existing=True)
+            return build_portfolio_target(item) if item else None
+        case TargetType.USER:
+            user = await session.get(User, target_id)
+            return build_user_target(user) if user else None

@@ -1,3 +1,8 @@
+from datetime import timedelta
+from uuid import uuid4
+
+from civar.core.clock import get_now
+from civar.models.moderation import ModerationCase, Report
 from tests.harness import read_json
 
 SUSPENSION_REASON = "Asked for payment in advance and never came."
@@ -10,6 +15,28 @@ def post_report(user, target_type, target_id, *, reason="spam", **body):
 
 def create_report(user, target_type, target_id, **body):
     return read_json(post_report(user, target_type, target_id, **body))
+
+
+def insert_open_cases(server, *, reporter, subject, count):
+    """Insert cases directly, which the rate limit allows no reporter. Return ids, oldest first."""
+    cases = [
+        ModerationCase(
+            created_at=get_now() - timedelta(minutes=count - index),
+            target_type="message",
+            target_id=uuid4(),
+            subject_id=subject.id,
+            reasons=["spam"],
+        )
+        for index in range(count)
+    ]
+    with server.open_session() as session:
+        session.add_all(cases)
+        session.flush()
+        session.add_all(
+            Report(case_id=case.id, reporter_id=reporter.id, reason="spam", snapshot={})
+            for case in cases
+        )
+    return [str(case.id) for case in cases]
 
 
 def block_user(user, other_user):

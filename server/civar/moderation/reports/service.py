@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -26,12 +26,6 @@ async def create_report(session: AsyncSession, *, user: User, values: ReportCrea
     if values.reason is ReportReason.JOB_NOT_DONE and target.reviewed_provider_id != user.id:
         raise InvalidFieldsError({"reason": REASON_RESERVED_FOR_PROVIDER})
 
-    # The share lock waits for a running decision about the subject, which holds `lock_account`.
-    await session.execute(
-        select(User.id)
-        .where(User.id == target.subject_id)
-        .with_for_update(read=True, key_share=True)
-    )
     await consume_rate_limit(session, REPORT_LIMIT, user.id)
     report_id = await session.scalar(
         insert(Report)

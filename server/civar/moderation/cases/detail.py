@@ -1,0 +1,62 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from civar.access.moderation import is_about_others
+from civar.accounts.summaries import summarize_user
+from civar.core.errors import NotFoundError
+from civar.models.moderation import Decision, ModerationCase, Report
+from civar.models.user import User
+from civar.moderation.cases.context import get_review_context, list_context_messages
+from civar.moderation.cases.queue import select_cases, summarize_case
+from civar.moderation.cases.schemas import CaseDetail, CaseReport
+from civar.moderation.decisions.history import IS_SANCTION, select_decisions, summarize_decision
+from civar.moderation.decisions.service import list_allowed_actions
+
+MAX_REPORT_COUNT = 50
+MAX_SANCTION_COUNT = 10
+
+
+async def get_case(session: AsyncSession, *, moderator: User, case_id: UUID) -> CaseDetail:
+    result = await session.execute(select_cases(moderator.id).where(ModerationCase.id == case_id))
+    if (row := result.one_or_none()) is None:
+        raise NotFoundError
+    case, snapshot, sanction_count = row
+
+    reports = await session.scalars(
+        select(Report)
+        .options(joinedload(Report.reporter, innerjoin=True))
+        .where(Report.case_id == case_id)
+        .order_by(Report.created_at, Report.id)
+        .limit(MAX_REPORT_COUNT)
+    )
+    sanctions = await session.scalars(
+        select_decisions()
+        .where(
+            Decision.subject_id == case.subject_id,
+            IS_SANCTION,
+            is_about_others(Decision, moderator.id),
+        )
+        .order_by(Decision.created_at.desc())
+        .limit(MAX_SANCTION_COUNT)
+    )
+    return CaseDetail(
+        **dict(summarize_case(case, snapshot, sanction_count)),
+        reports=[
+            CaseReport(
+                id=report.id,
+                reporter=summarize_user(report.reporter),
+                reason=report.reason,
+                details=report.details,
+                snapshot=None if report.snapshot == snapshot else report.snapshot,
+                created_at=report.created_at,
+            )
+            for report in reports
+        ],
+        messages=await list_context_messages(session, case),
+        review=await get_review_context(session, case),
+        sanctions=[summarize_decision(decision) for decision in sanctions],
+        allowed_actions=list_allowed_actions(case, case.subject),
+    )
