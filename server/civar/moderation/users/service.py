@@ -93,7 +93,7 @@ async def list_user_content(
             model, build_target = PortfolioItem, targets.build_portfolio_target
             condition = PortfolioItem.provider_id == user_id
 
-    def describe_content(row: Review | PortfolioItem) -> UserContent:
+    def describe_content(row: Any) -> UserContent:
         target = build_target(row)
         return UserContent(
             id=target.id,

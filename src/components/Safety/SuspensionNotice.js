@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { useSnackbar } from '../../context/FeedbackContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useOperator } from '../../hooks/useOperator';
+import { Button, Icon, InfoRow, Notice, Row, Sheet, Stack, Text, Touchable } from '../Common';
+
+/** A banner with the reason and the support address, which opens the full explanation. */
+export function SuspensionNotice({ reason, topInset }) {
+  const { t } = useTranslation('safety');
+  const { colors, spacing } = useTheme();
+  const { systemLinks } = useAdapters();
+  const showSnackbar = useSnackbar();
+  const [isOpen, setIsOpen] = useState(false);
+  const supportEmail = useOperator().data?.supportEmail;
+
+  async function composeEmail() {
+    setIsOpen(false);
+    try {
+      await systemLinks.composeEmail(supportEmail);
+    } catch {
+      showSnackbar(t('suspension.noMailApp', { email: supportEmail }), { tone: 'error' });
+    }
+  }
+
+  return (
+    <>
+      <Touchable
+        onPress={() => setIsOpen(true)}
+        style={{
+          paddingTop: topInset + spacing.sm,
+          paddingBottom: spacing.sm,
+          paddingHorizontal: spacing.gutter,
+          backgroundColor: colors.errorTint,
+        }}
+      >
+        <Row gap="md">
+          <Icon name="account-lock-outline" color="error" />
+          <Stack gap="none" grow aria-live="polite">
+            <Text variant="label" color="error">
+              {t('suspension.title')}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {reason}
+            </Text>
+            {Boolean(supportEmail) && (
+              <Text variant="caption" color="textSecondary">
+                {t('suspension.support', { email: supportEmail })}
+              </Text>
+            )}
+          </Stack>
+          <Icon name="chevron-right" color="error" />
+        </Row>
+      </Touchable>
+      <Sheet
+        isOpen={isOpen}
+        title={t('suspension.title')}
+        onClose={() => setIsOpen(false)}
+        footer={supportEmail && <Button label={t('suspension.contact')} onPress={composeEmail} />}
+      >
+        <Notice tone="warning" title={t('suspension.reasonLabel')} message={reason} />
+        <Text color="textSecondary">{t('suspension.consequences')}</Text>
+        {Boolean(supportEmail) && (
+          <InfoRow icon="email-outline" label={t('suspension.appeal')} text={supportEmail} />
+        )}
+      </Sheet>
+    </>
+  );
+}
