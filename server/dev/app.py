@@ -1,4 +1,4 @@
-"""The development app: the product with fake mail, and two routes for signing in without it."""
+"""The development app: the product with fake mail, and routes for demo and test sign-ins."""
 
 from ipaddress import ip_address
 from pathlib import Path
@@ -39,7 +39,7 @@ def is_local_client(request: Request, client_address: str) -> bool:
     return ip_address(client_address).is_loopback and origin.hostname in LOCAL_HOST_NAMES
 
 
-def create_dev_router(mail_sink: MailSink, *, has_demo_data: bool) -> APIRouter:
+def create_dev_router(settings: Settings, mail_sink: MailSink, *, has_demo_data: bool) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
 
     @router.get("/mail/last-code")
@@ -55,6 +55,13 @@ def create_dev_router(mail_sink: MailSink, *, has_demo_data: bool) -> APIRouter:
     async def list_demo_accounts() -> Items[DemoAccount]:
         return Items(items=DEMO_ACCOUNTS if has_demo_data else [])
 
+    @router.get("/database")
+    async def get_database(request: Request, client_address: ClientAddress) -> dict[str, str]:
+        """Browser tests run `civar` commands against the temporary database."""
+        if not is_local_client(request, client_address):
+            raise NotFoundError
+        return {"url": settings.database_url}
+
     return router
 
 
@@ -63,5 +70,5 @@ def create_dev_app(
 ) -> FastAPI:
     mail_sink = MailSink()
     app = create_app(settings, Adapters(mailer=mail_sink, code_store=InMemoryCodeStore()), tasks)
-    app.include_router(create_dev_router(mail_sink, has_demo_data=has_demo_data))
+    app.include_router(create_dev_router(settings, mail_sink, has_demo_data=has_demo_data))
     return app

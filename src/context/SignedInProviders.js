@@ -1,3 +1,4 @@
+import { AccountStatusListener } from '../components/Safety/AccountStatusListener';
 import { OutboxProvider } from './OutboxContext';
 import { SearchCenterProvider } from './SearchCenterContext';
 import { SocketProvider } from './SocketContext';
@@ -6,6 +7,7 @@ import { SocketProvider } from './SocketContext';
 export function SignedInProviders({ children }) {
   return (
     <SocketProvider>
+      <AccountStatusListener />
       <OutboxProvider>
         <SearchCenterProvider>{children}</SearchCenterProvider>
       </OutboxProvider>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { SuspensionLayout } from '../components/Safety/SuspensionLayout';
 import { useAuth } from '../context/AuthContext';
 import { TabBar } from './TabBar';
 import { tabsByRole } from './tabs';
@@ -12,15 +13,17 @@ export function TabNavigator() {
   const tabs = tabsByRole[activeRole];
 
   return (
-    <Tab.Navigator
-      screenOptions={screenOptions}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      {tabs
-        .filter((tab) => tab.component)
-        .map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
-    </Tab.Navigator>
+    <SuspensionLayout>
+      <Tab.Navigator
+        screenOptions={screenOptions}
+        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      >
+        {tabs
+          .filter((tab) => tab.component)
+          .map(({ name, component }) => (
+            <Tab.Screen key={name} name={name} component={component} />
+          ))}
+      </Tab.Navigator>
+    </SuspensionLayout>
   );
 }

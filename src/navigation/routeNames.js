@@ -55,4 +55,7 @@ export const Routes = Object.freeze({
   Report: 'Report',
   BlockedUsers: 'BlockedUsers',
   Moderation: 'Moderation',
+  ModerationCase: 'ModerationCase',
+  ModerationUser: 'ModerationUser',
+  ModerationHistory: 'ModerationHistory',
 });

@@ -9,6 +9,7 @@ from dev.demo.chats import create_chats
 from dev.demo.context import DemoContext
 from dev.demo.job_history import create_job_history
 from dev.demo.jobs import create_jobs
+from dev.demo.moderation import create_moderation_data
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
@@ -35,6 +36,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_quotes,
     create_chats,
     create_favorites,
+    create_moderation_data,
 ]
 
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../context/AdaptersContext';
-import { useSnackbar } from '../../context/FeedbackContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useComposeEmail } from '../../hooks/useComposeEmail';
 import { useOperator } from '../../hooks/useOperator';
 import { Button, Icon, InfoRow, Notice, Row, Sheet, Stack, Text, Touchable } from '../Common';
 
@@ -11,18 +10,13 @@ import { Button, Icon, InfoRow, Notice, Row, Sheet, Stack, Text, Touchable } fro
 export function SuspensionNotice({ reason, topInset }) {
   const { t } = useTranslation('safety');
   const { colors, spacing } = useTheme();
-  const { systemLinks } = useAdapters();
-  const showSnackbar = useSnackbar();
+  const composeEmail = useComposeEmail();
   const [isOpen, setIsOpen] = useState(false);
   const supportEmail = useOperator().data?.supportEmail;
 
-  async function composeEmail() {
+  function contactSupport() {
     setIsOpen(false);
-    try {
-      await systemLinks.composeEmail(supportEmail);
-    } catch {
-      showSnackbar(t('suspension.noMailApp', { email: supportEmail }), { tone: 'error' });
-    }
+    composeEmail(supportEmail);
   }
 
   return (
@@ -58,7 +52,7 @@ export function SuspensionNotice({ reason, topInset }) {
         isOpen={isOpen}
         title={t('suspension.title')}
         onClose={() => setIsOpen(false)}
-        footer={supportEmail && <Button label={t('suspension.contact')} onPress={composeEmail} />}
+        footer={supportEmail && <Button label={t('suspension.contact')} onPress={contactSupport} />}
       >
         <Notice tone="warning" title={t('suspension.reasonLabel')} message={reason} />
         <Text color="textSecondary">{t('suspension.consequences')}</Text>

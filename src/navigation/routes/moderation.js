@@ -10,7 +10,19 @@ export const moderationRoutes = [
   { name: Routes.Report, component: ReportScreen, path: 'report' },
   { name: Routes.BlockedUsers, component: BlockedUsersScreen, path: 'blocked-users' },
   { name: Routes.Moderation, component: ModerationScreen, path: 'moderation' },
-  { name: Routes.ModerationCase, component: ModerationCaseScreen, path: 'moderation/cases/:caseId' },
-  { name: Routes.ModerationUser, component: ModerationUserScreen, path: 'moderation/users/:userId' },
-  { name: Routes.ModerationHistory, component: ModerationHistoryScreen, path: 'moderation/history' },
+  {
+    name: Routes.ModerationCase,
+    component: ModerationCaseScreen,
+    path: 'moderation/cases/:caseId',
+  },
+  {
+    name: Routes.ModerationUser,
+    component: ModerationUserScreen,
+    path: 'moderation/users/:userId',
+  },
+  {
+    name: Routes.ModerationHistory,
+    component: ModerationHistoryScreen,
+    path: 'moderation/history',
+  },
 ];

@@ -20,10 +20,10 @@ export function CaseCard({ moderationCase, onPress }) {
           variant="bodyStrong"
           numberOfLines={1}
           title={formatDisplayName(subject)}
-          subtitle={joinDetails(
+          subtitle={joinDetails([
             t(`targetTypes.${targetType}`),
             formatRelativeTime(moderationCase.createdAt),
-          )}
+          ])}
         />
         <Tag
           label={t('queue.reportCount', { count: reportCount })}

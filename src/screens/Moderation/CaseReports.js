@@ -30,7 +30,10 @@ export function CaseReports({ moderationCase: { reports, reportCount } }) {
             </>
           )}
           <Text variant="caption" color="textSecondary">
-            {joinDetails(formatDisplayName(report.reporter), formatRelativeTime(report.createdAt))}
+            {joinDetails([
+              formatDisplayName(report.reporter),
+              formatRelativeTime(report.createdAt),
+            ])}
           </Text>
         </Card>
       ))}

@@ -14,27 +14,27 @@ export function DecisionCard({ decision, children }) {
   const text = decision.reason ?? decision.excerpt;
 
   return (
-    <Card gap="sm" role="group" aria-label={joinDetails(outcome, subjectName)}>
+    <Card gap="sm" role="group" aria-label={joinDetails([outcome, subjectName])}>
       <Row gap="md">
         <IconTile {...ACTION_TILES[decision.action]} />
         <TitleBlock variant="bodyStrong" title={outcome} subtitle={subjectName} />
       </Row>
       {Boolean(text) && <Text>{text}</Text>}
       <Text variant="caption" color="textSecondary">
-        {joinDetails(
+        {joinDetails([
           t('history.decidedBy', { name: formatDisplayName(decision.moderator) }),
           formatDateTime(decision.createdAt),
-        )}
+        ])}
       </Text>
       {decision.reversedAt !== null && (
         <Row>
           <Tag
             icon="undo"
             tone="info"
-            label={joinDetails(
+            label={joinDetails([
               t('history.reversedBy', { name: formatDisplayName(decision.reversedBy) }),
               formatDateTime(decision.reversedAt),
-            )}
+            ])}
           />
         </Row>
       )}

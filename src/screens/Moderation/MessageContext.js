@@ -24,11 +24,11 @@ function MessageBubble({ message, isReported, subject }) {
       )}
       <Text color={message.text ? 'text' : 'textSecondary'}>{message.text ?? t('case.photo')}</Text>
       <Text variant="tiny" color="textSecondary">
-        {joinDetails(
+        {joinDetails([
           message.isFromSubject ? formatDisplayName(subject) : t('case.recipient'),
           formatDateTime(message.sentAt),
           message.isHidden && t('hidden'),
-        )}
+        ])}
       </Text>
     </Card>
   );

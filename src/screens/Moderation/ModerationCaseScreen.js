@@ -76,7 +76,10 @@ export function ModerationCaseScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={
         moderationCase?.state === 'open' && (
-          <CaseActions moderationCase={moderationCase} onSuspend={() => setIsSuspensionOpen(true)} />
+          <CaseActions
+            moderationCase={moderationCase}
+            onSuspend={() => setIsSuspensionOpen(true)}
+          />
         )
       }
     >

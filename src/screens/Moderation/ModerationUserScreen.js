@@ -42,7 +42,11 @@ function AccountCard({ user }) {
         {t('user.joined', { date: formatLongDate(user.createdAt) })}
       </Text>
       {user.suspensionReason !== null && (
-        <Notice tone="warning" title={t('suspension.reasonLabel')} message={user.suspensionReason} />
+        <Notice
+          tone="warning"
+          title={t('suspension.reasonLabel')}
+          message={user.suspensionReason}
+        />
       )}
     </Card>
   );
@@ -77,7 +81,10 @@ export function ModerationUserScreen({ route }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('targetTypes.user')} actions={<HistoryButton subjectId={userId} />} />
+        <ScreenHeader
+          title={t('targetTypes.user')}
+          actions={<HistoryButton subjectId={userId} />}
+        />
       }
       scroll={false}
       isPadded={!user}

@@ -17,10 +17,10 @@ export function ReviewContext({ moderationCase: { review, targetType } }) {
         <InfoRow
           icon="account-outline"
           label={t(isReview ? 'roles.provider' : 'roles.customer')}
-          text={joinDetails(
+          text={joinDetails([
             formatDisplayName(isReview ? review.provider : review.customer),
             localizeText(review.service.name),
-          )}
+          ])}
         />
         <InfoRow
           icon="handshake-outline"
@@ -36,11 +36,15 @@ export function ReviewContext({ moderationCase: { review, targetType } }) {
           <InfoRow
             icon={TARGET_ICONS.review}
             label={t('targetTypes.review')}
-            text={joinDetails(t('common:rating.stars', { count: review.stars }), review.text)}
+            text={joinDetails([t('common:rating.stars', { count: review.stars }), review.text])}
           />
         )}
         {isReview && review.replyText !== null && (
-          <InfoRow icon={TARGET_ICONS.reply} label={t('targetTypes.reply')} text={review.replyText} />
+          <InfoRow
+            icon={TARGET_ICONS.reply}
+            label={t('targetTypes.reply')}
+            text={review.replyText}
+          />
         )}
       </Card>
     </Section>

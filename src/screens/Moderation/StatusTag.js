@@ -6,5 +6,7 @@ import { Tag } from '../../components/Common';
 export function StatusTag({ status }) {
   const { t } = useTranslation('moderation');
   if (status === 'active') return null;
-  return <Tag label={t(`statuses.${status}`)} tone={status === 'suspended' ? 'error' : 'neutral'} />;
+  return (
+    <Tag label={t(`statuses.${status}`)} tone={status === 'suspended' ? 'error' : 'neutral'} />
+  );
 }
