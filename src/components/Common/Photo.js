@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useMemo } from 'react';
 
 import { useTheme } from '../../context/ThemeContext';
 import { buildPhotoSource } from '../../services/api/photoSource';
@@ -21,9 +22,14 @@ export function Photo({
   ...props
 }) {
   const { colors } = useTheme();
+  // expo-image loads the photo again when it gets a new source object.
+  const source = useMemo(
+    () => buildPhotoSource(isThumbnail ? `${url}/thumbnail` : url),
+    [url, isThumbnail],
+  );
   return (
     <Image
-      source={buildPhotoSource(isThumbnail ? `${url}/thumbnail` : url)}
+      source={source}
       recyclingKey={url}
       accessible={Boolean(label)}
       accessibilityLabel={label}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, IconButton, Row, Text, Touchable } from '../../components/Common';
 import { NotificationBell } from '../../components/Notifications/NotificationBell';
@@ -8,7 +8,10 @@ import { useAuth } from '../../context/AuthContext';
 import { useSearchCenter } from '../../context/SearchCenterContext';
 import { Routes } from '../../navigation/routeNames';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
-import { formatPlaceName } from '../../utils/placeName';
+import { formatDistrictName, formatPlaceName } from '../../utils/placeName';
+
+// Below this width the province does not fit beside the two buttons.
+const FULL_PLACE_NAME_MIN_WIDTH = 360;
 
 function getDayPeriod() {
   const hour = new Date().getHours();
@@ -21,6 +24,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const { account } = useAuth();
   const { searchCenter } = useSearchCenter();
+  const { width } = useWindowDimensions();
   const [firstName] = account.displayName.split(' ');
   const placeName = formatPlaceName(searchCenter);
 
@@ -37,7 +41,7 @@ export function HomeHeader() {
         <Row gap="xs">
           <Icon name="map-marker" size={18} color="accent" />
           <Text variant="heading" numberOfLines={1}>
-            {placeName}
+            {width < FULL_PLACE_NAME_MIN_WIDTH ? formatDistrictName(searchCenter) : placeName}
           </Text>
           <Icon name="chevron-down" />
         </Row>
