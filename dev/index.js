@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { startApp } from '../src/startApp';
 import { DemoLogins } from './DemoLogins';
+import { createFakePushService, fakePush } from './fakes/fakePushService';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -17,7 +18,13 @@ function getApiUrl() {
   return globalThis.civarApiUrl ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
+globalThis.fakePush = fakePush;
+
 startApp({
   apiUrl: getApiUrl(),
-  adapters: { ...platformAdapters, SignInShortcuts: DemoLogins },
+  adapters: {
+    ...platformAdapters,
+    createPushService: createFakePushService,
+    SignInShortcuts: DemoLogins,
+  },
 });

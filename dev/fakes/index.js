@@ -1,5 +1,6 @@
 import { location } from '../../src/adapters/location';
 import { browserConnectivity } from './browserConnectivity';
+import { browserFileSharing } from './browserFileSharing';
 import { browserPhotos } from './browserPhotos';
 import { browserTokenStore } from './browserTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -9,6 +10,7 @@ import { fakeSystemLinks } from './fakeSystemLinks';
 export const browserAdapters = {
   connectivity: browserConnectivity,
   DatePicker: FakeDatePicker,
+  fileSharing: browserFileSharing,
   location,
   MapView: FakeMapView,
   photos: browserPhotos,

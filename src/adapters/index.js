@@ -1,14 +1,18 @@
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { fileSharing } from './fileSharing';
 import { location } from './location';
 import { MapView } from './MapView';
 import { photos } from './photos';
+import { createPushService } from './pushService';
 import { systemLinks } from './systemLinks';
 import { tokenStore } from './tokenStore';
 
 export const deviceAdapters = {
   connectivity,
+  createPushService,
   DatePicker,
+  fileSharing,
   location,
   MapView,
   photos,

@@ -9,7 +9,7 @@ const SessionContext = createContext(null);
 
 /** Keeps the session on the phone. Renders nothing until the stored one has been read. */
 export function SessionProvider({ children }) {
-  const { photos, tokenStore } = useAdapters();
+  const { fileSharing, photos, tokenStore } = useAdapters();
   const [session, setSession] = useState(undefined);
 
   useEffect(() => {
@@ -36,13 +36,14 @@ export function SessionProvider({ children }) {
         await Promise.allSettled([
           deleteSession(tokenStore, session),
           photos.removeAllCopies(),
+          fileSharing.removeDownloads(),
           Image.clearMemoryCache(),
           Image.clearDiskCache(),
         ]);
         setSession(null);
       },
     }),
-    [photos, session, tokenStore],
+    [fileSharing, photos, session, tokenStore],
   );
 
   return session === undefined ? null : <SessionContext value={value}>{children}</SessionContext>;

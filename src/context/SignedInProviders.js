@@ -1,3 +1,4 @@
+import { LiveNotifications } from '../components/Notifications/LiveNotifications';
 import { AccountStatusListener } from '../components/Safety/AccountStatusListener';
 import { OutboxProvider } from './OutboxContext';
 import { SearchCenterProvider } from './SearchCenterContext';
@@ -11,6 +12,7 @@ export function SignedInProviders({ children }) {
       <OutboxProvider>
         <SearchCenterProvider>{children}</SearchCenterProvider>
       </OutboxProvider>
+      <LiveNotifications />
     </SocketProvider>
   );
 }

@@ -2,7 +2,12 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSession } from '../context/SessionContext';
-import { fetchAccount, updateAccount } from '../services/api/account';
+import {
+  cancelDeletion,
+  fetchAccount,
+  requestDeletion,
+  updateAccount,
+} from '../services/api/account';
 import { queryRoots } from './queryRoots';
 
 const accountKey = [queryRoots.me];
@@ -26,15 +31,41 @@ export function useSessionAccount() {
   return account;
 }
 
-export function useUpdateAccount() {
+/** `mutationFn` resolves to the account. */
+function useAccountMutation(mutationFn, invalidates) {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: updateAccount,
+    mutationFn,
+    meta: { invalidates },
+    // Each response is the whole account, so the requests run one at a time.
+    scope: { id: queryRoots.me },
     onSuccess: async (account) => {
       // A read that started before the update would overwrite it.
       await queryClient.cancelQueries({ queryKey: accountKey, exact: true });
       queryClient.setQueryData(accountKey, account);
     },
   });
+}
+
+export function useUpdateAccount() {
+  return useAccountMutation(updateAccount);
+}
+
+/** Updates `displayName` and `avatarUrl`, which other responses embed. */
+export function useUpdateIdentity() {
+  return useAccountMutation(updateAccount, [
+    queryRoots.providerProfile,
+    queryRoots.providers,
+    queryRoots.reviews,
+  ]);
+}
+
+export function useRequestDeletion() {
+  return useAccountMutation(requestDeletion);
+}
+
+/** The deletion request cancelled requests, quotes and jobs, so the whole cache is out of date. */
+export function useCancelDeletion() {
+  return useAccountMutation(cancelDeletion, Object.values(queryRoots));
 }

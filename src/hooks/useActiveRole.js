@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useSession } from '../context/SessionContext';
 import { useUpdateAccount } from './useAccount';
 
-const SELECTABLE_ROLES = ['customer', 'provider'];
+export const SELECTABLE_ROLES = ['customer', 'provider'];
 
 /** Tracks the role that the app shows. `switchRole(role)` first adds a role that `account` lacks. */
 export function useActiveRole(account) {

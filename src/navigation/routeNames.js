@@ -50,6 +50,8 @@ export const Routes = Object.freeze({
   EditAccount: 'EditAccount',
   Legal: 'Legal',
   DeleteAccount: 'DeleteAccount',
+  DeletionPending: 'DeletionPending',
+  TermsUpdate: 'TermsUpdate',
 
   // Moderation
   Report: 'Report',

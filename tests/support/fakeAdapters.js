@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { createPushService } from '../../src/adapters/pushService';
+
 export const KADIKOY = { lat: 40.99, lng: 29.03, province: 'İstanbul', district: 'Kadıköy' };
 
 function createTokenStore() {
@@ -19,8 +21,13 @@ function createTokenStore() {
 export function createFakeAdapters() {
   const position = { lat: KADIKOY.lat, lng: KADIKOY.lng };
   return {
+    createPushService,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     MapView: ({ ref, ...props }) => <View testID="map" {...props} />,
+    fileSharing: {
+      shareRemoteFile: jest.fn(async () => {}),
+      removeDownloads: jest.fn(async () => {}),
+    },
     location: { getCurrentPosition: jest.fn(async () => ({ status: 'found', position })) },
     photos: {
       pickPhotos: jest.fn(async () => ({ isDenied: false, uris: ['file:///photo.jpg'] })),

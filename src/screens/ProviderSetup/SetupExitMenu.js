@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { OverflowMenu } from '../../components/Common';
 import { useConfirmDiscard } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useSnackbar } from '../../context/FeedbackContext';
+import { Routes } from '../../navigation/routeNames';
 
-/** Setup replaces the tabs, so it carries the two ways out that Settings otherwise offers. */
+/** Setup replaces the tabs, so it carries the ways out that Settings otherwise offers. */
 export function SetupExitMenu({ hasUnsavedChanges }) {
   const { t } = useTranslation('providerSetup');
+  const navigation = useNavigation();
   const { switchRole, confirmSignOut } = useAuth();
   const confirmDiscard = useConfirmDiscard();
   const showSnackbar = useSnackbar();
@@ -24,6 +27,12 @@ export function SetupExitMenu({ hasUnsavedChanges }) {
       icon: 'logout',
       isDestructive: true,
       onPress: confirmSignOut,
+    },
+    {
+      label: t('settings:deletion.title'),
+      icon: 'delete-outline',
+      isDestructive: true,
+      onPress: () => navigation.navigate(Routes.DeleteAccount),
     },
   ];
   return <OverflowMenu title={t('setup.exit')} label={t('setup.exit')} items={items} />;

@@ -1,13 +1,44 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../components/Common';
+import { LargeHeader, ListRow, RowGroup, Screen } from '../../components/Common';
+import { useAuth } from '../../context/AuthContext';
+import { Routes } from '../../navigation/routeNames';
+import { AboutRows } from './AboutRows';
+import { AccountCard } from './AccountCard';
+import { AccountRows } from './AccountRows';
+import { DownloadDataRow } from './DownloadDataRow';
+import { NotificationRows } from './NotificationRows';
+import { LanguageRow, ThemeRow } from './PreferenceRows';
+import { RoleSwitch } from './RoleSwitch';
+import { SignOutRow } from './SignOutRow';
 
-export function SettingsScreen() {
-  const { t } = useTranslation('navigation');
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const { account } = useAuth();
 
   return (
-    <Screen>
-      <Text variant="display">{t('tabs.settings')}</Text>
+    <Screen header={<LargeHeader title={t('title')} />}>
+      <AccountCard account={account} onPress={() => navigation.navigate(Routes.EditAccount)} />
+      <RoleSwitch />
+      <AccountRows />
+      <RowGroup title={t('groups.preferences')}>
+        <LanguageRow />
+        <ThemeRow />
+      </RowGroup>
+      <NotificationRows />
+      <AboutRows />
+      <RowGroup title={t('groups.data')}>
+        <DownloadDataRow />
+        <ListRow
+          icon="delete-outline"
+          title={t('deletion.title')}
+          isDestructive
+          onPress={() => navigation.navigate(Routes.DeleteAccount)}
+        />
+      </RowGroup>
+      <RowGroup>
+        <SignOutRow />
+      </RowGroup>
     </Screen>
   );
 }

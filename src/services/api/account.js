@@ -1,4 +1,4 @@
-import { api } from './client';
+import { api, buildAuthorizationHeaders } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -13,4 +13,24 @@ export function fetchAccount() {
  */
 export function updateAccount(changes) {
   return api.patch('/me', changes);
+}
+
+/** @returns {Promise<Schemas['Account']>} */
+export function requestDeletion() {
+  return api.post('/me/deletion');
+}
+
+/** @returns {Promise<Schemas['Account']>} */
+export function cancelDeletion() {
+  return api.delete('/me/deletion');
+}
+
+/** Describes the data export for `fileSharing`. With photos, it can be too large for memory. */
+export function buildExportDownload() {
+  return {
+    url: api.getUri({ url: '/me/export' }),
+    headers: buildAuthorizationHeaders(),
+    fileName: 'civar-data.zip',
+    mimeType: 'application/zip',
+  };
 }

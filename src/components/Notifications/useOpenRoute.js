@@ -1,0 +1,15 @@
+import { StackActions } from '@react-navigation/native';
+
+import { useAuth } from '../../context/AuthContext';
+import { navigationRef } from '../../navigation/navigationRef';
+
+/** Returns `openRoute(route, role)`, which first switches to `role` unless it is null. */
+export function useOpenRoute() {
+  const { switchRole } = useAuth();
+
+  return async ({ name, params }, role) => {
+    if (role) await switchRole(role);
+    // navigate() would reuse an open screen of that name, with the input typed into it.
+    navigationRef.dispatch(StackActions.push(name, params));
+  };
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../components/Common';
+import { useOpenRoute } from '../../components/Notifications/useOpenRoute';
+import { useAuth } from '../../context/AuthContext';
+import { useSnackbar } from '../../context/FeedbackContext';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../hooks/useNotifications';
+import { getTargetRoute } from '../../navigation/notificationTargets';
+import { Routes } from '../../navigation/routeNames';
+import { NotificationRow } from './NotificationRow';
+
+const MAX_SHOWN_COUNT = 99;
+
+function UnreadSummary({ unreadCount }) {
+  const { t } = useTranslation('notifications');
+  const showSnackbar = useSnackbar();
+  const { mutate: markRead, isPending } = useMarkNotificationsRead();
+  const shownCount = unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount;
+
+  const markAllRead = () =>
+    markRead({}, { onError: (error) => showSnackbar(error.message, { tone: 'error' }) });
+
+  return (
+    <Row justify="between" wrap>
+      <Text variant="label" color="textSecondary">
+        {t('newCount', { shownCount })}
+      </Text>
+      <Button
+        variant="text"
+        size="small"
+        icon="check-all"
+        label={t('markAllRead')}
+        isBusy={isPending}
+        onPress={markAllRead}
+      />
+    </Row>
+  );
+}
+
+export function NotificationsScreen({ navigation }) {
+  const { t } = useTranslation('notifications');
+  const { activeRole } = useAuth();
+  const notifications = useNotifications();
+  const unreadCount = useUnreadNotificationCount();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const openRoute = useOpenRoute();
+
+  function openNotification(notification) {
+    if (!notification.isRead) markRead({ targetId: notification.targetId });
+    const route = getTargetRoute(notification);
+    if (route) openRoute(route, notification.role);
+  }
+
+  function openFirstStep() {
+    if (activeRole === 'provider') navigation.popTo(Routes.Tabs, { screen: Routes.Leads });
+    else navigation.navigate(Routes.RequestWizard);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('title')} />} scroll={false}>
+      <PagedList
+        query={notifications}
+        skeleton="rows"
+        header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
+        renderItem={({ item }) => (
+          <NotificationRow notification={item} onPress={() => openNotification(item)} />
+        )}
+        empty={
+          <EmptyState
+            artwork={['bell', 'mailbox', 'sparkles']}
+            title={t('empty.title')}
+            message={t(`empty.${activeRole}`)}
+            action={{ label: t(`empty.${activeRole}Action`), onPress: openFirstStep }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, ListRow, RowGroup, Screen, ScreenHeader } from '../../components/Common';
+import {
+  buildTextSchema,
+  FormError,
+  TextField,
+  useApiForm,
+  useDiscardGuard,
+} from '../../components/Form';
+import { AvatarField } from '../../components/Photos/AvatarField';
+import { avatarUrlSchema } from '../../components/Photos/photoSchemas';
+import { useAuth } from '../../context/AuthContext';
+import { useSnackbar } from '../../context/FeedbackContext';
+import { useUpdateIdentity } from '../../hooks/useAccount';
+import constraints from '../../services/api/constraints.json';
+
+const schema = z.object({
+  avatarUrl: avatarUrlSchema,
+  displayName: buildTextSchema(constraints.AccountUpdate.displayName),
+});
+
+export function EditAccountScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const { account } = useAuth();
+  const showSnackbar = useSnackbar();
+  const updateIdentity = useUpdateIdentity();
+
+  const form = useApiForm({
+    schema,
+    defaultValues: { avatarUrl: account.avatarUrl, displayName: account.displayName },
+    async onSubmit(values) {
+      await updateIdentity.mutateAsync(values);
+      showSnackbar(t('edit.saved'));
+      navigation.goBack();
+    },
+  });
+  useDiscardGuard(form.hasUnsavedChanges);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('edit.title')} />}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
+    >
+      <AvatarField control={form.control} name="avatarUrl" user={account} />
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('auth:onboarding.nameLabel')}
+        hint={t('auth:onboarding.nameHint')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+      />
+      <RowGroup>
+        <ListRow
+          icon="email-lock-outline"
+          tone="neutral"
+          title={account.email}
+          subtitle={t('edit.emailHint')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
