@@ -38,6 +38,15 @@ function reserveIndex(outputDirectory) {
   }
 }
 
+/** Resolves at the Socket.IO CONNECT packet, after which `page` receives live events. */
+function waitForSocketConnection(page) {
+  return new Promise((resolve) => {
+    page.on('websocket', (socket) =>
+      socket.on('framereceived', ({ payload }) => payload.startsWith('40') && resolve()),
+    );
+  });
+}
+
 export const test = baseTest.extend({
   /** A position of this test's own, so that it finds no other test's providers or requests. */
   location: async ({}, use, testInfo) => {
@@ -46,9 +55,9 @@ export const test = baseTest.extend({
   },
 
   /**
-   * `openApp({ user, path, role, searchCenter, ...contextOptions })` opens the app at a deep link in
-   * a browser context of its own, signed out unless `user` is given. A console error or warning in
-   * any opened page fails the test.
+   * `openApp({ user, path, role, searchCenter, waitsForSocket, ...contextOptions })` opens the app
+   * at a deep link in a browser context of its own, signed out unless `user` is given. A console
+   * error or warning in any opened page fails the test.
    */
   openApp: async ({ browser, location }, use) => {
     const contexts = [];
@@ -67,6 +76,7 @@ export const test = baseTest.extend({
         path: deepLink = '/',
         role = null,
         searchCenter = location,
+        waitsForSocket = false,
         ...contextOptions
       } = options;
       const localStorage = user ? await buildStoredSession({ user, role, searchCenter }) : [];
@@ -80,7 +90,7 @@ export const test = baseTest.extend({
       await context.addInitScript((apiUrl) => (globalThis.civarApiUrl = apiUrl), API_URL);
 
       const page = await context.newPage();
-      await page.goto(deepLink);
+      await Promise.all([waitsForSocket && waitForSocketConnection(page), page.goto(deepLink)]);
       return page;
     });
 

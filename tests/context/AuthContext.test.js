@@ -65,6 +65,7 @@ test('sign-out with an unreachable server still leaves nothing on the phone', as
   expect(await adapters.tokenStore.getToken()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(adapters.photos.removeAllCopies).toHaveBeenCalledTimes(1);
+  expect(adapters.fileSharing.removeDownloads).toHaveBeenCalledTimes(1);
 });
 
 test("the sign-out confirmation shows a participant's warning", async () => {
