@@ -25,6 +25,7 @@ const test = baseTest.extend({
 
 const SCREENS = [
   { name: 'Home', getPath: () => '/home', text: 'Plumbing' },
+  { name: 'the search map', getPath: () => '/search', text: 'MD' },
   { name: 'the search list', getPath: () => '/search?view=list', text: 'Mehmet Demir' },
   {
     name: 'a profile',
@@ -84,5 +85,6 @@ for (const { name, getPath, text } of SCREENS) {
 
     await expect(getVisibleText(text)).toBeVisible();
     await expect(getVisibleText('Offline · updated 2 h ago')).toBeVisible();
+    await page.unrouteAll({ behavior: 'wait' });
   });
 }

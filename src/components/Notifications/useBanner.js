@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../../context/AuthContext';
-import { chatKeys, findCachedConversation } from '../../hooks/chatCache';
+import { findCachedConversation } from '../../hooks/chatCache';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarkNotificationsRead } from '../../hooks/useNotifications';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -28,15 +28,9 @@ function canOpenTargets() {
 
 /** Resolves to null if the conversation cannot be loaded. The tab's badge still shows the message. */
 async function loadConversation(queryClient, conversationId) {
-  return (
-    findCachedConversation(queryClient, ({ id }) => id === conversationId) ??
-    queryClient
-      .fetchQuery({
-        queryKey: chatKeys.getDetail(conversationId),
-        queryFn: () => fetchConversation(conversationId),
-      })
-      .catch(() => null)
-  );
+  const cachedConversation = findCachedConversation(queryClient, ({ id }) => id === conversationId);
+  // Not a query: the 'conversation:update' event that follows a message would cancel it.
+  return cachedConversation ?? fetchConversation(conversationId).catch(() => null);
 }
 
 /** Holds the props of the newest banner. An event that the visible screen shows itself gets none. */
