@@ -44,7 +44,7 @@ def test_hiring_oneself_is_refused(server):
     assert read_error(post_direct_hire(user, user)) == (403, "own_account")
 
 
-def test_a_block_stops_a_direct_hire(customer, provider):
+def test_a_block_stops_a_direct_hire(customer, provider, job):
     block_user(provider, customer)
 
     assert read_error(post_direct_hire(customer, provider)) == (403, "counterpart_unavailable")
