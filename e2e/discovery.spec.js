@@ -109,7 +109,7 @@ test('a cluster at one position lists all its providers', async ({ openApp, loca
   }
   const page = await openApp({ user: await createUser(), path: '/search' });
 
-  await getButton(page, '3 providers').click();
+  await getButton(page, '3 pros').click();
 
   await expect(page.getByTestId('provider-card')).toHaveCount(3);
 });

@@ -91,7 +91,7 @@ test('a cancelled job is reposted with its description', async ({
   const page = await openApp({ user: customer, path: `/jobs/${job.id}` });
   await expect(page.getByText('My van broke down.')).toBeVisible();
 
-  await getButton(page, 'Repost the request').click();
+  await getButton(page, 'Post again').click();
 
   await expect(page.getByText(REQUEST_DESCRIPTION)).toBeVisible();
 });

@@ -42,7 +42,7 @@ test('an active job cannot be reviewed, and after completion 4 stars update the 
   await expect(page.getByText('You can review a job only after it is completed.')).toBeVisible();
   await expect(getButton(page, 'Submit review')).toBeHidden();
 
-  await getButton(page, 'Open the job').click();
+  await getButton(page, 'View job').click();
   await markCompleted(page);
   await submitReview(page, { stars: 4 });
 

@@ -32,7 +32,7 @@ TITLES = {
         tr="Talebin süresi doldu", en="The request has expired"
     ),
     NotificationType.REQUEST_WITHOUT_QUOTES: LocalizedText(
-        tr="Henüz teklif gelmedi. Civarındaki ustalara yazabilirsin",
+        tr="Henüz teklif gelmedi. Civarındaki uzmanlara yazabilirsin",
         en="No quotes yet. You can message nearby pros",
     ),
     NotificationType.REQUEST_STILL_NEEDED: LocalizedText(
@@ -74,10 +74,10 @@ TITLES = {
         tr="{actor} yorumunu yanıtladı", en="{actor} replied to your review"
     ),
     NotificationType.CERTIFICATION_VERIFIED: LocalizedText(
-        tr="Belgen doğrulandı", en="Your certification was verified"
+        tr="Belgen doğrulandı", en="Your certificate was verified"
     ),
     NotificationType.CERTIFICATION_REJECTED: LocalizedText(
-        tr="Belgen doğrulanamadı", en="Your certification could not be verified"
+        tr="Belgen doğrulanamadı", en="Your certificate could not be verified"
     ),
     NotificationType.REPORT_ACTIONED: LocalizedText(
         tr="Şikâyetini inceledik ve işlem yaptık", en="We reviewed your report and took action"

@@ -75,7 +75,7 @@ test('the withdrawal confirmation offers editing instead', async () => {
 test('an accepted quote opens its job', async () => {
   await openLead({ ...buildQuotedLead({ state: 'accepted', allowedActions: [] }), jobId: 'job-1' });
 
-  pressButton('Open job');
+  pressButton('View job');
 
   expect(getCurrentRoute()).toEqual({ name: Routes.JobDetail, params: { jobId: 'job-1' } });
 });

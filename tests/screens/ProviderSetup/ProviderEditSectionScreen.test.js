@@ -20,7 +20,7 @@ test('saving a section keeps a change made to another section on another phone',
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  await screen.findByText('Profile updated.');
+  await screen.findByText('Profile updated');
   expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({
     phone: '0532 123 45 67',
     radiusKm: 40,

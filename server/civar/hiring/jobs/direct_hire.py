@@ -25,7 +25,7 @@ DIRECT_HIRE_LIMIT = RateLimit(
     "direct_hire", 30, HOUR, LocalizedText(tr="saatte {count} iş", en="{count} hires an hour")
 )
 SERVICE_NOT_OFFERED = LocalizedText(
-    tr="Usta bu hizmeti vermiyor. Listesinden birini seç.",
+    tr="Uzman bu hizmeti vermiyor. Listesinden birini seç.",
     en="This pro doesn't offer that service. Choose one from their list.",
 )
 

@@ -5,7 +5,7 @@ from civar.core.localization import LocalizedText
 class DirectJobActiveError(ConflictError):
     code = "direct_job_active"
     user_message = LocalizedText(
-        tr="Bu ustayla devam eden bir işin var. Yenisi için önce onu tamamla ya da iptal et.",
+        tr="Bu uzmanla aktif bir işin var. Yenisi için önce onu tamamla ya da iptal et.",
         en="You already have an active job with this pro. Complete or cancel it first.",
     )
 
@@ -13,7 +13,7 @@ class DirectJobActiveError(ConflictError):
 class ProviderMessageRequiredError(ConflictError):
     code = "provider_message_required"
     user_message = LocalizedText(
-        tr="Yeniden anlaşmadan önce ustaya yaz. Yanıt verdiğinde işi başlatabilirsin.",
+        tr="Yeniden anlaşmadan önce uzmana yaz. Yanıt verdiğinde işi başlatabilirsin.",
         en="Message this pro before hiring them again. You can start the job once they reply.",
     )
 

@@ -5,7 +5,7 @@ from civar.core.localization import LocalizedText
 class PriceChangeReplacedError(ConflictError):
     code = "price_change_replaced"
     user_message = LocalizedText(
-        tr="Usta bu arada farklı bir fiyat istedi. Karar vermeden önce yeni tutara bak.",
+        tr="Uzman bu arada farklı bir fiyat istedi. Karar vermeden önce yeni tutara bak.",
         en="The pro has since asked for a different price. Check the new amount before deciding.",
     )
 

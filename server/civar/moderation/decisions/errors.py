@@ -28,6 +28,6 @@ class CaseAlreadyOpenError(ConflictError):
 class CertificationChangedError(ConflictError):
     code = "certification_changed"
     user_message = LocalizedText(
-        tr="Usta bu belgeyi değiştirmiş. Yeni hâlini Belgeler sekmesinde incele.",
-        en="The pro has changed this certification. Review it again under Certifications.",
+        tr="Uzman bu belgeyi değiştirmiş. Yeni hâlini Belgeler sekmesinde incele.",
+        en="The pro has changed this certificate. Review it again under Certificates.",
     )

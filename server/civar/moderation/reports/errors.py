@@ -2,7 +2,7 @@ from civar.core.errors import ConflictError
 from civar.core.localization import LocalizedText
 
 REASON_RESERVED_FOR_PROVIDER = LocalizedText(
-    tr="Bu nedeni yalnızca değerlendirilen usta seçebilir.",
+    tr="Bu nedeni yalnızca değerlendirilen uzman seçebilir.",
     en="Only the reviewed pro can choose this reason.",
 )
 

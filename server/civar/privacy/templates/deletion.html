@@ -36,7 +36,7 @@
       <p role="status">{{ text("Bu adresle kayıtlı bir hesap yok:", "There is no account with this address:") }} {{ email }}</p>
       {% else %}
       <ul>
-        <li>{{ text("Profilin hemen gizlenir. Açık taleplerin, tekliflerin ve devam eden işlerin iptal edilir.", "Your profile is hidden at once. Your open requests, quotes and active jobs are cancelled.") }}</li>
+        <li>{{ text("Profilin hemen gizlenir. Açık taleplerin, tekliflerin ve aktif işlerin iptal edilir.", "Your profile is hidden at once. Your open requests, quotes and active jobs are cancelled.") }}</li>
         <li>{{ text("Kişisel verilerin, fotoğrafların ve mesajların 30 gün sonra silinir.", "Your personal data, photos and messages are erased after 30 days.") }}</li>
         <li>{{ text("Yazdığın yorumlar “Silinmiş kullanıcı” adıyla kalır.", "Reviews that you wrote remain, by “Deleted user”.") }}</li>
       </ul>

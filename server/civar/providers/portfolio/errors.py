@@ -9,6 +9,6 @@ DOCUMENT_REQUIRED = LocalizedText(
 class PortfolioFullError(UnprocessableError):
     code = "portfolio_full"
     user_message = LocalizedText(
-        tr="Portfolyona en fazla {limit} öğe ekleyebilirsin. Yer açmak için birini sil.",
+        tr="Portfolyona en fazla {limit} çalışma ekleyebilirsin. Yer açmak için birini sil.",
         en="Your portfolio can hold {limit} items. Delete one to make room.",
     )

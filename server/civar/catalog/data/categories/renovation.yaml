@@ -81,7 +81,7 @@ services:
         text: { tr: "Malzeme kimden?", en: "Who provides the materials?" }
         options:
           - { id: customer, tr: Ben alırım, en: I do }
-          - { id: provider, tr: Usta getirsin, en: The pro does }
+          - { id: provider, tr: Uzman getirsin, en: The pro does }
 
   - slug: kitchen-renovation
     number: 77
