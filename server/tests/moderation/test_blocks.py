@@ -92,6 +92,16 @@ def test_a_block_removes_a_sent_quote_from_the_request(customer, provider, creat
     assert get_quote_request(customer, quote_request)["quoteCount"] == 0
 
 
+def test_a_block_keeps_the_providers_quotes_to_others(server, provider, create_block):
+    other_customer = create_customer(server)
+    quote_request = create_quote_request(other_customer)
+    create_quote(provider, quote_request)
+
+    create_block()
+
+    assert [quote["state"] for quote in list_quotes(other_customer, quote_request)] == ["sent"]
+
+
 def test_a_withdrawal_after_a_block_sends_no_notification(customer, provider, create_block):
     quote = create_quote(provider, create_quote_request(customer))
     create_block()
@@ -105,7 +115,7 @@ def test_a_block_stops_the_acceptance_of_a_quote(customer, provider, create_bloc
     quote = create_quote(provider, create_quote_request(customer))
     create_block()
 
-    assert read_error(post_quote_action(customer, quote, "accept")) == UNAVAILABLE
+    assert read_error(post_quote_action(customer, quote, "accept")) == (409, "invalid_transition")
 
 
 def test_a_block_stops_a_direct_hire(customer, provider, conversation, create_block):

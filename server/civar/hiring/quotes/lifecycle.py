@@ -17,7 +17,7 @@ QUOTE_LIFECYCLE = Lifecycle(
         (QuoteState.SENT, QuoteAction.WITHDRAW, Actor.PROVIDER): QuoteState.WITHDRAWN,
         (QuoteState.SENT, QuoteAction.ACCEPT, Actor.CUSTOMER): QuoteState.ACCEPTED,
         (QuoteState.SENT, QuoteAction.DECLINE, Actor.CUSTOMER): QuoteState.DECLINED,
-        # The provider is suspended or requests deletion.
+        # The provider is suspended or requests deletion, or one party blocks the other.
         (QuoteState.SENT, QuoteAction.WITHDRAW, Actor.SYSTEM): QuoteState.WITHDRAWN,
         # The request closes.
         (QuoteState.SENT, QuoteAction.DECLINE, Actor.SYSTEM): QuoteState.DECLINED,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.loading import load_one, lock_one
@@ -75,38 +75,55 @@ async def withdraw_quote(session: AsyncSession, *, provider: User, quote_id: UUI
     quote = await load_one(session, select_own_quote(provider.id, quote_id))
     quote_request = await lock_quote(session, quote)
     apply_action(quote, quote_request, QuoteAction.WITHDRAW, Actor.PROVIDER)
-    await record_withdrawal(session, quote_request=quote_request, provider=provider)
+    quote_request.quote_count -= 1
+    await notify_of_withdrawal(session, quote_request=quote_request, provider=provider)
     return describe_quote(quote, quote_request, Actor.PROVIDER)
 
 
 async def withdraw_sent_quotes(session: AsyncSession, *, provider: User) -> None:
     """Withdraw every sent quote of `provider`, whose account the caller has locked."""
-    is_sent_by_provider = (Quote.provider_id == provider.id) & (Quote.state == QuoteState.SENT)
+    for quote_request in await withdraw_matching_quotes(session, provider_id=provider.id):
+        await notify_of_withdrawal(session, quote_request=quote_request, provider=provider)
+
+
+async def withdraw_matching_quotes(
+    session: AsyncSession, *, provider_id: UUID, customer_id: UUID | None = None
+) -> list[QuoteRequest]:
+    """Withdraw the provider's sent quotes without notifying anyone, and return their requests.
+
+    `customer_id` limits this to the quotes that one customer received.
+    """
+    is_sent_by_provider = (Quote.provider_id == provider_id) & (Quote.state == QuoteState.SENT)
     quote_requests = await session.scalars(
         select(QuoteRequest)
-        .where(QuoteRequest.id.in_(select(Quote.request_id).where(is_sent_by_provider)))
+        .where(
+            QuoteRequest.id.in_(select(Quote.request_id).where(is_sent_by_provider)),
+            QuoteRequest.customer_id == customer_id if customer_id else true(),
+        )
         .order_by(QuoteRequest.id)
         .with_for_update(key_share=True, of=QuoteRequest)
         .execution_options(populate_existing=True)
     )
     quote_requests_by_id = {quote_request.id: quote_request for quote_request in quote_requests}
+    if not quote_requests_by_id:
+        return []
 
     next_state = QUOTE_LIFECYCLE.get_next_state(QuoteState.SENT, QuoteAction.WITHDRAW, Actor.SYSTEM)
     request_ids = await session.scalars(
         update(Quote)
-        .where(is_sent_by_provider)
+        .where(is_sent_by_provider, Quote.request_id.in_(quote_requests_by_id))
         .values(state=next_state)
         .returning(Quote.request_id)
     )
-    for request_id in request_ids.all():
-        quote_request = quote_requests_by_id[request_id]
-        await record_withdrawal(session, quote_request=quote_request, provider=provider)
+    affected_requests = [quote_requests_by_id[request_id] for request_id in request_ids]
+    for quote_request in affected_requests:
+        quote_request.quote_count -= 1
+    return affected_requests
 
 
-async def record_withdrawal(
+async def notify_of_withdrawal(
     session: AsyncSession, *, quote_request: QuoteRequest, provider: User
 ) -> None:
-    quote_request.quote_count -= 1
     await notify_customer(
         session, NotificationType.QUOTE_WITHDRAWN, quote_request=quote_request, provider=provider
     )

@@ -12,6 +12,7 @@ from civar.access.loading import load_one
 from civar.access.users import OwnAccountError
 from civar.accounts.summaries import summarize_customer, summarize_user
 from civar.core.pagination import Page, fetch_page
+from civar.hiring.quotes.service import withdraw_matching_quotes
 from civar.models.provider import ProviderProfile
 from civar.models.user import Block, User
 from civar.moderation.blocks.schemas import BlockedUser
@@ -24,6 +25,9 @@ async def block_user(session: AsyncSession, *, user: User, blocked_id: UUID) -> 
     await session.execute(
         insert(Block).values(blocker_id=user.id, blocked_id=blocked_id).on_conflict_do_nothing()
     )
+    # A sent quote would keep counting on its request and notify one party of the other's actions.
+    for provider_id, customer_id in ((user.id, blocked_id), (blocked_id, user.id)):
+        await withdraw_matching_quotes(session, provider_id=provider_id, customer_id=customer_id)
 
 
 async def unblock_user(session: AsyncSession, *, user: User, blocked_id: UUID) -> None:

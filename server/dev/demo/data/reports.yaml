@@ -1,13 +1,13 @@
 # Invented content that breaks the rules, for the moderation queue.
-insulting_review: Bu adam tam bir dolandırıcı, aptal herif. Evi Moda'da, numarasını isteyene veririm.
+insulting_review: Tam bir dolandırıcı, aptalın teki. Evi Moda'da, numarasını isteyene veririm.
 disputed_review: Hiç gelmedi, telefonlara da çıkmadı. Sakın çalışmayın.
 advertising_review: Bunlara para vermeyin, aynı işi yarı fiyatına yapıyoruz. Profilimize bakın.
 critical_review: İki saat geç geldi, konuştuğumuzdan fazla para istedi.
 insulting_reply: Sizin gibi cimri müşteri görmedim. Bir daha kimse kapınızı çalmaz.
 chat:
   messages:
-    - [customer, 1700, "Merhaba, mutfak lavabosunun altı damlatıyor. Yarın bakabilir misiniz?"]
-    - [provider, 1690, "Bakarım. Ama önce 2.000 lira kapora almam lazım."]
+    - [customer, 1700, "Merhaba, yarın için müsait misiniz?"]
+    - [provider, 1690, "Müsaitim. Ama önce 2.000 lira kapora almam lazım."]
     - [customer, 1685, "İş bitince ödesem olmaz mı?"]
     - [provider, 1680, "Olmaz. Parayı hemen şu IBAN'a at, uygulamadan da bir daha yazma."]
     - [customer, 1670, "Görmeden ödeme yapmak istemiyorum."]

@@ -1,0 +1,124 @@
+import { createUser } from './support/api';
+import { createConversation, sendMessages } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { createReview } from './support/jobs';
+import { createModerator, createReport, suspendUser } from './support/moderation';
+import { createProvider } from './support/providers';
+
+const SUSPENSION_REASON = 'You took a deposit and never came.';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('hiding a review removes it and recalculates the average', async ({ openApp, location }) => {
+  const reportedText = 'This man is a crook and an idiot.';
+  const provider = await createProvider({ location });
+  const customer = await createUser();
+  await createReview(customer, provider, { location, stars: 5 });
+  await createReview(await createUser(), provider, { location, stars: 5 });
+  const review = await createReview(await createUser(), provider, {
+    location,
+    stars: 1,
+    text: reportedText,
+  });
+  await createReport(provider, 'review', review.id);
+  const profilePage = await openApp({ user: customer, path: `/providers/${provider.id}` });
+  await expect(profilePage.getByText(reportedText)).toBeVisible();
+  await expect(profilePage.getByText('3.7', { exact: true }).first()).toBeVisible();
+
+  const queuePage = await openApp({ user: await createModerator(), path: '/moderation' });
+  await queuePage.getByRole('radio', { name: 'Reviews' }).click();
+  await queuePage.getByRole('button', { name: reportedText }).click();
+  await getButton(queuePage, 'Hide').click();
+  await expect(queuePage.getByText('Review hidden')).toBeVisible();
+  await expect(queuePage.getByText(reportedText)).toHaveCount(0);
+
+  const updatedPage = await openApp({ user: customer, path: `/providers/${provider.id}` });
+  await expect(updatedPage.getByText('5.0', { exact: true }).first()).toBeVisible();
+  await expect(updatedPage.getByText('Quick and tidy work.')).toHaveCount(2);
+  await expect(updatedPage.getByText(reportedText)).toHaveCount(0);
+});
+
+test('a report reaches the queue, and its reporter learns the outcome', async ({
+  openApp,
+  location,
+}) => {
+  const provider = await createProvider({ location, displayName: 'Kerem Aslan' });
+  const page = await openApp({ user: await createUser(), path: `/providers/${provider.id}` });
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await page.getByRole('textbox', { name: 'Details' }).fill('He asked for a deposit.');
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText('Thanks, we have your report')).toBeVisible();
+
+  const queuePage = await openApp({ user: await createModerator(), path: '/moderation' });
+  await queuePage.getByRole('radio', { name: 'Users' }).click();
+  await queuePage.getByRole('button', { name: provider.displayName }).click();
+  await expect(queuePage.getByText('He asked for a deposit.')).toBeVisible();
+  await getButton(queuePage, 'Dismiss').click();
+
+  await expect(page.getByText('We reviewed your report and found no violation')).toBeVisible();
+});
+
+test('a block closes the chat until it is removed from the blocked list', async ({
+  openApp,
+  location,
+}) => {
+  const provider = await createProvider({ location });
+  const customer = await createUser();
+  const conversation = await createConversation(customer, provider);
+  await sendMessages(customer, conversation, ['Hello']);
+  const chatPath = `/chat?conversationId=${conversation.id}`;
+  const page = await openApp({ user: customer, path: chatPath });
+  await expect(page.getByText('Hello')).toBeVisible();
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Block').click();
+  await expect(page.getByText('Block Mehmet Demir?')).toBeVisible();
+  await getButton(page, 'Block').last().click();
+  await expect(page.getByText('You blocked this person.')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+
+  await page.goto('/blocked-users');
+  await getButton(page, 'Unblock').click();
+  await expect(page.getByText('Unblock Mehmet Demir?')).toBeVisible();
+  await getButton(page, 'Unblock').last().click();
+  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+
+  await page.goto(chatPath);
+  await expect(page.getByRole('textbox')).toBeVisible();
+});
+
+test('a suspension shows its reason in the open app of the user', async ({ openApp, location }) => {
+  const provider = await createProvider({ location, displayName: 'Volkan Şahin' });
+  const providerPage = await openApp({ user: provider, path: '/chats' });
+  await expect(providerPage.getByRole('tab', { name: 'Chats', selected: true })).toBeVisible();
+
+  const page = await openApp({ user: await createModerator(), path: '/moderation' });
+  await page.getByRole('tab', { name: 'Users' }).click();
+  await page.getByRole('searchbox').fill(provider.email);
+  await page.getByRole('button', { name: provider.displayName }).click();
+  await getButton(page, 'Suspend user').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill(SUSPENSION_REASON);
+  await getButton(page, 'Suspend account').click();
+
+  await expect(providerPage.getByText(SUSPENSION_REASON)).toBeVisible();
+  await expect(providerPage.getByText('support@example.com')).toBeVisible();
+});
+
+test('reversing a suspension in the history restores the account', async ({ openApp }) => {
+  const [moderator, customer] = await Promise.all([createModerator(), createUser()]);
+  await suspendUser(moderator, customer, SUSPENSION_REASON);
+  const customerPage = await openApp({ user: customer, path: '/chats' });
+  await expect(customerPage.getByText('Your account is suspended')).toBeVisible();
+
+  const page = await openApp({
+    user: moderator,
+    path: `/moderation/history?subjectId=${customer.id}`,
+  });
+  await getButton(page, 'Reverse').click();
+  await getButton(page, 'Reverse decision').click();
+
+  await expect(page.getByText('Reversed by Deniz Aydın')).toBeVisible();
+  await expect(customerPage.getByText('Your account is suspended')).toHaveCount(0);
+});
