@@ -83,6 +83,7 @@ export function useRequestPriceChange(jobId) {
   return useJobMutation((body) => requestPriceChange(jobId, body));
 }
 
-export function useDecidePriceChange(priceChangeId) {
-  return useJobMutation((decision) => decidePriceChange(priceChangeId, decision));
+/** The id is a variable, so that a decision goes to the change that the user saw when they tapped. */
+export function useDecidePriceChange() {
+  return useJobMutation(({ priceChangeId, decision }) => decidePriceChange(priceChangeId, decision));
 }

@@ -11,11 +11,11 @@ function DecisionButtons({ priceChange }) {
   const { formatPrice } = useFormat();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const { mutateAsync, isPending, variables } = useDecidePriceChange(priceChange.id);
+  const { mutateAsync, isPending, variables } = useDecidePriceChange();
 
   async function sendDecision(decision) {
     try {
-      await mutateAsync(decision);
+      await mutateAsync({ priceChangeId: priceChange.id, decision });
       showSnackbar(t(`priceChange.done.${decision}`));
     } catch (error) {
       showSnackbar(error.message, { tone: 'error' });
@@ -35,8 +35,8 @@ function DecisionButtons({ priceChange }) {
 
   const getButtonProps = (decision) => ({
     label: t(`priceChange.${decision}`),
-    isBusy: isPending && variables === decision,
-    isDisabled: isPending && variables !== decision,
+    isBusy: isPending && variables.decision === decision,
+    isDisabled: isPending && variables.decision !== decision,
   });
 
   return (
