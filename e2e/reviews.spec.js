@@ -55,9 +55,15 @@ test('a request is quoted, accepted, completed and reviewed on the profile by tw
   openApp,
   customer,
   provider,
+  location: { lat, lng },
 }) => {
   const service = await fetchService('leak-repair');
-  const page = await openApp({ user: customer, path: `/request-wizard?serviceId=${service.id}` });
+  const { items: places } = await customer.api.get(`/geo/reverse?lat=${lat}&lng=${lng}`);
+  const page = await openApp({
+    user: customer,
+    path: `/request-wizard?serviceId=${service.id}`,
+    searchCenter: { ...places[0], lat, lng },
+  });
   await sendRequest(page);
   const providerPage = await openApp({ user: provider, path: '/leads' });
   await sendQuote(providerPage);
