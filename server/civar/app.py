@@ -23,6 +23,7 @@ from civar.realtime.server import (
     SocketEventPublisher,
     create_socket_server,
     register_connection_handler,
+    run_socket_server,
 )
 from civar.routes import CLIENT_EVENTS, ROUTERS, SERVER_EVENTS
 
@@ -43,10 +44,10 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(runtime, tasks)
-        scheduler.start()
-        yield
-        scheduler.shutdown()
-        await socket_server.shutdown()
+        async with run_socket_server(socket_server):
+            scheduler.start()
+            yield
+            scheduler.shutdown()
         await database.engine.dispose()
 
     app = FastAPI(

@@ -7,7 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 from civar.core.events import EventPublisher, get_queued_events
 from civar.core.settings import DatabaseSettings
 
+APPLICATION_NAME = "civar"
 CONNECT_TIMEOUT_SECONDS = 5
+# TCP's defaults take hours to detect a host that lost power or its network. Until then, its row
+# locks stay held, and requests to it keep their pooled connections.
+KEEPALIVE_OPTIONS = {"keepalives_idle": 10, "keepalives_interval": 5, "keepalives_count": 3}
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -28,7 +32,12 @@ class Database:
 
     def __init__(self, settings: DatabaseSettings, event_publisher: EventPublisher) -> None:
         statement_timeout_ms = round(settings.database_statement_timeout_seconds * 1000)
-        server_options = f"-c jit=off -c timezone=UTC -c statement_timeout={statement_timeout_ms}"
+        server_options = {
+            "jit": "off",
+            "timezone": "UTC",
+            "statement_timeout": statement_timeout_ms,
+            **{f"tcp_{name}": value for name, value in KEEPALIVE_OPTIONS.items()},
+        }
         self.event_publisher = event_publisher
         self.engine = create_async_engine(
             build_driver_url(settings.database_url),
@@ -38,7 +47,9 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                "options": server_options,
+                "application_name": APPLICATION_NAME,
+                "options": " ".join(f"-c {name}={value}" for name, value in server_options.items()),
+                **KEEPALIVE_OPTIONS,
             },
         )
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")

@@ -28,7 +28,7 @@ Event = UserEvent | SessionEndedEvent
 
 class EventPublisher(Protocol):
     async def publish(self, events: list[Event]) -> None:
-        """Deliver `events` in order, at most once. Never raises: the write is already stored."""
+        """Deliver `events` in order if possible. Never raises: the write is already stored."""
 
 
 def get_queued_events(session: AsyncSession) -> list[Event]:

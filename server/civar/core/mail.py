@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
@@ -43,17 +44,18 @@ class SmtpMailer:
     async def send(self, mail: Mail) -> None:
         settings = self.settings
         try:
-            await aiosmtplib.send(
-                self.build_message(mail),
-                hostname=settings.host,
-                port=settings.port,
-                username=settings.username,
-                password=settings.password.get_secret_value() if settings.password else None,
-                # Both are explicit: the default sends the password in plaintext without STARTTLS.
-                use_tls=settings.security == "tls",
-                start_tls=settings.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # aiosmtplib's own timeout applies to each command, not to the whole exchange.
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self.build_message(mail),
+                    hostname=settings.host,
+                    port=settings.port,
+                    username=settings.username,
+                    password=settings.password.get_secret_value() if settings.password else None,
+                    # Explicit: the default sends the password in plaintext without STARTTLS.
+                    use_tls=settings.security == "tls",
+                    start_tls=settings.security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as exception:
             logger.warning("smtp_failed", exc_info=exception)
             raise MailUnavailableError from exception

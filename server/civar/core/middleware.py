@@ -1,19 +1,14 @@
-import time
-from uuid import uuid4
-
-import structlog
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from civar.core.error_handling import build_error_response, convert_exception
 from civar.core.errors import BodyTooLargeError
+from civar.core.logs import log_operation
 
 MAX_JSON_BYTES = 64 * 1024
 MAX_PHOTO_BYTES = 5 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 4 * 1024
-
-logger = structlog.get_logger()
 
 
 class BodyLimitMiddleware:
@@ -41,7 +36,7 @@ class BodyLimitMiddleware:
 
 
 class RequestLogMiddleware:
-    """Logs each request under an id, without its query string, and answers any exception."""
+    """Logs each request without its URL, which may hold private data. Answers any exception."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -51,29 +46,20 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
 
-        request_id = uuid4().hex
-        start_time = time.perf_counter()
-        status_code = None
+        with log_operation("request", method=scope["method"], status_code=None) as fields:
 
-        async def send_with_request_id(message: Message) -> None:
-            nonlocal status_code
-            if message["type"] == "http.response.start":
-                status_code = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
-            await send(message)
+            async def send_with_request_id(message: Message) -> None:
+                if message["type"] == "http.response.start":
+                    fields["status_code"] = message["status"]
+                    header = (b"x-request-id", fields["request_id"].encode())
+                    message["headers"] = [*message["headers"], header]
+                await send(message)
 
-        with structlog.contextvars.bound_contextvars(request_id=request_id):
             try:
                 await self.app(scope, receive, send_with_request_id)
             except Exception as exception:
                 error = convert_exception(exception)
-                if status_code is None:
+                if fields["status_code"] is None:
                     response = build_error_response(HTTPConnection(scope), error)
                     await response(scope, receive, send_with_request_id)
-            logger.info(
-                "request",
-                method=scope["method"],
-                path=scope["path"],
-                status_code=status_code,
-                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-            )
+            fields["route"] = getattr(scope.get("route"), "name", None)

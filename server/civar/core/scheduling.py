@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
 from civar.core.clock import get_now
+from civar.core.logs import log_operation
 from civar.core.runtime import Runtime
 
 FIRST_RUN_DELAY = timedelta(seconds=30)
@@ -26,13 +27,15 @@ class ScheduledTask:
 
 async def run_task(runtime: Runtime, task: ScheduledTask) -> None:
     task_name = task.run.__name__
-    try:
-        async with runtime.database.begin() as lock_session:
-            lock = func.pg_try_advisory_xact_lock(func.hashtext(task_name))
-            if await lock_session.scalar(select(lock)):
-                await task.run(runtime)
-    except Exception:
-        logger.exception("scheduled_task_failed", task_name=task_name)
+    with log_operation("scheduled_task", task_name=task_name) as fields:
+        try:
+            async with runtime.database.begin() as lock_session:
+                lock = func.pg_try_advisory_xact_lock(func.hashtext(task_name))
+                fields["has_lock"] = await lock_session.scalar(select(lock))
+                if fields["has_lock"]:
+                    await task.run(runtime)
+        except Exception:
+            logger.exception("scheduled_task_failed", task_name=task_name)
 
 
 def create_scheduler(runtime: Runtime, tasks: Iterable[ScheduledTask]) -> AsyncIOScheduler:

@@ -1,8 +1,12 @@
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, EmailStr, Field, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def split_commas(value: str | list[str]) -> list[str]:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
 
 class DatabaseSettings(BaseSettings):
@@ -19,8 +23,8 @@ class Settings(DatabaseSettings):
     photo_directory: Path
     operator_name: str
     support_email: EmailStr
-    redis_url: str | None = Field(default=None, repr=False)
-    cors_origins: list[str] = []
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
+    cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_commas)] = []
 
 
 class SmtpSettings(BaseSettings):

@@ -3,6 +3,7 @@
 import asyncio
 import tempfile
 import zipfile
+from contextlib import suppress
 from pathlib import Path
 from typing import IO
 from uuid import UUID
@@ -33,7 +34,9 @@ def write_archive(json_by_section: dict[str, str], photo_paths: dict[UUID, Path]
         for name, section_json in json_by_section.items():
             archive.writestr(f"{name}.json", section_json, zipfile.ZIP_DEFLATED)
         for photo_id, path in photo_paths.items():
-            archive.write(path, f"photos/{photo_id}.jpg")
+            # A failed or interrupted upload leaves a row without a file.
+            with suppress(FileNotFoundError):
+                archive.write(path, f"photos/{photo_id}.jpg")
     file.seek(0)
     return file
 

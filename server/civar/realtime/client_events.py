@@ -12,6 +12,7 @@ from pydantic import ValidationError
 from civar.access.sessions import load_session_user
 from civar.core.error_handling import convert_exception
 from civar.core.errors import BodyTooLargeError, NotFoundError, UnprocessableError
+from civar.core.logs import log_operation
 from civar.core.middleware import MAX_JSON_BYTES
 from civar.core.runtime import Runtime
 from civar.core.schemas import ErrorBody, InputSchema, Schema
@@ -48,18 +49,20 @@ def register_client_events(
 ) -> None:
     async def handle_event(event: ClientEvent | None, socket_id: str, *arguments: Any) -> Any:
         socket_session = await socket_server.get_session(socket_id)
-        try:
-            if event is None:
-                raise NotFoundError
-            async with runtime.database.begin() as session:
-                auth_session_id = socket_session["auth_session_id"]
-                user = await load_session_user(session, auth_session_id, is_write=True)
-                socket_session["locale"] = user.locale
-                payload = parse_payload(event, arguments)
-                result = await event.handle(session, user=user, payload=payload)
-        except Exception as exception:
-            error_body = convert_exception(exception).build_body(socket_session["locale"])
-            result = ErrorAcknowledgement(error=error_body)
+        with log_operation("socket_event", name=event.name if event else None) as fields:
+            try:
+                if event is None:
+                    raise NotFoundError
+                async with runtime.database.begin() as session:
+                    auth_session_id = socket_session["auth_session_id"]
+                    user = await load_session_user(session, auth_session_id, is_write=True)
+                    socket_session["locale"] = user.locale
+                    payload = parse_payload(event, arguments)
+                    result = await event.handle(session, user=user, payload=payload)
+            except Exception as exception:
+                error_body = convert_exception(exception).build_body(socket_session["locale"])
+                fields["error_code"] = error_body.code
+                result = ErrorAcknowledgement(error=error_body)
         return result.model_dump(mode="json")
 
     async def handle_unknown_event(_name: str, socket_id: str, *_arguments: Any) -> Any:

@@ -1,5 +1,8 @@
 """The Socket.IO server. Each socket is in its user's room and its sign-in session's room."""
 
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Any
 from uuid import UUID
 
@@ -8,29 +11,19 @@ import structlog
 
 from civar.access.sessions import decode_token, load_session_user
 from civar.core.error_handling import convert_exception
+from civar.core.errors import UnauthenticatedError
 from civar.core.events import Event, SessionEndedEvent, UserEvent
 from civar.core.localization import Locale
 from civar.core.middleware import MAX_JSON_BYTES
 from civar.core.runtime import Runtime
 from civar.core.settings import Settings
+from civar.realtime.managers import LocalManager, RedisManager
 
 # A larger packet closes the transport without an acknowledgement. The margin lets the event
 # handler refuse a payload above MAX_JSON_BYTES with an error instead.
 MAX_PACKET_BYTES = 4 * MAX_JSON_BYTES
 
 logger = structlog.get_logger()
-
-
-class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Closing a room disconnects its sockets. Redis relays the closing to every worker."""
-
-    async def close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            await self.server.disconnect(socket_id, namespace, ignore_queue=True)
-
-
-class RedisManager(socketio.AsyncRedisManager, DisconnectingManager):  # type: ignore[misc]
-    pass
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -43,16 +36,28 @@ def get_session_room(auth_session_id: UUID) -> str:
 
 def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
-        client_manager=RedisManager(settings.redis_url)
-        if settings.redis_url
-        else DisconnectingManager(),
+        client_manager=RedisManager(settings.redis_url) if settings.redis_url else LocalManager(),
         async_mode="asgi",
         # Polling would need sticky sessions.
         transports=["websocket"],
         # A socket proves itself with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_PACKET_BYTES,
+        # The default loggers add their own handlers, which print exception messages.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
+
+
+@asynccontextmanager
+async def run_socket_server(socket_server: socketio.AsyncServer) -> AsyncIterator[None]:
+    # The library starts its manager on the first connection, but a process with no sockets must
+    # also relay its events.
+    socket_server.manager.initialize()
+    socket_server.manager_initialized = True
+    yield
+    await socket_server.shutdown()
+    await socket_server.manager.shutdown()
 
 
 def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Runtime) -> None:
@@ -60,10 +65,13 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             auth_session_id = decode_token(runtime.settings, str(token))
-            # Entered first, so that a sign-out during the lookup still closes this socket.
-            await socket_server.enter_room(socket_id, get_session_room(auth_session_id))
+            # A sign-out during the lookup takes the socket out of this room again.
+            session_room = get_session_room(auth_session_id)
+            await socket_server.enter_room(socket_id, session_room)
             async with runtime.database.read() as session:
                 user = await load_session_user(session, auth_session_id)
+            if session_room not in socket_server.rooms(socket_id):
+                raise UnauthenticatedError
             await socket_server.save_session(
                 socket_id, {"auth_session_id": auth_session_id, "locale": user.locale}
             )
