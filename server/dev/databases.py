@@ -59,9 +59,13 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with connect(server_url, "postgres") as connection:
+            # WITH (FORCE) fails for a role that may not terminate a running autovacuum worker.
             connection.execute(
-                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name))
+                "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [database_name],
             )
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
 
 
 def claim_database(database_url: str) -> str:

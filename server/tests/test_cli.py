@@ -31,6 +31,22 @@ def test_serve_refuses_to_start_without_a_required_setting(environment, name):
     assert run_cli(["serve"], {**environment, name: None}) == (1, f"{name}: Field required")
 
 
+def test_serve_reports_all_invalid_settings_at_once(environment):
+    overrides = {"SECRET_KEY": None, "REDIS_URL": "localhost", "SMTP_HOST": None}
+
+    _, output = run_cli(["serve"], {**environment, **overrides})
+
+    assert [line.split(":")[0] for line in output.splitlines()] == list(overrides)
+
+
+def test_serve_refuses_a_photo_directory_that_it_cannot_write_to(environment, tmp_path):
+    path = tmp_path / "unmounted"
+
+    result = run_cli(["serve"], {**environment, "PHOTO_DIRECTORY": str(path)})
+
+    assert result == (1, f"PHOTO_DIRECTORY: cannot write to {path}: No such file or directory")
+
+
 def test_serve_refuses_several_workers_without_redis(environment):
     result = run_cli(["serve", "--workers", "2"], environment)
 
