@@ -11,9 +11,9 @@ export function AccountCard({ account, onPress }) {
     <Touchable aria-label={joinDetails([displayName, email, t('edit.title')])} onPress={onPress}>
       <GradientCard>
         <Row gap="md">
-          <Avatar user={account} size={64} hasRing />
+          <Avatar user={account} size={52} />
           <Stack gap="none" grow>
-            <Text variant="title" color="onGradient" numberOfLines={2}>
+            <Text variant="heading" color="onGradient" numberOfLines={2}>
               {displayName}
             </Text>
             <Text variant="caption" color="onGradient" numberOfLines={1}>

@@ -60,12 +60,7 @@ export function EditAccountScreen({ navigation }) {
         enterKeyHint="done"
       />
       <RowGroup>
-        <ListRow
-          icon="email-lock-outline"
-          tone="neutral"
-          title={account.email}
-          subtitle={t('edit.emailHint')}
-        />
+        <ListRow title={account.email} subtitle={t('edit.emailHint')} />
       </RowGroup>
     </Screen>
   );
