@@ -1,15 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ProviderIdentity, Row, Stack, Tag, Text } from '../../components/Common';
+import {
+  Button,
+  Card,
+  OverflowMenu,
+  ProviderIdentity,
+  Row,
+  Stack,
+  Tag,
+  Text,
+} from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
+import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { QuoteLabels } from './QuoteLabels';
 
 function QuoteTags({ quote: { state, version, durationText, includesMaterials, labels } }) {
   const { t } = useTranslation('requests');
   return (
-    <Row wrap gap="xs">
+    <Row wrap grow gap="xs">
       {state === 'accepted' && (
         <Tag label={t('quote.states.accepted')} tone="success" icon="check" />
       )}
@@ -29,6 +40,7 @@ export function QuoteCard({ quote, decisions }) {
   const navigation = useNavigation();
   const { formatDisplayName, formatDistance, formatPrice } = useFormat();
   const { id, requestId, provider, priceType, distanceKm, allowedActions } = quote;
+  const safetyItems = useUserSafetyActions(provider);
   const isDeclined = quote.state === 'declined';
   const isDeleted = provider.displayName === null;
 
@@ -62,7 +74,17 @@ export function QuoteCard({ quote, decisions }) {
           {quote.message}
         </Text>
       )}
-      <QuoteTags quote={quote} />
+      <Row>
+        <QuoteTags quote={quote} />
+        <View style={styles.menu}>
+          <OverflowMenu
+            variant="plain"
+            label={t('safety:menuLabel')}
+            title={formatDisplayName(provider)}
+            items={safetyItems}
+          />
+        </View>
+      </Row>
       {!isDeclined && !isDeleted && (
         <Row wrap>
           {allowedActions.includes('decline') && (
@@ -99,3 +121,8 @@ export function QuoteCard({ quote, decisions }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target must not make the row of tags higher.
+  menu: { margin: -10 },
+});
