@@ -68,7 +68,7 @@ test('a request is quoted, accepted, completed and reviewed on the profile by tw
   const providerPage = await openApp({ user: provider, path: '/leads' });
   await sendQuote(providerPage);
 
-  await page.getByRole('button', { name: /Leak repair/ }).click();
+  await page.getByRole('button', { name: /^Leak repair/ }).click();
   await getButton(page, 'Accept').click();
   await getButton(page, 'Accept quote').click();
   await getButton(page, 'Mark completed').waitFor();

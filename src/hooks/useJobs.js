@@ -85,5 +85,7 @@ export function useRequestPriceChange(jobId) {
 
 /** The id is a variable, so that a decision goes to the change that the user saw when they tapped. */
 export function useDecidePriceChange() {
-  return useJobMutation(({ priceChangeId, decision }) => decidePriceChange(priceChangeId, decision));
+  return useJobMutation(({ priceChangeId, decision }) =>
+    decidePriceChange(priceChangeId, decision),
+  );
 }
