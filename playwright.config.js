@@ -5,6 +5,8 @@ import { API_PORT, API_URL, WEB_PORT, WEB_URL } from './e2e/support/environment'
 
 export default defineConfig({
   testDir: 'e2e',
+  // These need the demo data and have a configuration of their own.
+  testIgnore: 'e2e/screens/**',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   reporter: 'list',

@@ -1,16 +1,8 @@
-import { createApiClient, createUser } from './support/api';
-import { expect, test as baseTest } from './support/fixtures';
+import { createUser } from './support/api';
+import { expect, test } from './support/fixtures';
 import { moveNorth } from './support/locations';
 import { createProvider, fetchService } from './support/providers';
 import { createQuoteRequest, REQUEST_DESCRIPTION } from './support/requests';
-
-// The server refuses a request whose district is far from its position.
-const test = baseTest.extend({
-  location: async ({ location: { lat, lng } }, use) => {
-    const { items } = await createApiClient().get(`/geo/reverse?lat=${lat}&lng=${lng}`);
-    await use({ ...items[0], lat, lng });
-  },
-});
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 

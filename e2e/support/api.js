@@ -45,14 +45,17 @@ export async function fetchLastCode(email, apiUrl) {
   return code;
 }
 
-/** Signs up a user. Returns the account's fields, its `token`, and an `api` client signed in as it. */
-export async function createUser({ displayName = 'Ayşe Kaya', roles = ['customer'], apiUrl } = {}) {
-  const email = generateEmail();
+/** Signs in with the e-mailed code. Returns the `token`, and an `api` client that sends it. */
+export async function signIn(email, apiUrl) {
   await createApiClient(null, apiUrl).post('/auth/code', { email });
   const code = await fetchLastCode(email, apiUrl);
   const { token } = await createApiClient(null, apiUrl).post('/auth/verify', { email, code });
+  return { token, api: createApiClient(token, apiUrl) };
+}
 
-  const api = createApiClient(token, apiUrl);
+/** Signs up a user. Returns the account's fields, its `token`, and an `api` client signed in as it. */
+export async function createUser({ displayName = 'Ayşe Kaya', roles = ['customer'], apiUrl } = {}) {
+  const { token, api } = await signIn(generateEmail(), apiUrl);
   const account = await api.patch('/me', { displayName, roles, locale: 'en', acceptTerms: true });
   return { ...account, token, api };
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { API_URL, WEB_URL } from './environment';
-import { getGridPosition } from './locations';
+import { fetchGridLocation, SHARED_LOCATION } from './locations';
 
 // Chromium logs these for every refused or offline request, which the app handles.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
@@ -48,18 +48,23 @@ function waitForSocketConnection(page) {
 }
 
 export const test = baseTest.extend({
-  /** A position of this test's own, so that it finds no other test's providers or requests. */
-  location: async ({}, use, testInfo) => {
-    const position = getGridPosition(reserveIndex(testInfo.project.outputDir));
-    await use({ ...position, province: 'İstanbul', district: 'Kadıköy' });
+  appDefaults: async ({}, use) => use({ searchCenter: SHARED_LOCATION }),
+
+  /**
+   * A position of this test's own, so that it finds no other test's providers or requests. It
+   * becomes the default search center of `openApp`.
+   */
+  location: async ({ appDefaults }, use, testInfo) => {
+    appDefaults.searchCenter = await fetchGridLocation(reserveIndex(testInfo.project.outputDir));
+    await use(appDefaults.searchCenter);
   },
 
   /**
-   * `openApp({ user, path, role, searchCenter, waitsForSocket, ...contextOptions })` opens the app
-   * at a deep link in a browser context of its own, signed out unless `user` is given. A console
-   * error or warning in any opened page fails the test.
+   * `openApp({ user, path, role, searchCenter, waitsForSocket, beforeLoad, ...contextOptions })`
+   * opens the app at a deep link in a browser context of its own, signed out unless `user` is
+   * given. A console error or warning in any opened page fails the test.
    */
-  openApp: async ({ browser, location }, use) => {
+  openApp: async ({ browser, appDefaults }, use) => {
     const contexts = [];
     const consoleProblems = [];
 
@@ -75,8 +80,9 @@ export const test = baseTest.extend({
         user,
         path: deepLink = '/',
         role = null,
-        searchCenter = location,
+        searchCenter = appDefaults.searchCenter,
         waitsForSocket = false,
+        beforeLoad,
         ...contextOptions
       } = options;
       const localStorage = user ? await buildStoredSession({ user, role, searchCenter }) : [];
@@ -90,6 +96,7 @@ export const test = baseTest.extend({
       await context.addInitScript((apiUrl) => (globalThis.civarApiUrl = apiUrl), API_URL);
 
       const page = await context.newPage();
+      await beforeLoad?.(page);
       await Promise.all([waitsForSocket && waitForSocketConnection(page), page.goto(deepLink)]);
       return page;
     });

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from './playwright.config';
+
+const [webServer, apiServer] = baseConfig.webServer;
+
+/** Runs e2e/screens/ against a server that has the demo data. */
+export default defineConfig({
+  ...baseConfig,
+  testDir: 'e2e/screens',
+  testIgnore: [],
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: [webServer, { ...apiServer, env: { ...apiServer.env, DEMO_DATA: 'true' } }],
+});
