@@ -23,6 +23,8 @@ PROVIDER_COUNTS_BY_REGION = {"kadikoy": 4, "istanbul": 2, "ankara": 2, "izmir": 
 # The busiest categories have this many around Kadıköy instead.
 KADIKOY_COUNTS_BY_CATEGORY = {"plumbing": 14, "cleaning": 12, "electrical": 8, "painting": 8}
 MAX_OFFSET_DEGREES = 0.002
+# Around Kadıköy the land lies to the northeast, so providers can spread farther that way.
+MAX_INLAND_OFFSET_DEGREES = 0.008
 # The subscriber part is all zeros, to keep a demo call from reaching a person.
 DEMO_PHONE = "+902160000000"
 
@@ -62,6 +64,7 @@ def choose_services(context: DemoContext, category_slug: str, index: int) -> lis
 def add_provider(context: DemoContext, category_slug: str, region: str, index: int) -> None:
     random, trade = context.random, TRADES[category_slug]
     neighborhood = random.choice(NEIGHBORHOODS_BY_REGION[region])
+    max_offset = MAX_INLAND_OFFSET_DEGREES if region == "kadikoy" else MAX_OFFSET_DEGREES
     add_profile(
         context,
         add_person(context, Role.PROVIDER, woman_share=trade.woman_share),
@@ -69,8 +72,8 @@ def add_provider(context: DemoContext, category_slug: str, region: str, index: i
         experience_years=random.randint(2, 25),
         phone=DEMO_PHONE,
         show_phone=random.random() < 0.6,
-        base_lat=neighborhood.lat + random.uniform(-MAX_OFFSET_DEGREES, MAX_OFFSET_DEGREES),
-        base_lng=neighborhood.lng + random.uniform(-MAX_OFFSET_DEGREES, MAX_OFFSET_DEGREES),
+        base_lat=neighborhood.lat + random.uniform(-MAX_OFFSET_DEGREES, max_offset),
+        base_lng=neighborhood.lng + random.uniform(-MAX_OFFSET_DEGREES, max_offset),
         base_address=f"{neighborhood.name} Mah. Örnek Sok. No: {random.randint(1, 60)}",
         province=neighborhood.province,
         district=neighborhood.district,

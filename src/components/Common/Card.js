@@ -24,14 +24,13 @@ export function Card({ tone = 'plain', padding = 'lg', gap = 'md', isFloating, s
   const { colors, radii, shadows, spacing } = useTheme();
   const Container = props.onPress ? Touchable : View;
   const cardStyle = {
-    padding: spacing[padding],
     gap: spacing[gap],
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors[TONES[tone].border],
     backgroundColor: colors[TONES[tone].background],
     boxShadow: isFloating ? shadows.floating : shadows.card,
-    overflow: padding === 'none' ? 'hidden' : 'visible',
+    ...(padding === 'none' ? { overflow: 'hidden' } : { padding: spacing[padding] }),
   };
   return <Container style={[cardStyle, style]} {...props} />;
 }

@@ -44,5 +44,6 @@ export function StatRow({ items }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  item: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
+  // A long label gets a wider cell instead of a second line.
+  item: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
 });

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Icon, Text } from '../../components/Common';
 import { useStyles } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from 'react-i18next';
 
 function ProviderPin({ provider, isSelected, onAvatarLoad }) {
   const { t } = useTranslation('common');
@@ -83,6 +83,7 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     justifyContent: 'center',
     width: 36,
     height: 36,
+    margin: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
