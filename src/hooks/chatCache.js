@@ -1,4 +1,5 @@
 import { addMessages, EMPTY_HISTORY, hasSequenceGap } from '../services/chat/history';
+import { refetchQueries } from '../services/query/queryClient';
 import { queryRoots } from './queryRoots';
 
 const ROOT = queryRoots.conversations;
@@ -13,12 +14,6 @@ export const chatKeys = {
   getOpening: (opening) => [ROOT, 'opening', opening],
 };
 
-/** Unlike invalidation alone, this also restarts a query's first request, which may be outdated. */
-export async function refetchQueries(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
 export function storeConversation(queryClient, conversation) {
   queryClient.setQueryData(chatKeys.getDetail(conversation.id), conversation);
   return conversation;
@@ -31,6 +26,23 @@ export function findCachedConversation(queryClient, predicate) {
     .map(([, data]) => data);
   const pages = queryClient.getQueryData(chatKeys.list)?.pages ?? [];
   return [...details, ...pages.flatMap((page) => page.items)].filter(Boolean).find(predicate);
+}
+
+/** Returns undefined while the list is out of date, or a response is about to replace it. */
+export function findListedConversation(queryClient, conversationId) {
+  const state = queryClient.getQueryState(chatKeys.list);
+  if (!state?.data || state.isInvalidated || state.fetchStatus !== 'idle') return undefined;
+  return state.data.pages.flatMap((page) => page.items).find(({ id }) => id === conversationId);
+}
+
+/** Replaces a result of `findListedConversation`, and keeps the age of the list's data. */
+export function replaceListedConversation(queryClient, conversation) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(chatKeys.list);
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === conversation.id ? conversation : item)),
+  }));
+  queryClient.setQueryData(chatKeys.list, { ...data, pages }, { updatedAt: dataUpdatedAt });
 }
 
 export function getCachedHistory(queryClient, conversationId) {

@@ -1,5 +1,5 @@
 import { getTargetKind } from '../navigation/notificationTargets';
-import { refetchQueries } from './chatCache';
+import { refetchQueries } from '../services/query/queryClient';
 import { queryRoots } from './queryRoots';
 
 const HIRING_ROOTS = [

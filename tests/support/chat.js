@@ -51,6 +51,7 @@ export function buildConversation(overrides) {
     lastMessage: buildMessage(1),
     lastMessageAt: '2027-01-10T09:00:00Z',
     unreadCount: 0,
+    revision: 0,
     activeJobId: null,
     isCounterpartReachable: true,
     isBlockedByViewer: false,

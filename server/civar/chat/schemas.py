@@ -87,6 +87,7 @@ class ConversationSummary(Schema):
     last_message: ChatMessage | None
     last_message_at: datetime | None
     unread_count: int
+    revision: int
     active_job_id: UUID | None
     is_counterpart_reachable: bool
     is_blocked_by_viewer: bool

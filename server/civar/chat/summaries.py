@@ -62,6 +62,7 @@ def summarize_conversation(
         last_message=summarize_message(last_message) if last_message else None,
         last_message_at=conversation.last_message_at,
         unread_count=unread_count,
+        revision=conversation.revision,
         active_job_id=active_job_id,
         is_counterpart_reachable=is_counterpart_active and is_unblocked,
         is_blocked_by_viewer=is_blocked_by_viewer,

@@ -38,3 +38,9 @@ export function createQueryClient() {
   });
   return queryClient;
 }
+
+/** Unlike invalidation alone, this also restarts a query's first request, which may be outdated. */
+export async function refetchQueries(queryClient, queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
