@@ -5,6 +5,7 @@ import { useAuth } from '../context/AuthContext';
 import {
   fetchConversation,
   fetchConversations,
+  fetchUnreadMessageCount,
   openConversation,
 } from '../services/api/conversations';
 import { getPairKey } from '../services/chat/outboxReducer';
@@ -63,4 +64,14 @@ export function useConversation({ conversationId, providerId, customerId, reques
     pair: conversation ?? pair,
     query: id ? detailQuery : openingQuery,
   };
+}
+
+/** Counts the unread messages of both roles. */
+export function useUnreadMessageCount() {
+  const { data } = useQuery({
+    queryKey: chatKeys.unreadCount,
+    queryFn: fetchUnreadMessageCount,
+    refetchOnWindowFocus: 'always',
+  });
+  return data?.count ?? 0;
 }

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useSnackbar } from '../context/FeedbackContext';
 import { useSearchCenter } from '../context/SearchCenterContext';
 import {
   fetchOwnProviderProfile,
@@ -9,6 +8,7 @@ import {
   updateProviderStatus,
 } from '../services/api/providers';
 import { queryRoots } from './queryRoots';
+import { useErrorSnackbar } from './useErrorSnackbar';
 
 const ownProfileKey = [queryRoots.providerProfile];
 
@@ -16,7 +16,7 @@ const ownProfileKey = [queryRoots.providerProfile];
 export function useProvider(providerId) {
   const { lat, lng } = useSearchCenter().searchCenter ?? {};
   return useQuery({
-    queryKey: [queryRoots.providers, providerId, { lat, lng }],
+    queryKey: [queryRoots.providers, 'detail', providerId, { lat, lng }],
     queryFn: () => fetchProvider(providerId, { lat, lng }),
     enabled: Boolean(providerId),
     // The provider may have hidden their phone or changed their availability.
@@ -54,13 +54,13 @@ export function useSaveProviderProfile() {
  * The new value shows at once, and reverts with a message if saving fails.
  */
 export function useProviderSwitch(profile, fieldName) {
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: updateProviderStatus,
     // One scope sends quick toggles in order.
     scope: { id: 'providerStatus' },
     onSuccess: useStoreOwnProfile(),
-    onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+    onError: showError,
     meta: { invalidates: [queryRoots.providers] },
   });
   const value = (isPending ? variables : profile)[fieldName];

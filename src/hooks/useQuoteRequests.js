@@ -11,7 +11,9 @@ import {
 import { queryRoots } from './queryRoots';
 import { usePagedQuery } from './usePagedQuery';
 
-const meta = { invalidates: [queryRoots.quoteRequests, queryRoots.quotes] };
+const meta = {
+  invalidates: [queryRoots.conversations, queryRoots.quoteRequests, queryRoots.quotes],
+};
 
 export function useQuoteRequests(states) {
   return usePagedQuery({
@@ -29,15 +31,19 @@ export function useQuoteRequest(requestId) {
 
 /**
  * After a timeout, the server may have stored a first attempt, which it then returns for the same
- * `clientId`. Changes that the customer made since are applied as an edit.
+ * `clientId`. Changes that the customer made since are applied as an edit. If the request can
+ * no longer be edited, the result has `hasUnappliedChanges`.
  */
 async function postLatestContent({ clientId, serviceId, providerId, ...content }) {
   const stored = await createQuoteRequest({ clientId, serviceId, providerId, ...content });
   const isOutdated = Object.keys(content).some(
     (name) => hashKey([stored[name]]) !== hashKey([content[name]]),
   );
-  const canEdit = stored.allowedActions.includes('edit');
-  return isOutdated && canEdit ? updateQuoteRequest(stored.id, content) : stored;
+  if (isOutdated && stored.allowedActions.includes('edit')) {
+    const quoteRequest = await updateQuoteRequest(stored.id, content);
+    return { quoteRequest, hasUnappliedChanges: false };
+  }
+  return { quoteRequest: stored, hasUnappliedChanges: isOutdated };
 }
 
 export function useCreateQuoteRequest() {

@@ -17,7 +17,14 @@ export function useReceivedQuotes(requestId, sort) {
 export function useAcceptQuote() {
   return useMutation({
     mutationFn: ({ id, version }) => acceptQuote(id, { version }),
-    meta: { invalidates: [queryRoots.quotes, queryRoots.quoteRequests, queryRoots.jobs] },
+    meta: {
+      invalidates: [
+        queryRoots.conversations,
+        queryRoots.jobs,
+        queryRoots.quoteRequests,
+        queryRoots.quotes,
+      ],
+    },
   });
 }
 

@@ -2,35 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../context/AuthContext';
-import { useConfirm, useSnackbar } from '../context/FeedbackContext';
 import { Routes } from '../navigation/routeNames';
 import { useFormat } from './useFormat';
+import { useRunAction } from './useRunAction';
 import { useBlockUser, useUnblockUser } from './useSafety';
 
 /** Returns `confirmBlock(user)` and `confirmUnblock(user)`, which resolve to true on success. */
 export function useBlockActions() {
   const { t } = useTranslation('safety');
   const { formatDisplayName } = useFormat();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+
+  const runAction = useRunAction();
   const mutations = { block: useBlockUser(), unblock: useUnblockUser() };
 
-  async function confirmAction(action, user) {
-    const isConfirmed = await confirm({
-      title: t(`${action}.title`, { name: formatDisplayName(user) }),
-      message: t(`${action}.message`),
-      confirmLabel: t(`${action}.label`),
-      isDestructive: action === 'block',
+  function confirmAction(action, user) {
+    return runAction(() => mutations[action].mutateAsync(user.id), {
+      confirmation: {
+        title: t(`${action}.title`, { name: formatDisplayName(user) }),
+        message: t(`${action}.message`),
+        confirmLabel: t(`${action}.label`),
+        isDestructive: action === 'block',
+      },
+      successMessage: t(`${action}.success`),
     });
-    if (!isConfirmed) return false;
-    try {
-      await mutations[action].mutateAsync(user.id);
-    } catch (error) {
-      showSnackbar(error.message, { tone: 'error' });
-      return false;
-    }
-    showSnackbar(t(`${action}.success`));
-    return true;
   }
 
   return {
@@ -70,7 +64,7 @@ export function useUserSafetyActions(user, { isBlocked = false, onBlocked } = {}
     icon: 'account-cancel-outline',
     isDestructive: true,
     onPress: async () => {
-      if (await confirmBlock(user)) onBlocked?.();
+      if ((await confirmBlock(user)) && navigation.isFocused()) onBlocked?.();
     },
   };
   return [reportItem, isBlocked ? unblockItem : blockItem];

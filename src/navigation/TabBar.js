@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../context/ThemeContext';
-import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
+import { useUnreadMessageCount } from '../hooks/useConversations';
 import { Routes } from './routeNames';
 import { TabBarItem } from './TabBarItem';
 

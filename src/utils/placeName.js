@@ -12,3 +12,8 @@ export function formatPlaceName(place) {
     ? formatDistrictName(place)
     : `${place.district}, ${place.province}`;
 }
+
+/** Returns the street address above the district, leaving out whichever is missing. */
+export function formatAddress({ address, province, district }) {
+  return [address, district && formatPlaceName({ province, district })].filter(Boolean).join('\n');
+}

@@ -1,5 +1,5 @@
-import { Button, Sheet } from '../Common';
-import { FormError } from './FormError';
+import { Sheet } from '../Common';
+import { FormFooter } from './FormFooter';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
@@ -22,17 +22,7 @@ export function FormSheet({ form, title, submitLabel, submitVariant, onClose, ch
       isOpen
       title={title}
       onClose={closeSheet}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={submitLabel}
-            variant={submitVariant}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel={submitLabel} submitVariant={submitVariant} />}
     >
       {children}
     </Sheet>

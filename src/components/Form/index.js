@@ -2,6 +2,7 @@ export { ChoiceField } from './ChoiceField';
 export { DateField } from './DateField';
 export { FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
+export { FormFooter } from './FormFooter';
 export { FormSheet } from './FormSheet';
 export { NumberField } from './NumberField';
 export { PriceField } from './PriceField';
@@ -11,6 +12,7 @@ export { TimeField } from './TimeField';
 export { useApiForm } from './useApiForm';
 export { useConfirmDiscard } from './useConfirmDiscard';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useRemovalGuard } from './useRemovalGuard';
 export { useSheetForm } from './useSheetForm';
 export {
   buildChoiceSchema,

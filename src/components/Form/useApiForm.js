@@ -22,7 +22,8 @@ function getDefaultMessage(issue) {
  * @param {Record<string, string>} [options.fieldNames] The form's name for an API field, where the
  *   two differ.
  * @returns The result of `useForm` with `submit`, `isSubmitting`, `hasUnsavedChanges`, and
- *   `formError`: null or `{ message, code, canRetry }`.
+ *   `formError`: null or `{ message, code, canRetry }`. `submit()` resolves to whether it succeeded;
+ *   `getRunningSubmit()` returns that promise while it is pending, and otherwise null.
  */
 export function useApiForm({ schema, onSubmit, fieldNames = {}, ...formOptions }) {
   const { t } = useTranslation('common');
@@ -31,7 +32,7 @@ export function useApiForm({ schema, onSubmit, fieldNames = {}, ...formOptions }
   const [formError, setFormError] = useState(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   // State is not enough: a second tap can arrive before the next render.
-  const isSubmittingRef = useRef(false);
+  const runningSubmitRef = useRef(null);
 
   function showApiError(error) {
     const fieldErrors = Object.entries(error.fieldErrors);
@@ -51,26 +52,43 @@ export function useApiForm({ schema, onSubmit, fieldNames = {}, ...formOptions }
     try {
       await onSubmit(values);
       form.reset(form.getValues());
+      return true;
     } catch (error) {
-      if (error instanceof ApiError) return showApiError(error);
-      setFormError({ message: t('error.message'), code: null, canRetry: true });
-      throw error;
+      if (!(error instanceof ApiError)) {
+        setFormError({ message: t('error.message'), code: null, canRetry: true });
+        throw error;
+      }
+      showApiError(error);
+      return false;
     }
   }
 
-  async function submit() {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
+  async function runSubmit() {
+    let hasSucceeded = false;
     setIsSubmitting(true);
     setFormError(null);
     try {
-      await form.handleSubmit(sendValues)();
+      await form.handleSubmit(async (values) => {
+        hasSucceeded = await sendValues(values);
+      })();
+      return hasSucceeded;
     } finally {
-      isSubmittingRef.current = false;
+      runningSubmitRef.current = null;
       setIsSubmitting(false);
     }
   }
 
-  const hasUnsavedChanges = form.formState.isDirty && !isSubmitting;
-  return { ...form, submit, isSubmitting, hasUnsavedChanges, formError };
+  function submit() {
+    runningSubmitRef.current ??= runSubmit();
+    return runningSubmitRef.current;
+  }
+
+  return {
+    ...form,
+    submit,
+    getRunningSubmit: () => runningSubmitRef.current,
+    isSubmitting,
+    hasUnsavedChanges: form.formState.isDirty,
+    formError,
+  };
 }

@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useRemovalGuard } from './useRemovalGuard';
 
-/** Asks before the screen is removed, by any back action, while `hasUnsavedChanges` is true. */
-export function useDiscardGuard(hasUnsavedChanges) {
-  const navigation = useNavigation();
+/** Asks before any back action removes the screen of `form` while it has unsaved changes. */
+export function useDiscardGuard(form, { isEnabled = true } = {}) {
   const confirmDiscard = useConfirmDiscard();
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+
+  useRemovalGuard(form, {
+    isEnabled: isEnabled && (form.hasUnsavedChanges || form.isSubmitting),
+    canLeave: confirmDiscard,
   });
 }

@@ -6,7 +6,7 @@ import { Routes } from '../../navigation/routeNames';
 import { formatDistrictName } from '../../utils/placeName';
 import { joinDetails } from '../../utils/text';
 import { ArtworkTile, Avatar, Card, Divider, Row, Stars, Tag, Text, TitleBlock } from '../Common';
-import { getCounterpart, isAllowed } from './jobFields';
+import { getCounterpart } from './getCounterpart';
 import { JobStateTag } from './JobStateTag';
 
 function JobTags({ job }) {
@@ -22,7 +22,7 @@ function JobTags({ job }) {
       {job.hasPendingPriceChange && (
         <Tag label={t('card.priceChangePending')} icon="cash-edit" tone="warning" />
       )}
-      {isAllowed(job, 'review') && (
+      {job.allowedActions.includes('review') && (
         <Tag label={t('card.reviewAwaited')} icon="star-outline" tone="warning" />
       )}
       {job.review && <Stars value={job.review.stars} />}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useJobs } from '../../hooks/useJobs';
 import { Routes } from '../../navigation/routeNames';
-import { Chip, ChipRow, EmptyState, PagedList } from '../Common';
+import { EmptyState, PagedList } from '../Common';
+import { RadioChips } from '../Common/RadioChips';
 import { JobCard } from './JobCard';
 
 const FILTERS = ['all', 'active', 'completed', 'cancelled'];
@@ -43,17 +44,13 @@ export function JobList({ role, header }) {
       header={
         <>
           {header}
-          <ChipRow isInsideGutter role="radiogroup" aria-label={t('list.filterLabel')}>
-            {FILTERS.map((value) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={t(`list.filter.${value}`)}
-                isSelected={value === filter}
-                onPress={() => setFilter(value)}
-              />
-            ))}
-          </ChipRow>
+          <RadioChips
+            isInsideGutter
+            label={t('list.filterLabel')}
+            options={FILTERS.map((value) => ({ value, label: t(`list.filter.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       }
     />

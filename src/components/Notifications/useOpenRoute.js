@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
 
 import { useAuth } from '../../context/AuthContext';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -9,7 +10,10 @@ export function useOpenRoute() {
 
   return async ({ name, params }, role) => {
     if (role) await switchRole(role);
+    const currentRoute = navigationRef.getCurrentRoute();
+    const isOpen =
+      currentRoute.name === name && hashKey([currentRoute.params]) === hashKey([params]);
     // navigate() would reuse an open screen of that name, with the input typed into it.
-    navigationRef.dispatch(StackActions.push(name, params));
+    if (!isOpen) navigationRef.dispatch(StackActions.push(name, params));
   };
 }

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSnackbar } from '../../context/FeedbackContext';
 import { useStyles } from '../../context/ThemeContext';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { usePhotoUpload } from '../../hooks/usePhotos';
 import { Icon, Photo, Text, Touchable } from '../Common';
 
@@ -11,13 +11,13 @@ import { Icon, Photo, Text, Touchable } from '../Common';
 export function UploadingPhoto({ uri, onUploaded }) {
   const { t } = useTranslation('photos');
   const styles = useStyles(createStyles);
-  const showSnackbar = useSnackbar();
+
   const { progress, error, retry } = usePhotoUpload(uri, onUploaded);
   const percent = Math.round(progress * 100);
-  const showError = useEffectEvent(() => showSnackbar(error.message, { tone: 'error' }));
+  const showError = useEffectEvent(useErrorSnackbar());
 
   useEffect(() => {
-    if (error) showError();
+    if (error) showError(error);
   }, [error]);
 
   return (

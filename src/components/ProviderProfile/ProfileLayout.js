@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { spacing } from '../../theme/tokens';
 import {
   BackButton,
@@ -26,7 +26,7 @@ const GRADIENT_PROPS = { gradient: 'profile', start: { x: 0, y: 0 }, end: { x: 1
  */
 export function ProfileLayout({ query, title, renderActions, renderFooter, children }) {
   const insets = useSafeAreaInsets();
-  const queryClient = useQueryClient();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const isFocused = useIsFocused();
   const profile = hasDisplayableData(query) ? query.data : null;
 
@@ -49,7 +49,7 @@ export function ProfileLayout({ query, title, renderActions, renderFooter, child
       isPadded={false}
       header={header}
       footer={profile && renderFooter(profile)}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
     >
       <View style={styles.curve}>
         <Gradient {...GRADIENT_PROPS} style={StyleSheet.absoluteFill} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { formatAddress } from '../../utils/placeName';
 import { Card, Divider, InfoRow, Text } from '../Common';
 import { PhotoStrip } from '../Photos/PhotoStrip';
 import { AnswerList } from './AnswerList';
-import { formatAddress } from './formatAddress';
 
 /** What the customer asked for. `quoteRequest` is a request or a lead; a lead has no `address`. */
 export function RequestDetails({ quoteRequest }) {

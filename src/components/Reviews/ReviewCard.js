@@ -9,7 +9,6 @@ import { Routes } from '../../navigation/routeNames';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { Avatar, Button, Card, OverflowMenu, Row, Stars, Tag, Text, TitleBlock } from '../Common';
-import { isAllowed } from '../Jobs/jobFields';
 import { ReplySheet } from './ReplySheet';
 
 function ReviewMenu({ review }) {
@@ -34,8 +33,8 @@ function ReviewMenu({ review }) {
         variant="plain"
         label={t('card.options')}
         items={[
-          isAllowed(review, 'report') && buildReportItem('review'),
-          isAllowed(review, 'reportReply') && buildReportItem('reply'),
+          review.allowedActions.includes('report') && buildReportItem('review'),
+          review.allowedActions.includes('reportReply') && buildReportItem('reply'),
         ]}
       />
     </View>
@@ -72,7 +71,7 @@ export function ReviewCard({ review }) {
           <Text variant="caption">{review.reply.text}</Text>
         </Card>
       )}
-      {isAllowed(review, 'reply') && (
+      {review.allowedActions.includes('reply') && (
         <Row>
           <Button
             label={t('reply.open')}

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../../context/FeedbackContext';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useIsFavorite, useSetFavorite } from '../../hooks/useFavorites';
 import { IconButton } from '../Common';
 
 /** Also accepts the props of IconButton. */
 export function FavoriteButton({ providerId, variant = 'plain', ...buttonProps }) {
   const { t } = useTranslation('search');
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const isFavorite = useIsFavorite(providerId);
-  const setFavorite = useSetFavorite({
-    onError: (error) => showSnackbar(error.message, { tone: 'error' }),
-  });
+  const setFavorite = useSetFavorite({ onError: showError });
 
   return (
     <IconButton

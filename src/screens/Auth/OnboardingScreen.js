@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Logo, OptionCard, Row, Screen, Stack, Text } from '../../components/Common';
-import { FormError, TextField, useApiForm } from '../../components/Form';
+import { FormFooter, TextField, useApiForm } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
 import { LegalLink } from './LegalLink';
@@ -31,14 +31,7 @@ export function OnboardingScreen() {
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('onboarding.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
-    >
+    <Screen footer={<FormFooter form={form} submitLabel={t('onboarding.submit')} />}>
       <Row justify="between">
         <Logo />
         <Button variant="text" size="small" label={t('signOut.confirm')} onPress={signOut} />

@@ -29,7 +29,13 @@ function ConversationHeader({ conversation }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { localizeText } = useFormat();
-  const { counterpart, providerId, request, role, isCounterpartReachable } = conversation;
+  const {
+    counterpart,
+    providerId,
+    request: quoteRequest,
+    role,
+    isCounterpartReachable,
+  } = conversation;
   const safetyItems = useUserSafetyActions(counterpart, {
     isBlocked: conversation.isBlockedByViewer,
   });
@@ -45,7 +51,7 @@ function ConversationHeader({ conversation }) {
         <ChatTitle
           user={counterpart}
           isVerified={conversation.isCounterpartVerified}
-          subtitle={request && localizeText(request.service.name)}
+          subtitle={quoteRequest && localizeText(quoteRequest.service.name)}
           onPress={hasProfile ? openProfile : undefined}
         />
       </ScreenHeader>

@@ -16,19 +16,26 @@ export function ConversationActions({ conversation }) {
   const { account } = useAuth();
   const { navigate } = useNavigation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { role, request, activeJobId, providerId, isCounterpartReachable } = conversation;
+  const {
+    role,
+    request: quoteRequest,
+    activeJobId,
+    providerId,
+    isCounterpartReachable,
+  } = conversation;
   const isCustomer = role === 'customer';
 
-  const hasRequest = request !== null && (isCustomer || request.state === 'open');
+  const hasRequest = quoteRequest !== null && (isCustomer || quoteRequest.state === 'open');
   const canHire =
     isCustomer && !activeJobId && isCounterpartReachable && account.status === 'active';
   // On a small phone, the keyboard leaves little room for the messages.
   if (isKeyboardVisible || !(hasRequest || activeJobId || canHire)) return null;
 
   const openRequest = () =>
-    navigate(isCustomer ? Routes.RequestDetail : Routes.LeadDetail, { requestId: request.id });
+    navigate(isCustomer ? Routes.RequestDetail : Routes.LeadDetail, { requestId: quoteRequest.id });
   const openJob = () => navigate(Routes.JobDetail, { jobId: activeJobId });
-  const hire = () => navigate(Routes.DirectHire, { providerId, serviceId: request?.service.id });
+  const hire = () =>
+    navigate(Routes.DirectHire, { providerId, serviceId: quoteRequest?.service.id });
 
   return (
     <Row wrap style={styles.row}>

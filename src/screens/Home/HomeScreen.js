@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryGrid } from '../../components/Catalog/CategoryGrid';
@@ -15,6 +14,7 @@ import {
   Stack,
 } from '../../components/Common';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { Routes } from '../../navigation/routeNames';
 import { pickBySlugs } from '../../utils/pickBySlugs';
 import { HomeHeader } from './HomeHeader';
@@ -33,14 +33,11 @@ const FEATURED_CATEGORY_SLUGS = [
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
-  const queryClient = useQueryClient();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const catalogQuery = useCatalog();
 
   return (
-    <Screen
-      header={<HomeHeader />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <Screen header={<HomeHeader />} onRefresh={refetchActiveQueries}>
       <OfflineNotice query={catalogQuery} />
       <Row>
         <Stack grow>

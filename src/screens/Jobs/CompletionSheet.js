@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Text } from '../../components/Common';
 import { FormSheet, useApiForm } from '../../components/Form';
-import { isAllowed } from '../../components/Jobs/jobFields';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useCompleteJob, useSetPaidPrice } from '../../hooks/useJobs';
 import { Routes } from '../../navigation/routeNames';
@@ -29,7 +28,8 @@ export function CompletionSheet({ job, onClose }) {
     onSubmit: async (values) => {
       const completedJob = await saveCompletion(values);
       onClose();
-      if (isAllowed(completedJob, 'review')) navigation.navigate(Routes.Review, { jobId: job.id });
+      if (completedJob.allowedActions.includes('review'))
+        navigation.navigate(Routes.Review, { jobId: job.id });
       else showSnackbar(t('completion.done'));
     },
   });

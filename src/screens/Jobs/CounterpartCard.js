@@ -9,11 +9,11 @@ import {
   Notice,
   ProviderIdentity,
 } from '../../components/Common';
-import { getCounterpart, isAllowed } from '../../components/Jobs/jobFields';
+import { getCounterpart } from '../../components/Jobs/getCounterpart';
 import { useDial } from '../../hooks/useDial';
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
-import { formatPlaceName } from '../../utils/placeName';
+import { formatAddress } from '../../utils/placeName';
 
 function ContactButtons({ job }) {
   const { t } = useTranslation('jobs');
@@ -49,11 +49,9 @@ export function CounterpartCard({ job, onEditAppointment }) {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const canSetAppointment = isAllowed(job, 'setAppointment');
+  const canSetAppointment = job.allowedActions.includes('setAppointment');
   const hasAppointmentRow = Boolean(job.appointmentAt) || canSetAppointment;
-  const locationText = [job.address, job.district && formatPlaceName(job)]
-    .filter(Boolean)
-    .join('\n');
+  const locationText = formatAddress(job);
   const canOpenProfile = job.role === 'customer' && job.isCounterpartReachable;
   const openProfile = () =>
     navigation.navigate(Routes.ProviderProfile, { providerId: job.provider.id });

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, ProviderIdentity, Screen } from '../../components/Common';
+import { Card, Notice, ProviderIdentity, Screen } from '../../components/Common';
 import {
   ChoiceField,
-  FormError,
+  FormFooter,
   PriceField,
   SwitchField,
   TextField,
   useApiForm,
   useDiscardGuard,
 } from '../../components/Form';
-import { useSnackbar } from '../../context/FeedbackContext';
+import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useHireProvider } from '../../hooks/useJobs';
 import { Routes } from '../../navigation/routeNames';
@@ -28,10 +28,21 @@ function getInitialServiceId({ services }, preferredId) {
   return serviceIds.includes(preferredId) ? preferredId : null;
 }
 
+function hasSameTerms(job, { serviceId, priceTry, address, appointmentAt }) {
+  return (
+    job.service.id === serviceId &&
+    job.initialPriceTry === priceTry &&
+    (job.address || null) === address &&
+    (job.appointmentAt && Date.parse(job.appointmentAt)) ===
+      (appointmentAt && Date.parse(appointmentAt))
+  );
+}
+
 export function DirectHireForm({ header, provider, serviceId }) {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const { localizeText } = useFormat();
+  const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const hireProvider = useHireProvider();
   // A retry after a timeout sends the same id, so it cannot create a second job.
@@ -49,30 +60,28 @@ export function DirectHireForm({ header, provider, serviceId }) {
     },
     fieldNames: APPOINTMENT_FIELD_NAMES,
     onSubmit: async ({ hasAppointment, date, time, ...values }) => {
-      const job = await hireProvider.mutateAsync({
-        ...values,
-        clientId,
-        providerId: provider.id,
-        appointmentAt: hasAppointment ? toInstant(date, time) : null,
-      });
+      const isRetry = hireProvider.isError;
+      const terms = { ...values, appointmentAt: hasAppointment ? toInstant(date, time) : null };
+      const job = await hireProvider.mutateAsync({ ...terms, clientId, providerId: provider.id });
       navigation.replace(Routes.JobDetail, { jobId: job.id });
-      showSnackbar(t('hire.done'));
+      if (isRetry && !hasSameTerms(job, terms)) {
+        confirm({
+          title: t('hire.alreadySent.title'),
+          message: t('hire.alreadySent.message'),
+          confirmLabel: t('common:done'),
+          hasCancelButton: false,
+        });
+      } else {
+        showSnackbar(t('hire.done'));
+      }
     },
   });
   const { control } = form;
   const hasAppointment = useWatch({ control, name: 'hasAppointment' });
-  useDiscardGuard(form.hasUnsavedChanges);
+  useDiscardGuard(form);
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('hire.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
-    >
+    <Screen header={header} footer={<FormFooter form={form} submitLabel={t('hire.submit')} />}>
       <Card>
         <ProviderIdentity provider={provider} />
         <Notice tone="accent" icon="handshake-outline" message={t('hire.message')} />

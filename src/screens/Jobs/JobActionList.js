@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components/Common';
-import { isAllowed } from '../../components/Jobs/jobFields';
 import { Routes } from '../../navigation/routeNames';
 
 const REQUEST_ROUTES = { customer: Routes.RequestDetail, provider: Routes.LeadDetail };
@@ -14,7 +13,7 @@ export function JobActionList({ job, onOpenSheet }) {
   const canOpenRequest = job.requestId && (job.role === 'customer' || job.isCounterpartReachable);
 
   const buildSheetRow = (action, rowProps) =>
-    isAllowed(job, action) && { onPress: () => onOpenSheet(action), ...rowProps };
+    job.allowedActions.includes(action) && { onPress: () => onOpenSheet(action), ...rowProps };
 
   const rows = [
     buildSheetRow('requestPriceChange', { title: t('priceChange.open'), icon: 'cash-edit' }),

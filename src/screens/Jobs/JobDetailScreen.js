@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  hasDisplayableData,
   Notice,
   OverflowMenu,
   QueryView,
   Screen,
   ScreenHeader,
 } from '../../components/Common';
-import { getCounterpart, isAllowed } from '../../components/Jobs/jobFields';
+import { getCounterpart } from '../../components/Jobs/getCounterpart';
 import { useJob } from '../../hooks/useJobs';
 import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
@@ -50,7 +51,7 @@ function listMainActions(job, { navigate, openSheet }) {
       icon: 'refresh',
       onPress: () => navigate(Routes.RequestWizard, repostParams),
     },
-  ].filter(({ name }) => isAllowed(job, name));
+  ].filter(({ name }) => job.allowedActions.includes(name));
 }
 
 function JobContent({ job, onOpenSheet }) {
@@ -77,17 +78,16 @@ function JobContent({ job, onOpenSheet }) {
 export function JobDetailScreen({ navigation, route }) {
   const { t } = useTranslation('jobs');
   const query = useJob(route.params.jobId);
+  const job = hasDisplayableData(query) ? query.data : null;
   const [sheetAction, openSheet] = useState(null);
-  const safetyActions = useUserSafetyActions(query.data && getCounterpart(query.data));
-  const ActionSheet = SHEETS_BY_ACTION[sheetAction];
-  const mainActions = query.data
-    ? listMainActions(query.data, { navigate: navigation.navigate, openSheet })
-    : [];
+  const safetyItems = useUserSafetyActions(job && getCounterpart(job));
+  const JobSheet = SHEETS_BY_ACTION[sheetAction];
+  const mainActions = job ? listMainActions(job, { navigate: navigation.navigate, openSheet }) : [];
 
   return (
     <Screen
       header={
-        <ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyActions} />} />
+        <ScreenHeader title={t('detail.title')} actions={<OverflowMenu items={safetyItems} />} />
       }
       onRefresh={query.refetch}
       footer={
@@ -103,10 +103,8 @@ export function JobDetailScreen({ navigation, route }) {
         ))
       }
     >
-      <QueryView query={query}>
-        {(job) => <JobContent job={job} onOpenSheet={openSheet} />}
-      </QueryView>
-      {ActionSheet && <ActionSheet job={query.data} onClose={() => openSheet(null)} />}
+      <QueryView query={query}>{() => <JobContent job={job} onOpenSheet={openSheet} />}</QueryView>
+      {job && JobSheet && <JobSheet job={job} onClose={() => openSheet(null)} />}
     </Screen>
   );
 }

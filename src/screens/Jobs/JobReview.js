@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Section } from '../../components/Common';
-import { isAllowed } from '../../components/Jobs/jobFields';
 import { ReviewCard } from '../../components/Reviews/ReviewCard';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -23,7 +22,7 @@ export function JobReview({ job }) {
   if (new Date(job.reviewDeadline) < new Date()) {
     return <Notice tone="neutral" message={t('review.periodOver', { date })} />;
   }
-  if (job.role === 'customer' && !isAllowed(job, 'review')) return null;
+  if (job.role === 'customer' && !job.allowedActions.includes('review')) return null;
   return (
     <Notice
       tone="accent"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, Row, TitleBlock } from '../../components/Common';
-import { getCounterpart } from '../../components/Jobs/jobFields';
+import { getCounterpart } from '../../components/Jobs/getCounterpart';
 import { JobStateTag } from '../../components/Jobs/JobStateTag';
 import { useFormat } from '../../hooks/useFormat';
 import { JobTracker } from './JobTracker';

@@ -1,36 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack, Text } from '../../components/Common';
-import { isAllowed } from '../../components/Jobs/jobFields';
-import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useDecidePriceChange } from '../../hooks/useJobs';
+import { useRunAction } from '../../hooks/useRunAction';
 
 function DecisionButtons({ priceChange }) {
   const { t } = useTranslation('jobs');
   const { formatPrice } = useFormat();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+
+  const runAction = useRunAction();
   const { mutateAsync, isPending, variables } = useDecidePriceChange();
 
-  async function sendDecision(decision) {
-    try {
-      await mutateAsync({ priceChangeId: priceChange.id, decision });
-      showSnackbar(t(`priceChange.done.${decision}`));
-    } catch (error) {
-      showSnackbar(error.message, { tone: 'error' });
-    }
+  function sendDecision(decision, confirmation) {
+    runAction(() => mutateAsync({ priceChangeId: priceChange.id, decision }), {
+      confirmation,
+      successMessage: t(`priceChange.done.${decision}`),
+    });
   }
 
   // The dialog names the amount, because a replacement can arrive just before the tap.
-  async function confirmApproval() {
+  function confirmApproval() {
     const price = formatPrice(priceChange.priceTry);
-    const isConfirmed = await confirm({
+    sendDecision('approve', {
       title: t('priceChange.confirm.title', { price }),
       message: t('priceChange.confirm.message'),
       confirmLabel: t('priceChange.confirm.action'),
     });
-    if (isConfirmed) await sendDecision('approve');
   }
 
   const getButtonProps = (decision) => ({
@@ -72,7 +68,9 @@ export function PendingPriceChangeCard({ job, priceChange }) {
         <Text color="textSecondary">{reason}</Text>
         <Text variant="label">{t('priceChange.newTotal', { price: formatPrice(priceTry) })}</Text>
       </Stack>
-      {isAllowed(priceChange, 'approve') && <DecisionButtons priceChange={priceChange} />}
+      {priceChange.allowedActions.includes('approve') && (
+        <DecisionButtons priceChange={priceChange} />
+      )}
     </Card>
   );
 }

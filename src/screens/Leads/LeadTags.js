@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row, Tag } from '../../components/Common';
-import { UrgentTag } from '../../components/Leads/UrgentTag';
+import { UrgentTag } from '../../components/Requests/UrgentTag';
 import { useFormat } from '../../hooks/useFormat';
 
 /** What helps a provider decide whether to quote. `children` are further tags, shown first. */

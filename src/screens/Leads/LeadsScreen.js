@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, LargeHeader, PagedList, Screen } from '../../components/Common';
+import { LargeHeader, PagedList, Screen } from '../../components/Common';
+import { RadioChips } from '../../components/Common/RadioChips';
 import { NotificationBell } from '../../components/Notifications/NotificationBell';
 import { useLeadCounts, useLeads, useRefetchLeadsOnFocus } from '../../hooks/useLeads';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
@@ -39,17 +40,15 @@ export function LeadsScreen({ navigation, route }) {
         subtitle={joinDetails([profile && t('radius', { radiusKm: profile.radiusKm }), t('free')])}
         actions={<NotificationBell />}
       />
-      <ChipRow role="radiogroup" aria-label={t('filterLabel')}>
-        {STATUSES.map((each) => (
-          <Chip
-            key={each}
-            role="radio"
-            label={joinDetails([t(`status.${each}`), formatCount(counts.data, each)])}
-            isSelected={each === status}
-            onPress={() => showStatus(each)}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={t('filterLabel')}
+        options={STATUSES.map((value) => ({
+          value,
+          label: joinDetails([t(`status.${value}`), formatCount(counts.data, value)]),
+        }))}
+        value={status}
+        onChange={showStatus}
+      />
     </>
   );
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Screen, ScreenHeader, Text } from '../../components/Common';
-import { FormError, useApiForm, useDiscardGuard } from '../../components/Form';
+import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,23 +30,17 @@ export function QuoteForm({ lead }) {
     onSubmit: async (terms) => {
       await saveQuote.mutateAsync(terms);
       showSnackbar(t(isEditing ? 'form.updated' : 'form.sent'));
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges);
-
-  const submitButton = (
-    <Button
-      label={t(isEditing ? 'form.saveChanges' : 'form.send')}
-      isBusy={form.isSubmitting}
-      onPress={form.submit}
-    />
-  );
+  useDiscardGuard(form);
 
   return (
     <Screen
       header={<ScreenHeader title={t(isEditing ? 'editQuote' : 'form.title')} />}
-      footer={submitButton}
+      footer={
+        <FormFooter form={form} submitLabel={t(isEditing ? 'form.saveChanges' : 'form.send')} />
+      }
     >
       <Card>
         <LeadHeading lead={lead} />
@@ -57,7 +51,7 @@ export function QuoteForm({ lead }) {
       {!isOnline && <Notice tone="warning" icon="wifi-off" message={t('form.offline')} />}
       <QuotePriceFields control={form.control} lead={lead} />
       <QuoteTextFields form={form} lastMessage={lead.lastQuoteMessage} />
-      <FormError form={form} />
+
       <Text variant="caption" color="textSecondary" align="center">
         {t(isEditing ? 'form.editNote' : 'form.sendNote')}
       </Text>

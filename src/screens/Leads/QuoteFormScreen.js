@@ -9,7 +9,7 @@ import { QuoteForm } from './QuoteForm';
 import { canEditQuote } from './quoteStatus';
 
 export function QuoteFormScreen({ navigation, route }) {
-  const { t } = useTranslation(['leads', 'common']);
+  const { t } = useTranslation('leads');
   const query = useLead(route.params.requestId);
   const lead = hasDisplayableData(query) ? query.data : null;
 

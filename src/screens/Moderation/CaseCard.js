@@ -8,7 +8,7 @@ import { SnapshotView } from './SnapshotView';
 import { StatusTag } from './StatusTag';
 
 export function CaseCard({ moderationCase, onPress }) {
-  const { t } = useTranslation(['moderation', 'safety']);
+  const { t } = useTranslation('moderation');
   const { formatDisplayName, formatRelativeTime } = useFormat();
   const { targetType, subject, reasons, reportCount, sanctionCount } = moderationCase;
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, EmptyState, PagedList } from '../../components/Common';
+import { EmptyState, PagedList } from '../../components/Common';
+import { RadioChips } from '../../components/Common/RadioChips';
 import { useOpenCases } from '../../hooks/useModeration';
 import { Routes } from '../../navigation/routeNames';
 import { CaseCard } from './CaseCard';
@@ -18,17 +19,12 @@ export function CaseQueue() {
 
   return (
     <>
-      <ChipRow role="radiogroup" aria-label={t('queue.filterLabel')}>
-        {FILTERS.map((filter) => (
-          <Chip
-            key={filter ?? 'all'}
-            role="radio"
-            label={t(`filters.${filter ?? 'all'}`)}
-            isSelected={filter === targetType}
-            onPress={() => setTargetType(filter)}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={t('queue.filterLabel')}
+        options={FILTERS.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }))}
+        value={targetType}
+        onChange={setTargetType}
+      />
       <PagedList
         key={targetType}
         query={query}

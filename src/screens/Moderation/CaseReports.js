@@ -6,7 +6,7 @@ import { joinDetails } from '../../utils/text';
 import { SnapshotView } from './SnapshotView';
 
 export function CaseReports({ moderationCase: { reports, reportCount } }) {
-  const { t } = useTranslation(['moderation', 'safety']);
+  const { t } = useTranslation('moderation');
   const { formatDisplayName, formatRelativeTime } = useFormat();
 
   return (

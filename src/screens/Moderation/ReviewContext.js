@@ -7,7 +7,7 @@ import { TARGET_ICONS } from './moderationIcons';
 
 /** The job behind a reported review or reply, and the other party's text. */
 export function ReviewContext({ moderationCase: { review, targetType } }) {
-  const { t } = useTranslation(['moderation', 'common']);
+  const { t } = useTranslation('moderation');
   const { formatDateTime, formatDisplayName, localizeText } = useFormat();
   const isReview = targetType === 'review';
 

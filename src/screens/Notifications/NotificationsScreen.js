@@ -11,12 +11,12 @@ import {
 } from '../../components/Common';
 import { useOpenRoute } from '../../components/Notifications/useOpenRoute';
 import { useAuth } from '../../context/AuthContext';
-import { useSnackbar } from '../../context/FeedbackContext';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
 } from '../../hooks/useNotifications';
+import { useRunAction } from '../../hooks/useRunAction';
 import { getTargetRoute } from '../../navigation/notificationTargets';
 import { Routes } from '../../navigation/routeNames';
 import { NotificationRow } from './NotificationRow';
@@ -25,12 +25,11 @@ const MAX_SHOWN_COUNT = 99;
 
 function UnreadSummary({ unreadCount }) {
   const { t } = useTranslation('notifications');
-  const showSnackbar = useSnackbar();
-  const { mutate: markRead, isPending } = useMarkNotificationsRead();
+  const runAction = useRunAction();
+  const { mutateAsync: markRead, isPending } = useMarkNotificationsRead();
   const shownCount = unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount;
 
-  const markAllRead = () =>
-    markRead({}, { onError: (error) => showSnackbar(error.message, { tone: 'error' }) });
+  const markAllRead = () => runAction(() => markRead({}));
 
   return (
     <Row justify="between" wrap>

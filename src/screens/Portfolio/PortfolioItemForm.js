@@ -3,15 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Notice, Screen, ScreenHeader } from '../../components/Common';
-import { FormError, useApiForm, useDiscardGuard } from '../../components/Form';
+import { IconButton, Notice, Screen, ScreenHeader } from '../../components/Common';
+import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { getItemStatus, STATUS_STYLES } from '../../components/Portfolio/PortfolioStatusTag';
-import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
+import { useSnackbar } from '../../context/FeedbackContext';
 import {
   useCreatePortfolioItem,
   useDeletePortfolioItem,
   useUpdatePortfolioItem,
 } from '../../hooks/usePortfolio';
+import { useRunAction } from '../../hooks/useRunAction';
 import { ItemFields } from './ItemFields';
 import { itemSchema, toFormValues } from './itemForm';
 
@@ -19,18 +20,13 @@ import { itemSchema, toFormValues } from './itemForm';
 export function PortfolioItemForm({ item, isCertification }) {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const createItem = useCreatePortfolioItem();
   const updateItem = useUpdatePortfolioItem();
   const deleteItem = useDeletePortfolioItem();
   const [clientId] = useState(randomUUID);
   const status = item && getItemStatus(item);
-
-  function closeWithMessage(message) {
-    showSnackbar(message);
-    navigation.goBack();
-  }
 
   const form = useApiForm({
     schema: itemSchema,
@@ -39,23 +35,23 @@ export function PortfolioItemForm({ item, isCertification }) {
     onSubmit: async (body) => {
       if (item) await updateItem.mutateAsync({ ...body, id: item.id });
       else await createItem.mutateAsync({ ...body, clientId });
-      closeWithMessage(t('saved'));
+      showSnackbar(t('saved'));
+      navigation.goBack();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges && !deleteItem.isPending);
+  useDiscardGuard(form, { isEnabled: !deleteItem.isPending && !deleteItem.isSuccess });
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: t('deletion.title'),
-      message: t(item.certVerified ? 'deletion.verifiedMessage' : 'deletion.message'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
+    const isDeleted = await runAction(() => deleteItem.mutateAsync(item.id), {
+      confirmation: {
+        title: t('deletion.title'),
+        message: t(item.certVerified ? 'deletion.verifiedMessage' : 'deletion.message'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      },
+      successMessage: t('deletion.done'),
     });
-    if (!isConfirmed) return;
-    deleteItem.mutate(item.id, {
-      onSuccess: () => closeWithMessage(t('deletion.done')),
-      onError: (error) => showSnackbar(error.message, { tone: 'error' }),
-    });
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   const deleteButton = item && (
@@ -70,11 +66,10 @@ export function PortfolioItemForm({ item, isCertification }) {
   return (
     <Screen
       header={<ScreenHeader title={t(item ? 'form.editTitle' : 'add')} actions={deleteButton} />}
-      footer={<Button label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submit} />}
+      footer={<FormFooter form={form} submitLabel={t('common:save')} />}
     >
       {status && <Notice message={t(`notice.${status}`)} {...STATUS_STYLES[status]} />}
       <ItemFields control={form.control} />
-      <FormError form={form} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { Routes } from '../../navigation/routeNames';
 const VISIBLE_JOB_COUNT = 3;
 
 export function ActiveJobs() {
-  const { t } = useTranslation(['providerHome', 'common']);
+  const { t } = useTranslation('providerHome');
   const navigation = useNavigation();
   const query = useJobs('provider', { state: 'active' });
   const jobs = query.items.slice(0, VISIBLE_JOB_COUNT);

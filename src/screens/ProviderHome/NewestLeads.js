@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, QueryView, Row, Section, Text } from '../../components/Common';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
-import { UrgentTag } from '../../components/Leads/UrgentTag';
+import { UrgentTag } from '../../components/Requests/UrgentTag';
 import { Routes } from '../../navigation/routeNames';
 
 const VISIBLE_LEAD_COUNT = 3;
 
 /** @param {{ query: object }} props The result of `useLeads('new')`. */
 export function NewestLeads({ query }) {
-  const { t } = useTranslation(['providerHome', 'common']);
+  const { t } = useTranslation('providerHome');
   const navigation = useNavigation();
   const leads = query.items.slice(0, VISIBLE_LEAD_COUNT);
 

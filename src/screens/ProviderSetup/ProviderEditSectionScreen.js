@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  hasDisplayableData,
-  QueryFallback,
-  Screen,
-  ScreenHeader,
-} from '../../components/Common';
-import { FormError, useApiForm, useDiscardGuard } from '../../components/Form';
+import { hasDisplayableData, QueryFallback, Screen, ScreenHeader } from '../../components/Common';
+import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { profileFieldNames, profileSchema, toFormValues } from './profileForm';
@@ -58,16 +52,10 @@ function SectionForm({ header, section: { Fields, valueNames }, query, onSaved }
       onSaved();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges);
+  useDiscardGuard(form);
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submit} />
-    </>
-  );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={<FormFooter form={form} submitLabel={t('common:save')} />}>
       <Fields form={form} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OverflowMenu } from '../../components/Common';
 import { useConfirmDiscard } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
-import { useSnackbar } from '../../context/FeedbackContext';
+import { useRunAction } from '../../hooks/useRunAction';
 import { Routes } from '../../navigation/routeNames';
 
 /** Setup replaces the tabs, so it carries the ways out that Settings otherwise offers. */
@@ -13,11 +13,11 @@ export function SetupExitMenu({ hasUnsavedChanges }) {
   const navigation = useNavigation();
   const { switchRole, confirmSignOut } = useAuth();
   const confirmDiscard = useConfirmDiscard();
-  const showSnackbar = useSnackbar();
+  const runAction = useRunAction();
 
   async function switchToCustomer() {
     if (hasUnsavedChanges && !(await confirmDiscard())) return;
-    await switchRole('customer').catch((error) => showSnackbar(error.message, { tone: 'error' }));
+    await runAction(() => switchRole('customer'));
   }
 
   const items = [

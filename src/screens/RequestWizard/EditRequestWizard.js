@@ -12,7 +12,7 @@ import { WizardLayout } from './WizardLayout';
 
 /** Opens on the review step, from which each of the other steps is revised. */
 export function EditRequestWizard({ quoteRequest }) {
-  const { t } = useTranslation(['wizard', 'common']);
+  const { t } = useTranslation('wizard');
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const confirmDiscard = useConfirmDiscard();
@@ -29,9 +29,9 @@ export function EditRequestWizard({ quoteRequest }) {
   const { form, step } = wizard;
 
   const hasChanges = () => JSON.stringify(form.getValues()) !== JSON.stringify(initialValues);
-  useBackInterception({
+  useBackInterception(form, {
     onBack: step === 'review' ? undefined : form.submit,
-    canLeave: () => form.isSubmitting || !hasChanges() || confirmDiscard(),
+    canLeave: () => !hasChanges() || confirmDiscard(),
   });
 
   return <WizardLayout wizard={wizard} submitLabel={t('common:save')} isEditing />;

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../../context/FeedbackContext';
+import { useAuth } from '../../context/AuthContext';
+import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
 import { useDraftPhotos } from '../../hooks/usePhotos';
 import { useCreateQuoteRequest } from '../../hooks/useQuoteRequests';
 import { Routes } from '../../navigation/routeNames';
@@ -16,16 +17,28 @@ import { STEPS } from './wizardSteps';
 export function NewRequestWizard({ draft }) {
   const { t } = useTranslation('wizard');
   const navigation = useNavigation();
+  const { activeRole } = useAuth();
+  const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const createQuoteRequest = useCreateQuoteRequest();
   const { removePhotoCopies, renewPhotoUrls } = useDraftPhotos();
   const { saveDraft, closeDraft } = useDraftWriter();
 
+  // The provider role has no Requests tab, and reaches the wizard through a customer chat or a link.
+  function openPostedRequest(requestId) {
+    if (activeRole === 'customer') {
+      const params = { segment: 'requests', filter: 'all' };
+      navigation.popTo(Routes.Tabs, { screen: Routes.Requests, params });
+    } else {
+      navigation.replace(Routes.RequestDetail, { requestId });
+    }
+  }
+
   async function postRequest(content, { getValues, setValue }) {
     const { clientId, serviceId, providerId } = getValues();
     const photoUrls = await renewPhotoUrls(content.photoUrls);
     setValue('photoUrls', photoUrls);
-    await createQuoteRequest.mutateAsync({
+    const { quoteRequest, hasUnappliedChanges } = await createQuoteRequest.mutateAsync({
       ...content,
       photoUrls,
       clientId,
@@ -35,9 +48,17 @@ export function NewRequestWizard({ draft }) {
 
     await closeDraft();
     await removePhotoCopies([...new Set([...content.photoUrls, ...photoUrls])]);
-    showSnackbar(t('sent'));
-    const params = { segment: 'requests', filter: 'all' };
-    navigation.popTo(Routes.Tabs, { screen: Routes.Requests, params });
+    if (hasUnappliedChanges) {
+      confirm({
+        title: t('alreadySent.title'),
+        message: t('alreadySent.message'),
+        confirmLabel: t('common:done'),
+        hasCancelButton: false,
+      });
+    } else {
+      showSnackbar(t('sent'));
+    }
+    openPostedRequest(quoteRequest.id);
   }
 
   const wizard = useWizardForm({
@@ -46,7 +67,7 @@ export function NewRequestWizard({ draft }) {
     onSubmit: postRequest,
   });
   const { step, openStep } = wizard;
-  const { getValues, isSubmitting, subscribe } = wizard.form;
+  const { getValues, subscribe } = wizard.form;
 
   useEffect(() => {
     const saveValues = () => saveDraft({ step, values: getValues() });
@@ -57,10 +78,10 @@ export function NewRequestWizard({ draft }) {
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   const openPreviousStep = previousStep && (() => openStep(previousStep));
 
-  useBackInterception({
+  useBackInterception(wizard.form, {
     onBack: openPreviousStep,
     canLeave() {
-      if (!isSubmitting && hasEnteredDetails(getValues())) showSnackbar(t('draft.saved'));
+      if (hasEnteredDetails(getValues())) showSnackbar(t('draft.saved'));
       return true;
     },
   });

@@ -30,7 +30,7 @@ const DETAIL_STEP_COMPONENTS = {
 
 /** `wizard` is the result of `useWizardForm`. Without `onBack`, the footer has no Back button. */
 export function WizardLayout({ wizard, submitLabel, onBack, isEditing = false }) {
-  const { t } = useTranslation(['wizard', 'common']);
+  const { t } = useTranslation('wizard');
   const navigation = useNavigation();
   const { localizeText } = useFormat();
   const { form, serviceQuery, step, isRevising } = wizard;

@@ -57,7 +57,7 @@ function QuoteChoices({ query, quotes, selectedIds, onChange }) {
 }
 
 export function CompareQuotesScreen({ navigation, route }) {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation('requests');
   const { requestId } = route.params;
   const query = useReceivedQuotes(requestId, 'price');
   const [chosenIds, setChosenIds] = useState(null);

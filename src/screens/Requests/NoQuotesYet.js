@@ -7,8 +7,9 @@ import { SuggestedProviders } from './SuggestedProviders';
 
 function WaitingCard({ quoteRequest: { expiresAt, invitedProvider } }) {
   const { t } = useTranslation('requests');
-  const { formatDate } = useFormat();
-  const invitedNote = invitedProvider && t('detail.invited', { name: invitedProvider.displayName });
+  const { formatDate, formatDisplayName } = useFormat();
+  const invitedNote =
+    invitedProvider && t('detail.invited', { name: formatDisplayName(invitedProvider) });
 
   return (
     <Card tone="accent">

@@ -2,7 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, PagedList, Section } from '../../components/Common';
+import { PagedList, Section } from '../../components/Common';
+import { RadioChips } from '../../components/Common/RadioChips';
 import { useReceivedQuotes, useViewedQuotesReport } from '../../hooks/useReceivedQuotes';
 import { Routes } from '../../navigation/routeNames';
 import { NoQuotesYet } from './NoQuotesYet';
@@ -16,18 +17,17 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40 };
 function SortChips({ sort, onChange }) {
   const { t } = useTranslation('requests');
   return (
-    <ChipRow isInsideGutter role="radiogroup" aria-label={t('sort.label')}>
-      {Object.entries(SORT_ICONS).map(([name, icon]) => (
-        <Chip
-          key={name}
-          role="radio"
-          icon={icon}
-          label={t(`sort.${name}`)}
-          isSelected={name === sort}
-          onPress={() => onChange(name)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      isInsideGutter
+      label={t('sort.label')}
+      options={Object.entries(SORT_ICONS).map(([value, icon]) => ({
+        value,
+        icon,
+        label: t(`sort.${value}`),
+      }))}
+      value={sort}
+      onChange={onChange}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ArtworkTile, Row, Stack, Tag, Text } from '../../components/Common';
+import { UrgentTag } from '../../components/Requests/UrgentTag';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDistrictName } from '../../utils/placeName';
 import { joinDetails } from '../../utils/text';
@@ -29,9 +30,7 @@ export function RequestHeading({ quoteRequest, variant = 'heading' }) {
             {joinDetails([formatDistrictName(quoteRequest), formatDateRange(dateFrom, dateTo)])}
           </Text>
           <Row gap="xs">
-            {isUrgent && state === 'open' && (
-              <Tag label={t('urgent')} tone="error" icon="lightning-bolt" />
-            )}
+            {isUrgent && state === 'open' && <UrgentTag />}
             <Tag label={t(`states.${state}`)} tone={STATE_TONES[state]} />
           </Row>
         </Row>

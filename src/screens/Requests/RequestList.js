@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, EmptyState, PagedList } from '../../components/Common';
+import { EmptyState, PagedList } from '../../components/Common';
+import { RadioChips } from '../../components/Common/RadioChips';
 import { useQuoteRequests } from '../../hooks/useQuoteRequests';
 import { Routes } from '../../navigation/routeNames';
 import { RequestCard } from './RequestCard';
@@ -20,17 +21,16 @@ export function RequestList({ filter = 'all', onFilterChange }) {
   const isFiltered = filter !== 'all';
 
   const filterChips = (
-    <ChipRow isInsideGutter role="radiogroup" aria-label={t('filters.label')}>
-      {Object.keys(STATES_BY_FILTER).map((name) => (
-        <Chip
-          key={name}
-          role="radio"
-          label={t(`filters.${name}`)}
-          isSelected={name === filter}
-          onPress={() => onFilterChange(name)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      isInsideGutter
+      label={t('filters.label')}
+      options={Object.keys(STATES_BY_FILTER).map((value) => ({
+        value,
+        label: t(`filters.${value}`),
+      }))}
+      value={filter}
+      onChange={onFilterChange}
+    />
   );
 
   const emptyState = (

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, TitleBlock } from '../../components/Common';
-import { useSnackbar } from '../../context/FeedbackContext';
 import { useConfirmStillNeeded } from '../../hooks/useQuoteRequests';
+import { useRunAction } from '../../hooks/useRunAction';
 import { useRequestCancellation } from './useRequestCancellation';
 
 export function StillNeededCard({ requestId }) {
   const { t } = useTranslation('requests');
-  const showSnackbar = useSnackbar();
-  const confirmation = useConfirmStillNeeded();
+  const runAction = useRunAction();
+  const confirmStillNeeded = useConfirmStillNeeded();
   const { confirmCancellation, isCancelling } = useRequestCancellation(requestId);
 
   function keepRequestOpen() {
-    confirmation.mutate(requestId, {
-      onSuccess: () => showSnackbar(t('stillNeeded.done')),
-      onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+    runAction(() => confirmStillNeeded.mutateAsync(requestId), {
+      successMessage: t('stillNeeded.done'),
     });
   }
 
@@ -40,7 +39,7 @@ export function StillNeededCard({ requestId }) {
           grow
           label={t('stillNeeded.yes')}
           size="small"
-          isBusy={confirmation.isPending}
+          isBusy={confirmStillNeeded.isPending}
           onPress={keepRequestOpen}
         />
       </Row>

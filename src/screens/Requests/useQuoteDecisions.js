@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useFormat } from '../../hooks/useFormat';
 import { useAcceptQuote, useDeclineQuote } from '../../hooks/useReceivedQuotes';
+import { useRunAction } from '../../hooks/useRunAction';
 
 /** Accepting and declining, with their confirmations. `onAccepted` gets the new job. */
 export function useQuoteDecisions({ onAccepted }) {
@@ -10,10 +12,10 @@ export function useQuoteDecisions({ onAccepted }) {
   const { formatDisplayName, formatPrice } = useFormat();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const acceptance = useAcceptQuote();
-  const refusal = useDeclineQuote();
-
-  const showError = (error) => showSnackbar(error.message, { tone: 'error' });
+  const showError = useErrorSnackbar();
+  const runAction = useRunAction();
+  const acceptQuote = useAcceptQuote();
+  const declineQuote = useDeclineQuote();
 
   function showChangedQuote(name, { priceTry }) {
     confirm({
@@ -33,7 +35,7 @@ export function useQuoteDecisions({ onAccepted }) {
       confirmLabel: t('accept.confirm'),
     });
     if (!isConfirmed) return;
-    acceptance.mutate(quote, {
+    acceptQuote.mutate(quote, {
       onSuccess(job) {
         showSnackbar(t('accept.done', { name }));
         onAccepted(job);
@@ -43,22 +45,23 @@ export function useQuoteDecisions({ onAccepted }) {
     });
   }
 
-  async function confirmDecline(quote) {
-    const isConfirmed = await confirm({
-      title: t('decline.title'),
-      message: t('decline.message', { name: formatDisplayName(quote.provider) }),
-      confirmLabel: t('decline.confirm'),
-      isDestructive: true,
+  function confirmDecline(quote) {
+    runAction(() => declineQuote.mutateAsync(quote), {
+      confirmation: {
+        title: t('decline.title'),
+        message: t('decline.message', { name: formatDisplayName(quote.provider) }),
+        confirmLabel: t('decline.confirm'),
+        isDestructive: true,
+      },
+      successMessage: t('decline.done'),
     });
-    if (!isConfirmed) return;
-    refusal.mutate(quote, { onSuccess: () => showSnackbar(t('decline.done')), onError: showError });
   }
 
   return {
     confirmAccept,
     confirmDecline,
-    acceptingId: acceptance.isPending ? acceptance.variables.id : null,
-    decliningId: refusal.isPending ? refusal.variables.id : null,
-    isPending: acceptance.isPending || refusal.isPending,
+    acceptingId: acceptQuote.isPending ? acceptQuote.variables.id : null,
+    decliningId: declineQuote.isPending ? declineQuote.variables.id : null,
+    isPending: acceptQuote.isPending || declineQuote.isPending,
   };
 }

@@ -1,26 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
 import { useCancelQuoteRequest } from '../../hooks/useQuoteRequests';
+import { useRunAction } from '../../hooks/useRunAction';
 
 export function useRequestCancellation(requestId) {
   const { t } = useTranslation('requests');
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+
+  const runAction = useRunAction();
   const cancellation = useCancelQuoteRequest();
 
-  async function confirmCancellation() {
-    const isConfirmed = await confirm({
-      title: t('cancel.title'),
-      message: t('cancel.message'),
-      confirmLabel: t('cancel.action'),
-      cancelLabel: t('cancel.keep'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    cancellation.mutate(requestId, {
-      onSuccess: () => showSnackbar(t('cancel.done')),
-      onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+  function confirmCancellation() {
+    runAction(() => cancellation.mutateAsync(requestId), {
+      confirmation: {
+        title: t('cancel.title'),
+        message: t('cancel.message'),
+        confirmLabel: t('cancel.action'),
+        cancelLabel: t('cancel.keep'),
+        isDestructive: true,
+      },
+      successMessage: t('cancel.done'),
     });
   }
 

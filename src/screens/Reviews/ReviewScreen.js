@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import {
   Avatar,
-  Button,
   EmptyState,
   Notice,
   QueryView,
@@ -14,12 +13,11 @@ import {
 } from '../../components/Common';
 import {
   buildTextSchema,
-  FormError,
+  FormFooter,
   TextField,
   useApiForm,
   useDiscardGuard,
 } from '../../components/Form';
-import { isAllowed } from '../../components/Jobs/jobFields';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useJob } from '../../hooks/useJobs';
@@ -89,20 +87,14 @@ export function ReviewScreen({ navigation, route }) {
     },
   });
   // After a success, the form stays in view while the screen slides out.
-  const hasForm = query.data && (isAllowed(query.data, 'review') || createReview.isSuccess);
-  useDiscardGuard(Boolean(hasForm) && form.hasUnsavedChanges);
+  const hasForm =
+    query.data && (query.data.allowedActions.includes('review') || createReview.isSuccess);
+  useDiscardGuard(form, { isEnabled: Boolean(hasForm) });
 
   return (
     <Screen
       header={<ScreenHeader title={t('form.title')} />}
-      footer={
-        hasForm && (
-          <>
-            <FormError form={form} />
-            <Button label={t('form.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-          </>
-        )
-      }
+      footer={hasForm && <FormFooter form={form} submitLabel={t('form.submit')} />}
     >
       <QueryView query={query}>
         {(job) =>

@@ -6,7 +6,7 @@ import {
   buildChoiceSchema,
   buildTextSchema,
   ChoiceField,
-  FormError,
+  FormFooter,
   TextField,
   useApiForm,
   useDiscardGuard,
@@ -21,7 +21,7 @@ const schema = z.object({
 });
 
 export function ReportScreen({ navigation, route }) {
-  const { t } = useTranslation(['safety', 'common']);
+  const { t } = useTranslation('safety');
   const { targetType, targetId, isOwnProfile } = route.params ?? {};
   const createReport = useCreateReport();
   const form = useApiForm({
@@ -31,7 +31,7 @@ export function ReportScreen({ navigation, route }) {
   });
   const isAlreadyReported = form.formError?.code === 'already_reported';
   const isReported = createReport.isSuccess || isAlreadyReported;
-  useDiscardGuard(form.hasUnsavedChanges && !isReported);
+  useDiscardGuard(form, { isEnabled: !isReported });
 
   const reasons = listReportReasons({ targetType, isOwnProfile });
   const header = <ScreenHeader title={t([`report.titles.${targetType}`, 'report.label'])} />;
@@ -60,15 +60,7 @@ export function ReportScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('report.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
-    >
+    <Screen header={header} footer={<FormFooter form={form} submitLabel={t('report.submit')} />}>
       <ChoiceField
         control={form.control}
         name="reason"

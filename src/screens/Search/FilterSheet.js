@@ -1,34 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  ChipRow,
-  Row,
-  RowGroup,
-  Section,
-  Sheet,
-  SwitchRow,
-} from '../../components/Common';
+import { Button, Row, RowGroup, Section, Sheet, SwitchRow } from '../../components/Common';
+import { RadioChips } from '../../components/Common/RadioChips';
 import { useFormat } from '../../hooks/useFormat';
 import { DEFAULT_FILTERS, MIN_RATING_OPTIONS, RADIUS_OPTIONS_KM } from './searchFilters';
 
-function ChipChoice({ title, options, value, onChange }) {
+function FilterSection({ title, ...chipsProps }) {
   return (
     <Section title={title} gap="xs">
-      <ChipRow wrap role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            iconColor="star"
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips wrap label={title} {...chipsProps} />
     </Section>
   );
 }
@@ -45,6 +25,7 @@ export function FilterSheet({ isOpen, filters, onChange, onClose }) {
       value,
       label: `${formatRating(value)}+`,
       icon: 'star',
+      iconColor: 'star',
     })),
   ];
   const footer = (
@@ -60,13 +41,13 @@ export function FilterSheet({ isOpen, filters, onChange, onClose }) {
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('filters.title')} footer={footer}>
-      <ChipChoice
+      <FilterSection
         title={t('filters.radius')}
         options={radiusOptions}
         value={filters.radiusKm}
         onChange={(radiusKm) => onChange({ radiusKm })}
       />
-      <ChipChoice
+      <FilterSection
         title={t('filters.minRating')}
         options={ratingOptions}
         value={filters.minRating}

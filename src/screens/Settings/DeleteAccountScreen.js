@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup, Screen, ScreenHeader, Text } from '../../components/Common';
-import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
 import { useRequestDeletion } from '../../hooks/useAccount';
+import { useRunAction } from '../../hooks/useRunAction';
 import { DownloadDataRow } from './DownloadDataRow';
 
 const CONSEQUENCE_ICONS = {
@@ -13,20 +13,18 @@ const CONSEQUENCE_ICONS = {
 /** After a success, `RootNavigator` replaces this screen with DeletionPending. */
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
-  const { mutate: requestDeletion, isPending } = useRequestDeletion();
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: t('deletion.confirmation.title'),
-      message: t('deletion.confirmation.message'),
-      confirmLabel: t('deletion.confirmation.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    requestDeletion(undefined, {
-      onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+  const runAction = useRunAction();
+  const { mutateAsync: requestDeletion, isPending } = useRequestDeletion();
+
+  function confirmDeletion() {
+    runAction(requestDeletion, {
+      confirmation: {
+        title: t('deletion.confirmation.title'),
+        message: t('deletion.confirmation.message'),
+        confirmLabel: t('deletion.confirmation.confirm'),
+        isDestructive: true,
+      },
     });
   }
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, RowGroup, Screen } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
-import { useSnackbar } from '../../context/FeedbackContext';
 import { useCancelDeletion } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
+import { useRunAction } from '../../hooks/useRunAction';
 import { DownloadDataRow } from './DownloadDataRow';
 import { LanguageRow } from './PreferenceRows';
 import { SignOutRow } from './SignOutRow';
@@ -14,14 +14,11 @@ export function DeletionPendingScreen() {
   const { t } = useTranslation('settings');
   const { erasureAt } = useAuth().account;
   const { formatLongDate } = useFormat();
-  const showSnackbar = useSnackbar();
+  const runAction = useRunAction();
   const { mutateAsync: cancelDeletion, isPending } = useCancelDeletion();
 
   const keepAccount = () =>
-    cancelDeletion().then(
-      () => showSnackbar(t('pendingDeletion.cancelled')),
-      (error) => showSnackbar(error.message, { tone: 'error' }),
-    );
+    runAction(cancelDeletion, { successMessage: t('pendingDeletion.cancelled') });
 
   // The navigator keeps a removed screen mounted until its closing transition ends.
   if (!erasureAt) return null;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ListRow, RowGroup, Screen, ScreenHeader } from '../../components/Common';
+import { ListRow, RowGroup, Screen, ScreenHeader } from '../../components/Common';
 import {
   buildTextSchema,
-  FormError,
+  FormFooter,
   TextField,
   useApiForm,
   useDiscardGuard,
@@ -36,17 +36,12 @@ export function EditAccountScreen({ navigation }) {
       navigation.goBack();
     },
   });
-  useDiscardGuard(form.hasUnsavedChanges);
+  useDiscardGuard(form);
 
   return (
     <Screen
       header={<ScreenHeader title={t('edit.title')} />}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('common:save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel={t('common:save')} />}
     >
       <AvatarField control={form.control} name="avatarUrl" user={account} />
       <TextField

@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SwitchRow } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
-import { useSnackbar } from '../../context/FeedbackContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
+import { useRunAction } from '../../hooks/useRunAction';
 
 /** Toggles the account's field `name`. It shows the new value at once and reverts on a failure. */
 function AccountSwitchRow({ name, icon }) {
   const { t } = useTranslation('settings');
   const { account } = useAuth();
-  const showSnackbar = useSnackbar();
-  const { mutate: updateAccount, isPending, variables } = useUpdateAccount();
-
-  const showError = (error) => showSnackbar(error.message, { tone: 'error' });
+  const runAction = useRunAction();
+  const { mutateAsync: updateAccount, isPending, variables } = useUpdateAccount();
 
   return (
     <SwitchRow
@@ -20,7 +18,7 @@ function AccountSwitchRow({ name, icon }) {
       title={t(`${name}.title`)}
       subtitle={t(`${name}.subtitle`)}
       value={isPending ? variables[name] : account[name]}
-      onValueChange={(value) => updateAccount({ [name]: value }, { onError: showError })}
+      onValueChange={(value) => runAction(() => updateAccount({ [name]: value }))}
     />
   );
 }

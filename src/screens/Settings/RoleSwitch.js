@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ArtworkTile, ListRow, RowGroup, SegmentedControl, Spinner } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
-import { useSnackbar } from '../../context/FeedbackContext';
 import { SELECTABLE_ROLES } from '../../hooks/useActiveRole';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 
 const ARTWORK_BY_ROLE = { customer: 'search', provider: 'toolbox' };
 
@@ -12,10 +12,10 @@ const ARTWORK_BY_ROLE = { customer: 'search', provider: 'toolbox' };
 export function RoleSwitch() {
   const { t } = useTranslation('settings');
   const { account, activeRole, switchRole } = useAuth();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { mutate: selectRole, isPending } = useMutation({
     mutationFn: switchRole,
-    onError: (error) => showSnackbar(error.message, { tone: 'error' }),
+    onError: showError,
   });
   const missingRole = SELECTABLE_ROLES.find((role) => !account.roles.includes(role));
 

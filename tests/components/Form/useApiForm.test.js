@@ -17,7 +17,7 @@ const schema = z.object({ priceTry: buildPriceSchema() });
 
 function PriceForm({ onSubmit }) {
   const form = useApiForm({ schema, defaultValues: { priceTry: '' }, onSubmit });
-  useDiscardGuard(form.hasUnsavedChanges);
+  useDiscardGuard(form);
   return (
     <>
       <ScreenHeader />
@@ -129,5 +129,28 @@ describe('useDiscardGuard', () => {
     await pressButton('Back');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+  });
+});
+
+describe('going back during a submit', () => {
+  async function goBackDuringSubmit(onSettle) {
+    let settleSubmit;
+    const settlement = new Promise((resolve) => (settleSubmit = resolve));
+    await renderFilledForm({ onSubmit: () => settlement.then(onSettle) });
+    await pressButton('Send');
+    await pressButton('Back');
+    await act(async () => settleSubmit());
+  }
+
+  test('keeps the input if the submit fails', async () => {
+    await goBackDuringSubmit(() => Promise.reject(new ApiError({ code: 'timeout' })));
+
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.500');
+  });
+
+  test('closes one screen if the submit handler also goes back', async () => {
+    await goBackDuringSubmit(() => navigationRef.goBack());
+
+    expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs']);
   });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../src/navigation/navigationRef';
+import { Routes } from '../../../src/navigation/routeNames';
 import { RequestWizardScreen } from '../../../src/screens/RequestWizard/RequestWizardScreen';
 import { createAccountStorage } from '../../../src/services/storage/storage';
 import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
@@ -144,6 +145,30 @@ test('changes made after a stored first attempt are applied as an edit', async (
 
   await waitUntilClosed();
   expect(getRequestBodies('put', '/requests/request-1')).toMatchObject([{ budgetTry: 1500 }]);
+});
+
+test('changes that a quote on the stored first attempt prevents are reported', async () => {
+  const quotedRequest = buildQuoteRequest({ budgetTry: 1000, allowedActions: ['cancel'] });
+  mockApi.onPost('/requests').reply(201, quotedRequest);
+  await resumeDraft('review', { budgetTry: '1500' });
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Your request was already sent')).toBeOnTheScreen();
+});
+
+test('sending in the provider role, which has no Requests tab, opens the request', async () => {
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest());
+  await storage.setItem('requestDraft', { step: 'review', values: buildFormValues() });
+  await storage.setItem('preferredRole', 'provider');
+  const account = buildAccount({ roles: ['customer', 'provider'] });
+  await renderScreen(RequestWizardScreen, { account });
+  await pressButton('Continue the draft');
+
+  await pressButton('Send request');
+
+  const expectedRoute = { name: Routes.RequestDetail, params: { requestId: 'request-1' } };
+  await waitFor(() => expect(getCurrentRoute()).toEqual(expectedRoute));
 });
 
 test("a field error from the server opens that field's step", async () => {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, InfoRow, Notice, Section, Text } from '../../../components/Common';
 import { PhotoStrip } from '../../../components/Photos/PhotoStrip';
 import { AnswerList } from '../../../components/Requests/AnswerList';
-import { formatAddress } from '../../../components/Requests/formatAddress';
 import { useFormat } from '../../../hooks/useFormat';
-
+import { formatAddress } from '../../../utils/placeName';
 import { CoverageBanner } from '../CoverageBanner';
 import { InvitedProviderNotice } from '../InvitedProviderNotice';
 
@@ -23,7 +22,7 @@ function describeAnswers(questions, answers) {
 }
 
 function StepSummary({ step, onRevise, children }) {
-  const { t } = useTranslation(['wizard', 'common']);
+  const { t } = useTranslation('wizard');
   const action = { label: t('common:edit'), icon: 'pencil-outline', onPress: () => onRevise(step) };
   return (
     <Card role="group" aria-label={t(`steps.${step}`)}>
@@ -35,7 +34,7 @@ function StepSummary({ step, onRevise, children }) {
 }
 
 export function ReviewStep({ form, service, content, onRevise }) {
-  const { t } = useTranslation(['wizard', 'requests']);
+  const { t } = useTranslation('wizard');
   const { formatDateRange, formatPrice } = useFormat();
   const { answers, budgetTry, dateFrom, dateTo, isUrgent } = content;
 

@@ -1,0 +1,3 @@
+export function getCounterpart(job) {
+  return job.role === 'customer' ? job.provider : job.customer;
+}
