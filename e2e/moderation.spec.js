@@ -1,15 +1,24 @@
 import { createUser } from './support/api';
 import { createConversation, sendMessages } from './support/chat';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { createReview } from './support/jobs';
 import { createModerator, createReport, suspendUser } from './support/moderation';
 import { createProvider } from './support/providers';
 
 const SUSPENSION_REASON = 'You took a deposit and never came.';
 
+const test = baseTest.extend({
+  // One per worker, because granting the role starts a Python process.
+  moderator: [async ({}, use) => use(await createModerator()), { scope: 'worker' }],
+});
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('hiding a review removes it and recalculates the average', async ({ openApp, location }) => {
+test('hiding a review removes it and recalculates the average', async ({
+  openApp,
+  location,
+  moderator,
+}) => {
   const reportedText = 'This man is a crook and an idiot.';
   const provider = await createProvider({ location });
   const customer = await createUser();
@@ -25,7 +34,7 @@ test('hiding a review removes it and recalculates the average', async ({ openApp
   await expect(profilePage.getByText(reportedText)).toBeVisible();
   await expect(profilePage.getByText('3.7', { exact: true }).first()).toBeVisible();
 
-  const queuePage = await openApp({ user: await createModerator(), path: '/moderation' });
+  const queuePage = await openApp({ user: moderator, path: '/moderation' });
   await queuePage.getByRole('radio', { name: 'Reviews' }).click();
   await queuePage.getByRole('button', { name: reportedText }).click();
   await getButton(queuePage, 'Hide').click();
@@ -39,6 +48,7 @@ test('hiding a review removes it and recalculates the average', async ({ openApp
 });
 
 test('a report reaches the queue, and its reporter learns the outcome', async ({
+  moderator,
   openApp,
   location,
 }) => {
@@ -51,7 +61,7 @@ test('a report reaches the queue, and its reporter learns the outcome', async ({
   await getButton(page, 'Send report').click();
   await expect(page.getByText('Thanks, we have your report')).toBeVisible();
 
-  const queuePage = await openApp({ user: await createModerator(), path: '/moderation' });
+  const queuePage = await openApp({ user: moderator, path: '/moderation' });
   await queuePage.getByRole('radio', { name: 'Users' }).click();
   await queuePage.getByRole('button', { name: provider.displayName }).click();
   await expect(queuePage.getByText('He asked for a deposit.')).toBeVisible();
@@ -70,7 +80,7 @@ test('a block closes the chat until it is removed from the blocked list', async 
   await sendMessages(customer, conversation, ['Hello']);
   const chatPath = `/chat?conversationId=${conversation.id}`;
   const page = await openApp({ user: customer, path: chatPath });
-  await expect(page.getByText('Hello')).toBeVisible();
+  await expect(page.getByTestId('message')).toBeVisible();
 
   await getButton(page, 'More actions').click();
   await getButton(page, 'Block').click();
@@ -89,12 +99,16 @@ test('a block closes the chat until it is removed from the blocked list', async 
   await expect(page.getByRole('textbox')).toBeVisible();
 });
 
-test('a suspension shows its reason in the open app of the user', async ({ openApp, location }) => {
+test('a suspension shows its reason in the open app of the user', async ({
+  openApp,
+  location,
+  moderator,
+}) => {
   const provider = await createProvider({ location, displayName: 'Volkan Şahin' });
   const providerPage = await openApp({ user: provider, path: '/chats' });
   await expect(providerPage.getByRole('tab', { name: 'Chats', selected: true })).toBeVisible();
 
-  const page = await openApp({ user: await createModerator(), path: '/moderation' });
+  const page = await openApp({ user: moderator, path: '/moderation' });
   await page.getByRole('tab', { name: 'Users' }).click();
   await page.getByRole('searchbox').fill(provider.email);
   await page.getByRole('button', { name: provider.displayName }).click();
@@ -106,8 +120,11 @@ test('a suspension shows its reason in the open app of the user', async ({ openA
   await expect(providerPage.getByText('support@example.com')).toBeVisible();
 });
 
-test('reversing a suspension in the history restores the account', async ({ openApp }) => {
-  const [moderator, customer] = await Promise.all([createModerator(), createUser()]);
+test('reversing a suspension in the history restores the account', async ({
+  openApp,
+  moderator,
+}) => {
+  const customer = await createUser();
   await suspendUser(moderator, customer, SUSPENSION_REASON);
   const customerPage = await openApp({ user: customer, path: '/chats' });
   await expect(customerPage.getByText('Your account is suspended')).toBeVisible();

@@ -30,15 +30,15 @@ async function renderQueue() {
   await screen.findByText('Master plumber');
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('Verify sends the displayed version', async () => {
   mockApi.onPost(DECISION_PATH).reply(200, DECISION);
   await renderQueue();
 
-  await pressButton('Verify');
+  pressButton('Verify');
 
-  await screen.findByText('Certification verified');
+  await screen.findByText('Certificate verified');
   expect(getRequestBodies('post', DECISION_PATH)).toEqual([
     { action: 'verify', version: 'version-1' },
   ]);
@@ -48,11 +48,11 @@ test('Undo reverses the decision', async () => {
   mockApi.onPost(DECISION_PATH).reply(200, DECISION);
   mockApi.onPost('/moderation/decisions/decision-1/reversal').reply(200, DECISION);
   await renderQueue();
-  await pressButton('Verify');
+  pressButton('Verify');
 
-  await pressButton('Undo');
+  fireEvent.press(await screen.findByText('Undo'));
 
-  expect(await screen.findByText('Certification back in the queue')).toBeOnTheScreen();
+  expect(await screen.findByText('Certificate back in the queue')).toBeOnTheScreen();
 });
 
 test('a conflict shows its message and the edited certification', async () => {
@@ -61,7 +61,7 @@ test('a conflict shows its message and the edited certification', async () => {
   await renderQueue();
   mockQueue({ title: 'Master electrician', version: 'version-2' });
 
-  await pressButton('Verify');
+  pressButton('Verify');
 
   expect(await screen.findByText('Edited.')).toBeOnTheScreen();
   expect(await screen.findByText('Master electrician')).toBeOnTheScreen();
