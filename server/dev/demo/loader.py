@@ -10,6 +10,7 @@ from dev.demo.context import DemoContext
 from dev.demo.job_history import create_job_history
 from dev.demo.jobs import create_jobs
 from dev.demo.moderation import create_moderation_data
+from dev.demo.notifications import mark_older_notifications_read
 from dev.demo.people import create_avatars, create_customers
 from dev.demo.portfolios import create_portfolios
 from dev.demo.providers import create_providers
@@ -23,7 +24,7 @@ async def create_accounts(context: DemoContext) -> None:
         context.add_user(account)
 
 
-# In order: providers, finished jobs, open requests, quotes, chats, favorites, reports.
+# Each step uses the rows of the steps before it.
 STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_accounts,
     create_customers,
@@ -37,6 +38,7 @@ STEPS: list[Callable[[DemoContext], Awaitable[None]]] = [
     create_chats,
     create_favorites,
     create_moderation_data,
+    mark_older_notifications_read,
 ]
 
 
