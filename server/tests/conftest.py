@@ -13,6 +13,12 @@ from civar.migrations.runner import migrate_database
 from dev.app import build_dev_settings
 from dev.databases import create_temporary_database, get_database_name
 from dev.fakes import MailSink
+from tests.builders.accounts import create_customer, create_moderator
+from tests.builders.chat import create_conversation
+from tests.builders.jobs import create_job
+from tests.builders.providers import create_provider
+from tests.builders.quote_requests import create_quote_request
+from tests.builders.quotes import create_quote
 from tests.harness import RecordingPublisher, Server
 
 
@@ -64,3 +70,39 @@ def advance_clock():
     """Move the clock forward by `timedelta(**duration)`."""
     with time_machine.travel(get_now()) as traveller:
         yield lambda **duration: traveller.shift(timedelta(**duration))
+
+
+@pytest.fixture
+def customer(server):
+    return create_customer(server)
+
+
+@pytest.fixture
+def provider(server):
+    return create_provider(server)
+
+
+@pytest.fixture
+def moderator(server):
+    return create_moderator(server)
+
+
+@pytest.fixture
+def quote_request(customer):
+    return create_quote_request(customer)
+
+
+@pytest.fixture
+def quote(provider, quote_request):
+    return create_quote(provider, quote_request)
+
+
+@pytest.fixture
+def conversation(customer, provider):
+    return create_conversation(customer, provider)
+
+
+@pytest.fixture
+def job(customer, provider):
+    """An active job at 1,500 lira."""
+    return create_job(customer, provider)

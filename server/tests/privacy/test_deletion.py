@@ -1,28 +1,14 @@
 from datetime import datetime, timedelta
 
-import pytest
-
 from civar.core.clock import get_now
 from civar.models.user import User
-from tests.builders.accounts import create_customer
 from tests.builders.jobs import create_job, get_job
 from tests.builders.leads import list_lead_ids
 from tests.builders.notifications import list_notifications
-from tests.builders.providers import create_provider
 from tests.builders.quote_requests import create_quote_request, get_quote_request
 from tests.builders.quotes import create_quote, list_quotes
 from tests.builders.search import list_ids, search_providers
 from tests.harness import read_error, read_json, run_simultaneously
-
-
-@pytest.fixture
-def customer(server):
-    return create_customer(server)
-
-
-@pytest.fixture
-def provider(server):
-    return create_provider(server)
 
 
 def request_deletion(user):

@@ -4,18 +4,12 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.builders.accounts import create_customer
 from tests.builders.chat import create_conversation, send_message
 from tests.builders.jobs import create_job, create_price_change
 from tests.builders.photos import upload_photo
 from tests.builders.providers import BASE_ADDRESS, create_provider
 from tests.builders.quote_requests import REQUEST_ADDRESS
 from tests.harness import read_error
-
-
-@pytest.fixture
-def customer(server):
-    return create_customer(server)
 
 
 @pytest.fixture

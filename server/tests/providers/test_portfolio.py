@@ -7,11 +7,6 @@ from tests.builders.providers import create_portfolio_item, create_provider, pos
 from tests.harness import read_error, read_json, run_simultaneously
 
 
-@pytest.fixture
-def provider(server):
-    return create_provider(server)
-
-
 def list_own_titles(provider):
     return [item["title"] for item in read_json(provider.get("/me/portfolio"))["items"]]
 

@@ -12,11 +12,6 @@ PHONE = "+905321234567"
 HOME = {"lat": 40.98765, "lng": 29.03321}
 
 
-@pytest.fixture
-def customer(server):
-    return create_customer(server)
-
-
 def get_profile(viewer, provider, **search_center):
     return viewer.get(f"/providers/{provider.id}", params=search_center)
 

@@ -4,16 +4,10 @@ from civar.hiring.quote_requests.tasks import send_follow_ups
 from tests.builders.notifications import list_notification_types
 from tests.builders.quote_requests import (
     cancel_quote_request,
-    create_quote_request,
     get_quote_request,
 )
 from tests.builders.quotes import create_quote, post_quote_action
 from tests.harness import read_json
-
-
-@pytest.fixture
-def quote_request(customer):
-    return create_quote_request(customer)
 
 
 def get_follow_up(customer, quote_request):

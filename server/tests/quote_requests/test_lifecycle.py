@@ -1,5 +1,3 @@
-import pytest
-
 from civar.hiring.quote_requests.service import cancel_open_requests
 from civar.hiring.quote_requests.tasks import expire_requests
 from civar.models.user import User
@@ -14,16 +12,6 @@ from tests.builders.quote_requests import (
 )
 from tests.builders.quotes import accept_quote, create_quote, list_quotes, post_quote_action
 from tests.harness import read_error, read_json, run_simultaneously
-
-
-@pytest.fixture
-def quote_request(customer):
-    return create_quote_request(customer)
-
-
-@pytest.fixture
-def quote(provider, quote_request):
-    return create_quote(provider, quote_request)
 
 
 def read_status(customer, quote_request):

@@ -11,11 +11,6 @@ from tests.builders.search import add_provider, insert_provider, list_all_pages,
 from tests.harness import read_error, read_json
 
 
-@pytest.fixture
-def customer(server):
-    return create_customer(server)
-
-
 def put_favorite(customer, provider_id):
     return customer.put(f"/me/favorites/{provider_id}")
 

@@ -2,17 +2,11 @@ from decimal import Decimal
 
 import pytest
 
-from tests.builders.accounts import create_customer
 from tests.builders.catalog import get_category_id, get_service_id
 from tests.builders.locations import KADIKOY, move_north
 from tests.builders.providers import BASE_ADDRESS, create_provider
 from tests.builders.search import add_provider, insert_provider, list_ids, search_providers
 from tests.harness import read_error, read_json
-
-
-@pytest.fixture
-def customer(server):
-    return create_customer(server)
 
 
 def test_a_provider_3_km_away_is_listed_at_about_3_km(server, customer):
