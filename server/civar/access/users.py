@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -77,5 +77,9 @@ async def lock_counterpart(session: AsyncSession, *, user: User, counterpart_id:
 
 
 async def lock_account(session: AsyncSession, user_id: UUID) -> User | None:
-    """Wait for the writes by and to `user_id`, and hold off new ones, before a status change."""
+    """Wait for the writes by and to `user_id`, and hold off new ones, before a status change.
+
+    Status changes run one at a time, because each goes on to lock rows that two users share.
+    """
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("account_status"))))
     return await session.get(User, user_id, with_for_update=True, populate_existing=True)

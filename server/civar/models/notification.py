@@ -57,7 +57,9 @@ class Notification(Entity):
         Index(None, "created_at"),
     )
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # A foreign key would share-lock each recipient after the quote request or job, which is out of
+    # the lock order and deadlocks with a suspension or deletion request. Users are never deleted.
+    user_id: Mapped[UUID]
     type: Mapped[NotificationType]
     # The role in which the recipient opens the target; null if either role can.
     role: Mapped[Role | None]

@@ -15,8 +15,8 @@ from civar.models.user import User
 async def lock_job(session: AsyncSession, *, user: User, job_id: UUID) -> tuple[Job, User]:
     """Lock the other party, the job's quote request and the job. Return the job and that party.
 
-    Notifying the other party share-locks their row anyway. Taking that lock first prevents a
-    deadlock with their deletion request, which locks the user and then their jobs.
+    Callers may go on to share-lock the other party. Taking that lock first prevents a deadlock
+    with their deletion request, which locks the user and then their jobs.
     """
     result = await session.execute(
         select_own_job(user.id, job_id)

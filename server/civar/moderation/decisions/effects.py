@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from civar.access.loading import load_one
+from civar.access.loading import lock_one
+from civar.access.users import lock_account
 from civar.chat.removal import set_message_hidden
 from civar.core.clock import get_now
 from civar.hiring.jobs.notifications import notify_of_suspension
@@ -34,17 +35,10 @@ OUTCOME_NOTIFICATION_TYPES = {
 
 
 async def lock_subject(session: AsyncSession, subject_id: UUID, action: DecisionAction) -> User:
-    """Serialize the decisions about one user.
-
-    For a suspension this is the lock of `lock_account`, which also holds off the user's writes.
-    """
-    return await load_one(
-        session,
-        select(User)
-        .where(User.id == subject_id)
-        .with_for_update(key_share=action is not DecisionAction.SUSPEND)
-        .execution_options(populate_existing=True),
-    )
+    """Serialize the decisions about one user. A suspension also holds off the user's writes."""
+    if action is DecisionAction.SUSPEND:
+        await lock_account(session, subject_id)
+    return await lock_one(session, select(User).where(User.id == subject_id))
 
 
 async def set_suspension(session: AsyncSession, user: User, *, reason: str | None) -> None:
