@@ -13,7 +13,7 @@ from civar.models.moderation import Report
 from civar.models.photo import AttachmentType, Photo
 from civar.models.portfolio import PortfolioItem
 from civar.models.quote_request import QuoteRequest
-from civar.models.user import Role, User
+from civar.models.user import Role, User, UserStatus
 
 
 def can_see_attachment(viewer: User, photo: Photo) -> ColumnElement[bool]:
@@ -45,7 +45,7 @@ async def load_visible_photo(session: AsyncSession, *, viewer: User, photo_id: U
     if photo.owner_id == viewer.id:
         return photo
     is_visible = can_see_attachment(viewer, photo)
-    if Role.MODERATOR in viewer.roles:
+    if Role.MODERATOR in viewer.roles and viewer.status is UserStatus.ACTIVE:
         is_visible = or_(is_visible, can_moderate(photo))
     if not await session.scalar(select(is_visible)):
         raise NotFoundError

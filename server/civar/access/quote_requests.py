@@ -20,8 +20,8 @@ def is_open() -> ColumnElement[bool]:
     return and_(QuoteRequest.state == QuoteRequestState.OPEN, QuoteRequest.expires_at > get_now())
 
 
-def is_lead_of(provider_id: UUID) -> ColumnElement[bool]:
-    """Match the open quote requests that `provider_id` may quote."""
+def matches_provider(provider_id: UUID) -> ColumnElement[bool]:
+    """Match the quote requests that `provider_id` may quote while they are open."""
     distance_km = build_distance_km_expression(
         ProviderProfile.public_lat,
         ProviderProfile.public_lng,
@@ -39,11 +39,14 @@ def is_lead_of(provider_id: UUID) -> ColumnElement[bool]:
         .correlate_except(ProviderProfile, ProviderService)
     )
     return and_(
-        is_open(),
         QuoteRequest.customer_id != provider_id,
         is_reachable(QuoteRequest.customer_id, provider_id),
         or_(QuoteRequest.invited_provider_id == provider_id, is_covered),
     )
+
+
+def is_lead_of(provider_id: UUID) -> ColumnElement[bool]:
+    return and_(is_open(), matches_provider(provider_id))
 
 
 def can_see_lead(provider_id: UUID) -> ColumnElement[bool]:

@@ -75,6 +75,13 @@ def decode_token(settings: Settings, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
+def check_active(user: User) -> None:
+    if user.deletion_requested_at:
+        raise DeletionPendingError
+    if user.suspended_at:
+        raise AccountSuspendedError
+
+
 async def load_session_user(
     session: AsyncSession, auth_session_id: UUID, *, is_write: bool = False
 ) -> User:
@@ -83,10 +90,8 @@ async def load_session_user(
     user = await session.scalar(statement, {"id": auth_session_id, "now": get_now()})
     if user is None:
         raise UnauthenticatedError
-    if is_write and user.deletion_requested_at:
-        raise DeletionPendingError
-    if is_write and user.suspended_at:
-        raise AccountSuspendedError
+    if is_write:
+        check_active(user)
     return user
 
 
@@ -113,14 +118,15 @@ def require_user(role: Role | None = None) -> Callable[..., Awaitable[User]]:
         user = await load_session_user(session, auth_session_id, is_write=request.method != "GET")
         if role and role not in user.roles:
             raise RoleRequiredError(role=role)
-        if role is Role.MODERATOR and user.suspended_at:
-            raise AccountSuspendedError
+        if role is Role.MODERATOR:
+            check_active(user)
         return user
 
     return get_user
 
 
 # These refuse a suspended account, or one awaiting deletion, on every method but GET.
+# `CurrentModerator` refuses it on GET too.
 CurrentUser = Annotated[User, Depends(require_user())]
 CurrentCustomer = Annotated[User, Depends(require_user(Role.CUSTOMER))]
 CurrentProvider = Annotated[User, Depends(require_user(Role.PROVIDER))]

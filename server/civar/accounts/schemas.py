@@ -7,8 +7,12 @@ from pydantic import AfterValidator, Field
 
 from civar.core.localization import Locale, LocalizedText
 from civar.core.schemas import InputSchema, InvalidValueError, Schema
+from civar.core.validation import MESSAGES_BY_ERROR_TYPE
 from civar.models.user import Role, UserStatus
 from civar.photos.urls import PhotoUrl
+
+MAX_NAME_LENGTH = 50
+NAME_TOO_LONG = MESSAGES_BY_ERROR_TYPE["string_too_long"].format(max_length=MAX_NAME_LENGTH)
 
 
 def normalize_display_name(display_name: str) -> str:
@@ -22,11 +26,14 @@ def normalize_display_name(display_name: str) -> str:
         raise InvalidValueError(
             LocalizedText(tr="En az iki harf içeren bir ad yaz.", en="Use at least two letters.")
         )
+    # NFC expands some characters into two.
+    if len(normalized_name) > MAX_NAME_LENGTH:
+        raise InvalidValueError(NAME_TOO_LONG)
     return normalized_name
 
 
 DisplayName = Annotated[
-    str, Field(min_length=2, max_length=50), AfterValidator(normalize_display_name)
+    str, Field(min_length=2, max_length=MAX_NAME_LENGTH), AfterValidator(normalize_display_name)
 ]
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from civar.access.loading import lock_one
 from civar.accounts.schemas import Account, AccountUpdate
 from civar.core.clock import get_now
 from civar.core.errors import InvalidFieldsError
@@ -43,6 +44,8 @@ async def get_account(session: AsyncSession, *, user: User) -> Account:
 
 
 async def update_account(session: AsyncSession, *, user: User, update: AccountUpdate) -> Account:
+    # The roles and the avatar are changed from their latest values.
+    await lock_one(session, select(User).where(User.id == user.id))
     plain_fields = {"display_name", "locale", "banners_enabled", "emails_enabled"}
     for name, value in update.model_dump(
         include=plain_fields, exclude_none=True, by_alias=False

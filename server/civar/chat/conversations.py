@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from civar.access.conversations import is_conversation_member
 from civar.access.quote_requests import can_see_lead, select_own_quote_request
 from civar.access.sessions import RoleRequiredError
-from civar.access.users import lock_counterpart
+from civar.access.users import is_unblocked, lock_counterpart
 from civar.chat.queries import MEMBERSHIPS, SUMMARIES, count_unread_messages
 from civar.chat.schemas import ConversationOpen, ConversationSummary, UnreadMessageCount
 from civar.chat.summaries import summarize_conversation
@@ -98,13 +98,12 @@ async def open_conversation(
         raise RoleRequiredError(role=role)
     can_open = can_customer_open if role is Role.CUSTOMER else can_provider_open
     select_id = select(Conversation.id).filter_by(customer_id=customer_id, provider_id=provider_id)
-    conversation_id, is_allowed = (
-        await session.execute(
-            select(
-                select_id.scalar_subquery(), can_open(customer_id, provider_id, payload.request_id)
-            )
-        )
-    ).one()
+    statement = select(
+        select_id.scalar_subquery(),
+        can_open(customer_id, provider_id, payload.request_id),
+        is_unblocked(customer_id, provider_id),
+    )
+    conversation_id, is_allowed, is_pair_unblocked = (await session.execute(statement)).one()
 
     # An existing conversation always opens, even after a block, so that its history stays readable.
     if conversation_id is None:
@@ -112,7 +111,7 @@ async def open_conversation(
         if not is_allowed and counterpart_id != user.id:
             raise NotFoundError
         await lock_counterpart(session, user=user, counterpart_id=counterpart_id)
-    if conversation_id is None or (payload.request_id and is_allowed):
+    if conversation_id is None or (payload.request_id and is_allowed and is_pair_unblocked):
         conversation_id = await store_conversation(
             session, customer_id=customer_id, provider_id=provider_id, request_id=payload.request_id
         )

@@ -2,7 +2,7 @@ import pytest
 
 from civar.accounts.summaries import abbreviate_name
 from tests.builders.accounts import create_customer, create_moderator, sign_in
-from tests.harness import read_error, read_json
+from tests.harness import read_error, read_json, run_simultaneously
 
 
 def test_onboarding_stores_the_name_role_and_terms_version(server):
@@ -44,7 +44,9 @@ def test_moderator_keeps_the_role_when_adding_another(server):
     assert account["roles"] == ["customer", "provider", "moderator"]
 
 
-@pytest.mark.parametrize("display_name", ["A", "   ", "x" * 51, "\u200b\u200b", "Ay\x00şe"])
+@pytest.mark.parametrize(
+    "display_name", ["A", "   ", "x" * 51, "\u200b\u200b", "Ay\x00şe", "\u0958" * 50]
+)
 def test_invalid_name_gives_a_field_error(server, display_name):
     response = create_customer(server).patch("/me", json={"displayName": display_name})
 
@@ -57,3 +59,15 @@ def test_invalid_name_gives_a_field_error(server, display_name):
 )
 def test_customer_name_is_abbreviated(display_name, expected_name):
     assert abbreviate_name(display_name) == expected_name
+
+
+def test_roles_added_simultaneously_are_both_stored(server):
+    user = sign_in(server)
+    read_json(user.patch("/me", json={"displayName": "Ayşe Kaya", "acceptTerms": True}))
+
+    run_simultaneously(
+        lambda: user.patch("/me", json={"roles": ["customer"]}),
+        lambda: user.patch("/me", json={"roles": ["provider"]}),
+    )
+
+    assert read_json(user.get("/me"))["roles"] == ["customer", "provider"]

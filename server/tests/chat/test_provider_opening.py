@@ -8,6 +8,7 @@ from tests.builders.chat import (
     send_message,
 )
 from tests.builders.jobs import create_job, post_direct_hire
+from tests.builders.moderation import block_user
 from tests.builders.quote_requests import create_quote_request
 from tests.harness import read_error, read_json
 
@@ -89,5 +90,12 @@ def test_conversation_keeps_the_request_that_it_was_last_opened_from(customer, p
 
 def test_another_customers_request_is_not_linked(customer, provider, stranger, conversation):
     request_id = create_quote_request(stranger)["id"]
+
+    assert create_conversation(customer, provider, request_id=request_id)["request"] is None
+
+
+def test_blocked_customer_cannot_link_a_request(customer, provider, conversation):
+    block_user(provider, customer)
+    request_id = create_quote_request(customer)["id"]
 
     assert create_conversation(customer, provider, request_id=request_id)["request"] is None

@@ -10,6 +10,7 @@ from tests.builders.jobs import (
     post_price_change,
     post_price_decision,
 )
+from tests.builders.moderation import suspend_user
 from tests.harness import read_error, read_json, run_simultaneously
 
 
@@ -136,3 +137,20 @@ def test_a_decision_notifies_the_provider(
     read_json(post_price_decision(customer, price_change, decision))
 
     assert list_job_notifications(provider, job)[-1] == notification_type
+
+
+def test_a_suspended_providers_change_cannot_be_approved(
+    customer, provider, moderator, price_change
+):
+    suspend_user(moderator, provider)
+
+    response = post_price_decision(customer, price_change, "approve")
+
+    assert read_error(response) == (403, "counterpart_unavailable")
+
+
+@pytest.mark.usefixtures("price_change")
+def test_a_suspended_providers_change_offers_no_decision(customer, provider, moderator, job):
+    suspend_user(moderator, provider)
+
+    assert get_job(customer, job)["priceChanges"][0]["allowedActions"] == []

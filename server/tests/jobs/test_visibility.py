@@ -15,7 +15,7 @@ from tests.builders.jobs import (
     post_price_change,
     put_appointment,
 )
-from tests.builders.moderation import block_user
+from tests.builders.moderation import block_user, suspend_user
 from tests.builders.providers import save_profile
 from tests.builders.quote_requests import REQUEST_ADDRESS
 from tests.harness import read_error, read_json
@@ -134,3 +134,11 @@ def test_the_list_takes_one_statement_after_the_session_check(server, customer, 
         list_job_ids(customer)
 
     assert len(statements) == 2
+
+
+def test_a_suspended_customer_does_not_see_the_phone(customer, provider, moderator, job):
+    read_json(save_profile(provider, phone=PHONE, showPhone=True))
+
+    suspend_user(moderator, customer)
+
+    assert "providerPhone" not in get_job(customer, job)

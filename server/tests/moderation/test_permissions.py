@@ -111,3 +111,9 @@ def test_a_moderator_cannot_reverse_a_decision_about_themselves(provider, server
 
 def test_a_moderator_cannot_suspend_themselves(moderator):
     assert read_error(post_suspension(moderator, moderator)) == OWN_ACCOUNT
+
+
+def test_every_moderation_route_refuses_a_moderator_awaiting_deletion(moderator):
+    read_json(moderator.post("/me/deletion"))
+
+    assert call_moderation_routes(moderator) == {(403, "deletion_pending")}

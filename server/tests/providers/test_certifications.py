@@ -4,16 +4,12 @@ from civar.models.portfolio import CertificationState, PortfolioItem
 from civar.providers.listing import lock_profile
 from civar.providers.portfolio.service import refresh_verified
 from tests.builders.accounts import create_customer, create_moderator
+from tests.builders.moderation import suspend_user
 from tests.builders.photos import upload_photo
 from tests.builders.providers import create_certification, create_provider, post_portfolio_item
 from tests.harness import read_error, read_json
 
 EDITABLE_FIELDS = ("title", "description", "photoUrls", "isCertification", "documentUrl")
-
-
-@pytest.fixture
-def provider(server):
-    return create_provider(server)
 
 
 def create_decided_certification(provider, state=CertificationState.VERIFIED, *, hidden=False):
@@ -119,3 +115,11 @@ def test_document_cannot_also_be_a_public_photo(provider):
     response = post_portfolio_item(provider, isCertification=True, documentUrl=url, photoUrls=[url])
 
     assert read_error(response) == (422, "photo_unavailable")
+
+
+def test_document_is_not_served_to_a_suspended_moderator(server, provider, moderator):
+    document_url = create_certification(provider)["documentUrl"]
+
+    suspend_user(create_moderator(server), moderator)
+
+    assert moderator.get(document_url).status_code == 404

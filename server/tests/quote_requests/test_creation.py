@@ -122,3 +122,12 @@ def test_a_user_without_the_customer_role_cannot_post(server):
     provider = create_user(server, roles=["provider"], display_name="Mehmet Demir")
 
     assert post_quote_request(provider).status_code == 403
+
+
+def test_a_photo_cannot_be_attached_to_a_second_request(customer):
+    photo_urls = [upload_photo(customer)]
+    create_quote_request(customer, photoUrls=photo_urls)
+
+    response = post_quote_request(customer, photoUrls=photo_urls)
+
+    assert read_error(response) == (422, "photo_unavailable")

@@ -58,7 +58,13 @@ def test_provider_cannot_quote_their_own_request(server):
 def test_cancelled_request_takes_no_quote(customer, provider, quote_request):
     cancel_quote_request(customer, quote_request)
 
-    assert read_error(post_quote(provider, quote_request)) == (404, "not_found")
+    assert read_error(post_quote(provider, quote_request)) == (409, "request_closed")
+
+
+def test_expired_request_takes_no_quote(provider, quote_request, advance_clock):
+    advance_clock(days=30, seconds=1)
+
+    assert read_error(post_quote(provider, quote_request)) == (409, "request_closed")
 
 
 def test_quote_sent_during_cancellation_never_stays_sent(customer, provider, quote_request):

@@ -54,15 +54,20 @@ def summarize_job(row: JobRow, *, viewer: User) -> JobSummary:
     )
 
 
+def can_contact(row: JobRow, viewer: User) -> bool:
+    """Return whether both parties are active and neither blocks the other."""
+    return viewer.status is UserStatus.ACTIVE and row.is_counterpart_reachable
+
+
 def get_visible_address(row: JobRow, viewer: User) -> str | None:
-    is_hired = row.job.state is JobState.ACTIVE and viewer.status is UserStatus.ACTIVE
-    if viewer.id == row.job.customer_id or (is_hired and row.is_counterpart_reachable):
+    is_hired = row.job.state is JobState.ACTIVE and can_contact(row, viewer)
+    if viewer.id == row.job.customer_id or is_hired:
         return row.job.address
     return None
 
 
 def get_visible_phone(row: JobRow, viewer: User) -> str | None:
-    may_call = viewer.id == row.job.customer_id and row.is_counterpart_reachable
+    may_call = viewer.id == row.job.customer_id and can_contact(row, viewer)
     return row.profile.phone if may_call and row.profile and row.profile.show_phone else None
 
 
@@ -85,5 +90,8 @@ def describe_job(row: JobRow, price_changes: Sequence[PriceChange], *, viewer: U
         is_review_hidden=row.review is not None and row.review.hidden,
         cancelled_by=JobRole(get_actor(job, job.cancelled_by_id)) if job.cancelled_by_id else None,
         cancellation_reason=job.cancellation_reason,
-        price_changes=[describe_price_change(each, actor) for each in price_changes],
+        price_changes=[
+            describe_price_change(each, actor, is_decidable=can_contact(row, viewer))
+            for each in price_changes
+        ],
     )

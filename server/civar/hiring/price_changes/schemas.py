@@ -26,7 +26,12 @@ class PriceChangeDetail(Schema):
     allowed_actions: list[PriceChangeAction] = Field(default_factory=list)
 
 
-def describe_price_change(price_change: PriceChange, actor: Actor) -> PriceChangeDetail:
+def describe_price_change(
+    price_change: PriceChange, actor: Actor, *, is_decidable: bool
+) -> PriceChangeDetail:
     detail = PriceChangeDetail.model_validate(price_change)
-    detail.allowed_actions = PRICE_CHANGE_LIFECYCLE.get_allowed_actions(price_change.state, actor)
+    if is_decidable:
+        detail.allowed_actions = PRICE_CHANGE_LIFECYCLE.get_allowed_actions(
+            price_change.state, actor
+        )
     return detail

@@ -79,13 +79,14 @@ async def decide_price_change(
 ) -> JobDetail:
     is_target = PriceChange.id == price_change_id
     job_id = await load_one(session, select(PriceChange.job_id).where(is_target))
-    job, _ = await lock_job(session, user=user, job_id=job_id)
+    job, provider = await lock_job(session, user=user, job_id=job_id)
     price_change = await load_one(session, select(PriceChange).where(is_target))
     if price_change.state is PriceChangeState.REPLACED:
         raise PriceChangeReplacedError
     price_change.state = PRICE_CHANGE_LIFECYCLE.get_next_state(
         price_change.state, action, get_actor(job, user.id)
     )
+    await lock_counterpart(session, user=user, counterpart_id=provider.id)
     if price_change.state is PriceChangeState.APPROVED:
         job.agreed_price_try = price_change.price_try
         await notify_counterpart(session, job, user, NotificationType.PRICE_CHANGE_APPROVED)

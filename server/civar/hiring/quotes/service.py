@@ -6,7 +6,7 @@ from sqlalchemy import exists, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.loading import load_one, lock_one
-from civar.access.quote_requests import can_see_lead
+from civar.access.quote_requests import can_see_lead, matches_provider
 from civar.access.quotes import select_own_quote
 from civar.access.rate_limits import QUOTE_LIMIT, consume_rate_limit
 from civar.access.users import lock_counterpart
@@ -27,7 +27,9 @@ async def send_quote(
     session: AsyncSession, *, provider: User, request_id: UUID, terms: QuoteInput
 ) -> QuoteDetail:
     request_statement = select(QuoteRequest).where(QuoteRequest.id == request_id)
-    lead = await load_one(session, request_statement.where(can_see_lead(provider.id)))
+    # A lead that has closed is loaded too, so that the provider is told why it takes no quote.
+    was_lead = can_see_lead(provider.id) | matches_provider(provider.id)
+    lead = await load_one(session, request_statement.where(was_lead))
     await lock_counterpart(session, user=provider, counterpart_id=lead.customer_id)
     await consume_rate_limit(session, QUOTE_LIMIT, provider.id)
     quote_request = await lock_one(session, request_statement)
