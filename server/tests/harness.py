@@ -14,6 +14,10 @@ from civar.models.base import Model
 from dev.fakes import MailSink
 
 CATALOG_TABLE_NAMES = {"categories", "services"}
+USER_DATA_TABLES = [
+    table for table in Model.metadata.sorted_tables if table.name not in CATALOG_TABLE_NAMES
+]
+DELETE_ALL_ROWS = text(";".join(f"DELETE FROM {table.name}" for table in USER_DATA_TABLES[::-1]))
 
 
 class RecordingPublisher:
@@ -38,10 +42,8 @@ class Server:
         return self.client.app.state.runtime
 
     def reset(self):
-        tables = reversed(Model.metadata.sorted_tables)
-        names = [table.name for table in tables if table.name not in CATALOG_TABLE_NAMES]
         with self.engine.begin() as connection:
-            connection.execute(text(";".join(f"DELETE FROM {name}" for name in names)))
+            connection.execute(DELETE_ALL_ROWS)
         self.mail_sink.mails.clear()
         self.publisher.events.clear()
 
