@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 
 import { deviceStorage } from '../services/storage/storage';
 import { darkTheme, lightTheme } from '../theme/themes';
@@ -41,7 +40,7 @@ export function ThemeProvider({ children }) {
     <ThemePreferenceContext.Provider value={preferenceValue}>
       <ThemeContext.Provider value={theme}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <PaperProvider theme={theme.paperTheme}>{children}</PaperProvider>
+        {children}
       </ThemeContext.Provider>
     </ThemePreferenceContext.Provider>
   );

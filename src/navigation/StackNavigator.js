@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { Portal } from 'react-native-paper';
 
 import { useTheme } from '../context/ThemeContext';
 import { buildLinking } from './linking';
@@ -23,16 +22,13 @@ export function StackNavigator({ routes }) {
       documentTitle={documentTitle}
       onReady={SplashScreen.hide}
     >
-      {/* A portal's content sees only the contexts above its host. */}
-      <Portal.Host>
-        <Stack.Navigator screenOptions={screenOptions}>
-          <Stack.Group navigationKey={routes[0].name}>
-            {routes.map(({ name, component, options }) => (
-              <Stack.Screen key={name} name={name} component={component} options={options} />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
-      </Portal.Host>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Group navigationKey={routes[0].name}>
+          {routes.map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

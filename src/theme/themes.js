@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { darkColors, darkShadows, gradients, lightColors, lightShadows } from './colors';
-import { fontFamilies, radii, spacing, typography } from './tokens';
+import { radii, spacing, typography } from './tokens';
 
 function buildNavigationTheme(baseTheme, colors) {
   return {
@@ -18,26 +17,6 @@ function buildNavigationTheme(baseTheme, colors) {
   };
 }
 
-function buildPaperTheme(baseTheme, colors) {
-  return {
-    ...baseTheme,
-    fonts: configureFonts({
-      config: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', letterSpacing: 0 },
-    }),
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.accent,
-      onPrimary: colors.onAccent,
-      background: colors.background,
-      surface: colors.card,
-      onSurface: colors.text,
-      onSurfaceVariant: colors.textSecondary,
-      error: colors.error,
-      backdrop: colors.scrim,
-    },
-  };
-}
-
 const sharedTokens = { gradients, radii, spacing, typography };
 
 export const lightTheme = {
@@ -46,7 +25,6 @@ export const lightTheme = {
   colors: lightColors,
   shadows: lightShadows,
   navigationTheme: buildNavigationTheme(DefaultTheme, lightColors),
-  paperTheme: buildPaperTheme(MD3LightTheme, lightColors),
 };
 
 export const darkTheme = {
@@ -55,5 +33,4 @@ export const darkTheme = {
   colors: darkColors,
   shadows: darkShadows,
   navigationTheme: buildNavigationTheme(DarkTheme, darkColors),
-  paperTheme: buildPaperTheme(MD3DarkTheme, darkColors),
 };

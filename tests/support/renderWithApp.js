@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/native';
 import { render, waitFor } from '@testing-library/react-native';
 import { Fragment } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { AppProviders } from '../../src/context/AppProviders';
 import { useAuth } from '../../src/context/AuthContext';
@@ -36,14 +35,12 @@ function TestNavigator({ component, params }) {
   return (
     <Providers>
       <NavigationContainer ref={navigationRef} initialState={initialState}>
-        <Portal.Host>
-          <Stack.Navigator>
-            {Object.values(Routes).map((name) => (
-              <Stack.Screen key={name} name={name} component={EmptyScreen} />
-            ))}
-            <Stack.Screen name="UnderTest" component={component} />
-          </Stack.Navigator>
-        </Portal.Host>
+        <Stack.Navigator>
+          {Object.values(Routes).map((name) => (
+            <Stack.Screen key={name} name={name} component={EmptyScreen} />
+          ))}
+          <Stack.Screen name="UnderTest" component={component} />
+        </Stack.Navigator>
       </NavigationContainer>
     </Providers>
   );
