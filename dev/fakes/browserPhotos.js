@@ -1,9 +1,9 @@
 import { pickPhotos } from '../../src/adapters/photoPicker';
 
-const CACHE_NAME = 'photo-copies';
+let cacheName;
 
 function getCopyPath(name) {
-  return `/${CACHE_NAME}/${name}`;
+  return `/photo-copies/${name}`;
 }
 
 async function readBlob(uri) {
@@ -14,26 +14,30 @@ async function readBlob(uri) {
 export const browserPhotos = {
   pickPhotos,
 
+  selectAccount(accountId) {
+    cacheName = `photo-copies/${accountId}`;
+  },
+
   async createUploadPart(uri) {
     return new File([await readBlob(uri)], 'photo.jpg', { type: 'image/jpeg' });
   },
 
   async saveCopy(name, uri) {
-    const cache = await caches.open(CACHE_NAME);
+    const cache = await caches.open(cacheName);
     await cache.put(getCopyPath(name), new Response(await readBlob(uri)));
   },
 
   async getCopyUri(name) {
-    const response = await caches.match(getCopyPath(name), { cacheName: CACHE_NAME });
+    const response = await caches.match(getCopyPath(name), { cacheName });
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
 
   async removeCopy(name) {
-    const cache = await caches.open(CACHE_NAME);
+    const cache = await caches.open(cacheName);
     await cache.delete(getCopyPath(name));
   },
 
   async removeAllCopies() {
-    await caches.delete(CACHE_NAME);
+    await caches.delete(cacheName);
   },
 };

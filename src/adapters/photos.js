@@ -2,9 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { pickPhotos } from './photoPicker';
 
+let selectedAccountId;
+
 // The system may empty the cache directory, where the picker's files are.
 function getCopyDirectory() {
-  return new Directory(Paths.document, 'photo-copies');
+  return new Directory(Paths.document, 'photo-copies', selectedAccountId);
 }
 
 function getCopyFile(name) {
@@ -18,13 +20,18 @@ function getCopyFile(name) {
 export const photos = {
   pickPhotos,
 
+  /** The functions for copies then reach only those of `accountId`. */
+  selectAccount(accountId) {
+    selectedAccountId = accountId;
+  },
+
   // The server detects the format from the content, so a small PNG can have this type too.
   async createUploadPart(uri) {
     return { uri, name: 'photo.jpg', type: 'image/jpeg' };
   },
 
   async saveCopy(name, uri) {
-    getCopyDirectory().create({ idempotent: true });
+    getCopyDirectory().create({ idempotent: true, intermediates: true });
     await new File(uri).copy(getCopyFile(name), { overwrite: true });
   },
 

@@ -12,7 +12,7 @@ export function AuthProvider({ children }) {
   const { session, openSession: signIn } = useSession();
   const account = useSessionAccount();
   const { activeRole, switchRole } = useActiveRole(account);
-  const { signOut, confirmSignOut, participants } = useSignOut();
+  const { signOut, confirmSignOut, participants } = useSignOut(account);
   useLocaleSync(account);
 
   const token = session?.token ?? null;
@@ -43,7 +43,7 @@ export function useAuth() {
 
 /**
  * Takes part in sign-out while the calling component is mounted. `warning` is a text for the
- * confirmation, or null. `cleanUp()` runs before the account's storage is erased.
+ * confirmation, or null. `cleanUp()` runs before the session is closed.
  */
 export function useSignOutParticipant({ warning, cleanUp }) {
   const { participants } = useAuth();

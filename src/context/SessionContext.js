@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 
 import { setSessionToken } from '../services/api/client';
 import { deleteSession, loadSession, saveSession } from '../services/storage/sessionStore';
@@ -12,30 +12,34 @@ export function SessionProvider({ children }) {
   const { fileSharing, photos, tokenStore } = useAdapters();
   const [session, setSession] = useState(undefined);
 
+  const activateSession = useCallback(
+    (nextSession) => {
+      setSessionToken(nextSession?.token);
+      if (nextSession) photos.selectAccount(nextSession.account.id);
+      setSession(nextSession);
+    },
+    [photos],
+  );
+
   useEffect(() => {
     loadSession(tokenStore)
       // The keystore can become unreadable, for example after a system update.
       .catch(() => null)
-      .then((storedSession) => {
-        setSessionToken(storedSession?.token);
-        setSession(storedSession);
-      });
-  }, [tokenStore]);
+      .then(activateSession);
+  }, [activateSession, tokenStore]);
 
   const value = useMemo(
     () => ({
       session,
 
       async openSession({ token, account }) {
-        const newSession = await saveSession(tokenStore, { token, account });
-        setSessionToken(token);
-        setSession(newSession);
+        activateSession(await saveSession(tokenStore, { token, account }));
       },
 
-      async closeSession() {
+      async closeSession({ keepsUnsentData }) {
         await Promise.allSettled([
-          deleteSession(tokenStore, session),
-          photos.removeAllCopies(),
+          deleteSession(tokenStore, session, { keepsUnsentData }),
+          keepsUnsentData || photos.removeAllCopies(),
           fileSharing.removeDownloads(),
           Image.clearMemoryCache(),
           Image.clearDiskCache(),
@@ -43,7 +47,7 @@ export function SessionProvider({ children }) {
         setSession(null);
       },
     }),
-    [fileSharing, photos, session, tokenStore],
+    [activateSession, fileSharing, photos, session, tokenStore],
   );
 
   return session === undefined ? null : <SessionContext value={value}>{children}</SessionContext>;

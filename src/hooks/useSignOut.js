@@ -7,30 +7,36 @@ import { revokeSession } from '../services/api/auth';
 import { setSessionToken, setUnauthenticatedHandler } from '../services/api/client';
 
 /** Ends the session, on request or when the server rejects its token. */
-export function useSignOut() {
+export function useSignOut(account) {
   const { t } = useTranslation('auth');
   const { closeSession } = useSession();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const [participants] = useState(() => new Set());
 
-  const endSession = useCallback(async () => {
-    setSessionToken(null);
-    await Promise.allSettled([...participants].map(async ({ cleanUp }) => cleanUp?.()));
-    await closeSession();
-  }, [closeSession, participants]);
+  const endSession = useCallback(
+    async ({ keepsUnsentData }) => {
+      setSessionToken(null);
+      await Promise.allSettled([...participants].map(async ({ cleanUp }) => cleanUp?.()));
+      await closeSession({ keepsUnsentData });
+    },
+    [closeSession, participants],
+  );
+
+  const isBeingDeleted = account?.status === 'deletionRequested';
 
   useEffect(() => {
     setUnauthenticatedHandler(() => {
       showSnackbar(t('sessionEnded'), { tone: 'info' });
-      endSession();
+      // The user was not asked, so nothing they wrote is erased, unless the account itself was.
+      endSession({ keepsUnsentData: !isBeingDeleted });
     });
-  }, [endSession, showSnackbar, t]);
+  }, [endSession, isBeingDeleted, showSnackbar, t]);
 
   const signOut = useCallback(async () => {
     // Signing out must work offline and must not wait for an unreachable server.
     revokeSession().catch(() => {});
-    await endSession();
+    await endSession({ keepsUnsentData: false });
   }, [endSession]);
 
   const confirmSignOut = useCallback(async () => {

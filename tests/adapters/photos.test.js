@@ -11,7 +11,10 @@ async function savePickedPhoto(name) {
   return pickedFile;
 }
 
-beforeEach(() => photos.removeAllCopies());
+beforeEach(() => {
+  photos.selectAccount('account-1');
+  return photos.removeAllCopies();
+});
 
 test('the multipart part has the unchanged URI, a name and the JPEG type', async () => {
   expect(await photos.createUploadPart('file:///cache/a.jpg')).toEqual({
@@ -47,4 +50,22 @@ test('removeAllCopies leaves no copy', async () => {
   await photos.removeAllCopies();
 
   expect(await photos.getCopyUri('first')).toBeNull();
+});
+
+test("an account cannot read another account's copy", async () => {
+  await savePickedPhoto('first');
+
+  photos.selectAccount('account-2');
+
+  expect(await photos.getCopyUri('first')).toBeNull();
+});
+
+test("removeAllCopies keeps another account's copy", async () => {
+  await savePickedPhoto('first');
+  photos.selectAccount('account-2');
+
+  await photos.removeAllCopies();
+
+  photos.selectAccount('account-1');
+  expect(await photos.getCopyUri('first')).toMatch(/account-1\/first.jpg$/);
 });

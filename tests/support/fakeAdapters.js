@@ -21,6 +21,7 @@ function createTokenStore() {
 export function createFakeAdapters() {
   const position = { lat: KADIKOY.lat, lng: KADIKOY.lng };
   return {
+    appearance: { setThemePreference: jest.fn() },
     createPushService,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     MapView: ({ ref, ...props }) => <View testID="map" {...props} />,
@@ -31,6 +32,7 @@ export function createFakeAdapters() {
     location: { getCurrentPosition: jest.fn(async () => ({ status: 'found', position })) },
     photos: {
       pickPhotos: jest.fn(async () => ({ isDenied: false, uris: ['file:///photo.jpg'] })),
+      selectAccount: jest.fn(),
       createUploadPart: jest.fn(async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' })),
       saveCopy: jest.fn(async () => {}),
       getCopyUri: jest.fn(async (name) => `file:///copies/${name}.jpg`),

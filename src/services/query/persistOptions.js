@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
+export const QUERY_CACHE_NAME = 'queryCache';
 // Raise this when a cached response changes shape: the old cache is then discarded.
 const CACHE_FORMAT_VERSION = '1';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -38,7 +39,7 @@ export function createPersistOptions(storage) {
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: 'queryCache',
+      key: QUERY_CACHE_NAME,
       // The storage converts to and from JSON itself.
       serialize: prepareForStorage,
       deserialize: (client) => client,

@@ -1,3 +1,4 @@
+import { QUERY_CACHE_NAME } from '../query/persistOptions';
 import { createAccountStorage, deviceStorage } from './storage';
 
 /**
@@ -29,13 +30,19 @@ export async function saveSession(tokenStore, { token, account }) {
   await tokenStore.setToken(token);
   await storage.setItem('account', account);
   await deviceStorage.setItem('accountId', account.id);
-  return { token, account, preferredRole: null, storage };
+  return { token, account, preferredRole: await storage.getItem('preferredRole'), storage };
 }
 
-export function deleteSession(tokenStore, session) {
+function removeServerData(storage) {
+  storage.close();
+  return Promise.all([storage.removeItem('account'), storage.removeItem(QUERY_CACHE_NAME)]);
+}
+
+/** With `keepsUnsentData`, the outbox and the drafts stay for the same account's next sign-in. */
+export function deleteSession(tokenStore, { storage }, { keepsUnsentData }) {
   return Promise.all([
     tokenStore.removeToken(),
     deviceStorage.removeItem('accountId'),
-    session.storage.destroy(),
+    keepsUnsentData ? removeServerData(storage) : storage.destroy(),
   ]);
 }

@@ -5,7 +5,7 @@ export const STORAGE_FORMAT_VERSION = 1;
 
 /** Creates a store of JSON values whose keys start with `prefix`. */
 function createStorage(prefix) {
-  let isDestroyed = false;
+  let isClosed = false;
 
   return {
     async getItem(name) {
@@ -15,7 +15,7 @@ function createStorage(prefix) {
 
     async setItem(name, value) {
       // A delayed write, such as a draft's, must not bring data back after sign-out.
-      if (!isDestroyed) {
+      if (!isClosed) {
         const json = JSON.stringify({ formatVersion: STORAGE_FORMAT_VERSION, value });
         await AsyncStorage.setItem(prefix + name, json);
       }
@@ -23,8 +23,13 @@ function createStorage(prefix) {
 
     removeItem: (name) => AsyncStorage.removeItem(prefix + name),
 
+    /** Ignores later calls of `setItem`, and keeps the stored values. */
+    close() {
+      isClosed = true;
+    },
+
     async destroy() {
-      isDestroyed = true;
+      isClosed = true;
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
     },

@@ -255,3 +255,27 @@ test('an outbox stored in format version 1 is sent', async () => {
 
   expect(getSentTexts()).toEqual(['Merhaba']);
 });
+
+// Released apps have this form on disk. A change needs a new format version and a conversion.
+test('a queued message is stored in format version 1', async () => {
+  jest.setSystemTime(new Date('2027-01-10T09:00:00Z'));
+  setConnected(false);
+
+  await enqueueTexts(startOutbox(), ['Merhaba']);
+
+  expect(JSON.parse(await AsyncStorage.getItem('account/account-1/outbox'))).toEqual({
+    formatVersion: 1,
+    value: [
+      {
+        clientId: 'Merhaba',
+        target: buildTarget(),
+        text: 'Merhaba',
+        photoUrl: null,
+        createdAt: '2027-01-10T09:00:00.000Z',
+        status: 'pending',
+        failureCount: 0,
+        refusalMessage: null,
+      },
+    ],
+  });
+});
