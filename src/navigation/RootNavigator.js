@@ -37,26 +37,29 @@ const providerSetupRoute = {
 const locationRoute = { name: Routes.Location, component: LocationScreen, path: 'location' };
 const tabsRoute = { name: Routes.Tabs, component: TabNavigator, screens: tabPaths };
 
-export function RootNavigator() {
+export function RootNavigator({ launchLink }) {
   const { account } = useAuth();
 
   if (account === null) {
-    return <StackNavigator routes={signedOutRoutes} />;
+    return <StackNavigator routes={signedOutRoutes} launchLink={launchLink} />;
   }
   return (
     <SignedInProviders>
-      <SignedInNavigator />
+      <SignedInNavigator launchLink={launchLink} />
     </SignedInProviders>
   );
 }
 
-function SignedInNavigator() {
+function SignedInNavigator({ launchLink }) {
   const { account, activeRole } = useAuth();
   const { searchCenter, isLoading } = useSearchCenter();
   const { data: operator } = useOperator();
 
   return isLoading ? null : (
-    <StackNavigator routes={selectRoutes({ account, activeRole, operator, searchCenter })} />
+    <StackNavigator
+      routes={selectRoutes({ account, activeRole, operator, searchCenter })}
+      launchLink={launchLink}
+    />
   );
 }
 

@@ -5,22 +5,29 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useTheme } from '../context/ThemeContext';
 import { buildLinking } from './linking';
 import { navigationRef } from './navigationRef';
+import { Routes } from './routeNames';
 
 const Stack = createStackNavigator();
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 const documentTitle = { enabled: false };
 
 /** Shows `routes` as a stack whose root is `routes[0]`. A change of root discards the history. */
-export function StackNavigator({ routes }) {
+export function StackNavigator({ routes, launchLink }) {
   const { navigationTheme } = useTheme();
+
+  function handleReady() {
+    SplashScreen.hide();
+    // A link that needs a session leaves Welcome visible, and opens after the sign-in.
+    if (navigationRef.getCurrentRoute().name !== Routes.Welcome) launchLink.consume();
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      linking={buildLinking(routes)}
+      linking={buildLinking(routes, launchLink)}
       documentTitle={documentTitle}
-      onReady={SplashScreen.hide}
+      onReady={handleReady}
     >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Group navigationKey={routes[0].name}>

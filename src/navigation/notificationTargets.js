@@ -72,7 +72,7 @@ export function getShownTargetId(route) {
 /** A Chat route names either the conversation or its other member. */
 export function isChatOfConversation(route, { id, customerId, providerId }) {
   if (route.name !== Routes.Chat) return false;
-  const { params } = route;
+  const { params = {} } = route;
   return (
     params.conversationId === id ||
     params.providerId === providerId ||
