@@ -33,19 +33,20 @@ module.exports = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // The system photo picker needs none of these, and Google Play rejects apps that request them.
+    // The app needs none of these, and Google Play rejects apps that request the media ones.
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_MEDIA_VIDEO',
       'android.permission.RECORD_AUDIO',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

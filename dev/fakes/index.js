@@ -8,6 +8,8 @@ import { FakeMapView } from './FakeMapView';
 import { fakeSystemLinks } from './fakeSystemLinks';
 
 export const browserAdapters = {
+  // A browser page has no system bars or dialogs to theme.
+  appearance: { setThemePreference() {} },
   connectivity: browserConnectivity,
   DatePicker: FakeDatePicker,
   fileSharing: browserFileSharing,

@@ -6,6 +6,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { Button, Sheet } from '../components/Common';
 import { useTheme } from '../context/ThemeContext';
 
+// As in the rest of the app, a week starts on Monday and the clock has 24 hours.
+const PICKER_LOCALES = { tr: 'tr-TR', en: 'en-GB' };
+
 /**
  * The system's date or time picker. It is open while it is mounted.
  *
@@ -44,7 +47,8 @@ function AndroidDialog({ mode, value, minimumDate, onConfirm, onDismiss }) {
 function IosSheet({ mode, value, minimumDate, onConfirm, onDismiss }) {
   const { t, i18n } = useTranslation('navigation');
   const { colors, isDark } = useTheme();
-  const [selectedDate, setSelectedDate] = useState(value);
+  // The picker shows `minimumDate` in place of an earlier `value`, without a change event.
+  const [selectedDate, setSelectedDate] = useState(minimumDate > value ? minimumDate : value);
 
   return (
     <Sheet
@@ -59,7 +63,7 @@ function IosSheet({ mode, value, minimumDate, onConfirm, onDismiss }) {
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedDate}
         minimumDate={minimumDate}
-        locale={i18n.language}
+        locale={PICKER_LOCALES[i18n.language]}
         accentColor={colors.accent}
         themeVariant={isDark ? 'dark' : 'light'}
         style={styles.picker}

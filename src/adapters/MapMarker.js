@@ -1,8 +1,10 @@
 import { memo, useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 export const MARKER_DRAW_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const CONTENT_STYLE = { alignSelf: 'flex-start' };
 
 /**
  * Google Maps draws a marker's content as a bitmap. Tracking view changes redraws it on every
@@ -28,7 +30,10 @@ export const MapMarker = memo(function MapMarker({ marker, renderContent, onPres
       tracksViewChanges={drawnVersion !== version}
       onPress={() => onPress?.(marker)}
     >
-      {renderContent(marker, { redraw })}
+      {/* Android sizes the bitmap from the first native child, so that must not be flattened. */}
+      <View collapsable={false} style={CONTENT_STYLE}>
+        {renderContent(marker, { redraw })}
+      </View>
     </Marker>
   );
 });

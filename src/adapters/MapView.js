@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import GoogleMapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTheme } from '../context/ThemeContext';
+import { useIsAppFocused } from '../hooks/useIsAppFocused';
 import { mapColors } from '../theme/mapColors';
 import { MapCenterDot } from './MapCenterDot';
 import { MapMarker } from './MapMarker';
@@ -61,6 +62,7 @@ export function MapView({
   const colors = mapColors[colorScheme];
   const mapRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const isAppFocused = useIsAppFocused();
   const hasKey = Boolean(Constants.expoConfig.extra.hasGoogleMapsKey[Platform.OS]);
   const reportFailure = useEffectEvent((reason) => onFailure(reason));
 
@@ -72,12 +74,12 @@ export function MapView({
     if (!hasKey) reportFailure('missingKey');
   }, [hasKey]);
 
-  // react-native-maps has no error event.
+  // react-native-maps has no error event. A map does not load while the app is in the background.
   useEffect(() => {
-    if (!hasKey || isLoaded) return undefined;
+    if (!hasKey || isLoaded || !isAppFocused) return undefined;
     const timer = setTimeout(() => reportFailure('timeout'), MAP_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [hasKey, isLoaded]);
+  }, [hasKey, isAppFocused, isLoaded]);
 
   // Mounting the native map without a key crashes on Android.
   if (!hasKey) return null;

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { fileSharing } from './fileSharing';
@@ -9,6 +10,7 @@ import { systemLinks } from './systemLinks';
 import { tokenStore } from './tokenStore';
 
 export const deviceAdapters = {
+  appearance,
   connectivity,
   createPushService,
   DatePicker,

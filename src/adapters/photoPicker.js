@@ -1,9 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const MAX_SIZE_PX = 1600;
 const JPEG_QUALITY = 0.85;
 const MAX_UNCONVERTED_PNG_BYTES = 1024 * 1024;
+export const IOS_DISMISSAL_DURATION_MS = 800;
 
 // JPEG conversion can turn transparency black, which hides a logo's or a document's dark text.
 // Such files are small, and the server puts them on white.
@@ -22,6 +24,14 @@ async function convertToJpeg(uri) {
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   [context, original, resized].forEach((nativeObject) => nativeObject.release());
   return result.uri;
+}
+
+// On iOS the picker resolves before its closing animation, and reports no end of it. A Modal under
+// it that closes during the animation stays presented and blocks every touch.
+async function waitForDismissal() {
+  if (Platform.OS === 'ios') {
+    await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
 }
 
 /**
@@ -43,11 +53,13 @@ export async function pickPhotos({ source, limit = 1, isSquare = false }) {
     allowsEditing: isSquare,
     aspect: [1, 1],
   });
+  const dismissal = waitForDismissal();
 
   // One at a time, because a decoded camera photo takes 50 MB or more.
   const uris = [];
   for (const asset of (assets ?? []).slice(0, limit)) {
     uris.push(isSmallPng(asset) ? asset.uri : await convertToJpeg(asset.uri));
   }
+  await dismissal;
   return { isDenied: false, uris };
 }

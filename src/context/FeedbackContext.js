@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../components/Common/ConfirmDialog';
 import { Snackbar } from '../components/Common/Snackbar';
@@ -19,6 +20,8 @@ export function FeedbackProvider({ children }) {
   const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
   const confirm = useCallback((options) => {
+    // On iOS the keyboard would stay open and cover the dialog's buttons.
+    Keyboard.dismiss();
     // A second call replaces the open dialog, whose caller must not wait forever.
     resolveConfirmationRef.current?.(false);
     setConfirmation(options);

@@ -4,6 +4,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { deviceStorage } from '../services/storage/storage';
 import { darkTheme, lightTheme } from '../theme/themes';
+import { useAdapters } from './AdaptersContext';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'];
 
@@ -13,6 +14,7 @@ const ThemeContext = createContext(lightTheme);
 const ThemePreferenceContext = createContext(null);
 
 export function ThemeProvider({ children }) {
+  const { appearance } = useAdapters();
   const systemScheme = useColorScheme();
   const [preference, setPreference] = useState('system');
 
@@ -21,6 +23,10 @@ export function ThemeProvider({ children }) {
       if (THEME_PREFERENCES.includes(storedPreference)) setPreference(storedPreference);
     });
   }, []);
+
+  useEffect(() => {
+    appearance.setThemePreference(preference);
+  }, [appearance, preference]);
 
   const preferenceValue = useMemo(
     () => ({

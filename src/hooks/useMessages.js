@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useAuth } from '../context/AuthContext';
 import { fetchMessages, markMessagesRead } from '../services/api/conversations';
@@ -12,6 +12,7 @@ import {
 } from '../services/chat/history';
 import { chatKeys, getCachedHistory, updateHistory } from './chatCache';
 import { useCatchUpOptions } from './useConversations';
+import { useIsAppFocused } from './useIsAppFocused';
 
 /** The query's data is a `History`. It is disabled while `conversationId` is undefined. */
 export function useHistory(conversationId) {
@@ -65,7 +66,7 @@ export function useReadReceipts(conversationId, { data: history, dataUpdatedAt }
   const { account } = useAuth();
   const queryClient = useQueryClient();
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppFocused = useIsAppFocused();
   const { mutate } = useMutation({
     mutationFn: (sequence) => markMessagesRead(conversationId, sequence),
     onSuccess(_result, sequence) {

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Text } from 'react-native';
@@ -36,6 +37,7 @@ function isMarkerTracked() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  focusManager.setFocused(true);
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
 });
 
@@ -62,6 +64,15 @@ test('a map that loads in time reports no failure', () => {
   render(<TestMap />);
 
   fireEvent(screen.getByTestId('map'), 'mapLoaded');
+  advanceTime(MAP_LOAD_TIMEOUT_MS);
+
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
+test('time in the background does not count toward the timeout', () => {
+  render(<TestMap />);
+
+  act(() => focusManager.setFocused(false));
   advanceTime(MAP_LOAD_TIMEOUT_MS);
 
   expect(onFailure).not.toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { connectivity } from '../../src/adapters/connectivity';
 
@@ -13,4 +14,12 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(isOnline);
+});
+
+test('returning from the background reads the network state again', () => {
+  connectivity.subscribe(jest.fn());
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

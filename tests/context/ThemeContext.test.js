@@ -1,10 +1,21 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
+import { AdaptersProvider } from '../../src/context/AdaptersContext';
 import { ThemeProvider, useTheme, useThemePreference } from '../../src/context/ThemeContext';
+
+const appearance = { setThemePreference: jest.fn() };
+
+function Providers({ children }) {
+  return (
+    <AdaptersProvider adapters={{ appearance }}>
+      <ThemeProvider>{children}</ThemeProvider>
+    </AdaptersProvider>
+  );
+}
 
 function renderThemeHooks() {
   const useThemeState = () => ({ ...useThemePreference(), isDark: useTheme().isDark });
-  return renderHook(useThemeState, { wrapper: ThemeProvider });
+  return renderHook(useThemeState, { wrapper: Providers });
 }
 
 test('choosing dark switches the theme', async () => {
@@ -13,6 +24,14 @@ test('choosing dark switches the theme', async () => {
   await act(() => result.current.setPreference('dark'));
 
   expect(result.current.isDark).toBe(true);
+});
+
+test('the preference also applies to what the system draws', async () => {
+  const { result } = renderThemeHooks();
+
+  await act(() => result.current.setPreference('dark'));
+
+  expect(appearance.setThemePreference).toHaveBeenLastCalledWith('dark');
 });
 
 test('the preference is restored after a restart', async () => {

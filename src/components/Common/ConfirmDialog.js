@@ -45,7 +45,7 @@ export function ConfirmDialog({
 
   return (
     <DialogLayer onRequestClose={cancel}>
-      <View style={styles.layer}>
+      <View style={styles.layer} onAccessibilityEscape={cancel}>
         <Backdrop onPress={cancel} />
         <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>

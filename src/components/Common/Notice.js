@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
 import { Icon } from './Icon';
@@ -36,6 +37,8 @@ export function Notice({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useVoiceOverAnnouncement(tone === 'error' && message);
+
   return (
     <Row
       role={tone === 'error' ? 'alert' : undefined}

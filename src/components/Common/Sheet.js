@@ -1,17 +1,20 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../context/ThemeContext';
+import { useKeyboardDidShow } from '../../hooks/useKeyboardDidShow';
 import { spacing } from '../../theme/tokens';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { SlideUpView } from './SlideUpView';
 import { Text } from './Text';
-import { ScrollViewContext } from './useScrollIntoView';
+import { scrollToView, ScrollViewContext } from './useScrollIntoView';
+
+const FIELD_LABEL_HEIGHT = 40;
 
 /**
  * A bottom sheet. Its children are mounted only while it is open.
@@ -22,12 +25,24 @@ import { ScrollViewContext } from './useScrollIntoView';
  * @param {boolean} [props.scroll] When false, the sheet is full height and has no padding, for a
  *   child that scrolls itself.
  */
-export function Sheet({ isOpen, onClose, title, footer, scroll = true, children }) {
+export function Sheet({ isOpen, ...props }) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, footer, scroll = true, children }) {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
-  if (!isOpen) return null;
+
+  // The keyboard shortens the content, and iOS then leaves the focused input under the footer.
+  useKeyboardDidShow(() =>
+    scrollToView(
+      scrollViewRef.current,
+      TextInput.State.currentlyFocusedInput(),
+      FIELD_LABEL_HEIGHT,
+    ),
+  );
 
   return (
     <Modal
@@ -40,6 +55,7 @@ export function Sheet({ isOpen, onClose, title, footer, scroll = true, children 
       <Backdrop onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.layer, { paddingTop: insets.top + spacing.xxl }]}
       >

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../context/ThemeContext';
@@ -19,7 +20,7 @@ const BOTTOM_OFFSET = 92;
 /** The snackbar behind `useSnackbar`. Without an action, touches pass through it. */
 export function Snackbar({ message, tone, action, onDismiss }) {
   const styles = useStyles(createStyles);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
   const durationMs = tone === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
   useEffect(() => {
@@ -34,27 +35,33 @@ export function Snackbar({ message, tone, action, onDismiss }) {
   }
 
   return (
-    <SlideUpView style={[styles.snackbar, { bottom, pointerEvents: action ? 'auto' : 'none' }]}>
-      <Icon name={ICONS[tone]} color={tone === 'error' ? 'onInverse' : 'accentOnInverse'} />
-      <Text variant="label" color="onInverse" grow style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={runAction} style={styles.action}>
-          <Text variant="label" color="accentOnInverse">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </SlideUpView>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[
+        styles.layer,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <SlideUpView style={styles.snackbar}>
+        <Icon name={ICONS[tone]} color={tone === 'error' ? 'onInverse' : 'accentOnInverse'} />
+        <Text variant="label" color="onInverse" grow style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="label" color="accentOnInverse">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </SlideUpView>
+    </KeyboardStickyView>
   );
 }
 
 const createStyles = ({ colors, radii, shadows, spacing }) => ({
+  layer: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
   snackbar: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

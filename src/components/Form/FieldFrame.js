@@ -1,6 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Icon, Row, Stack, Text, useScrollIntoView } from '../Common';
 
 /**
@@ -29,6 +30,7 @@ export function FieldFrame({
 
   const message = typeof error === 'string' ? error : error?.message;
   const errorText = message && i18n.exists(message) ? t(message) : message;
+  useVoiceOverAnnouncement(errorText);
 
   return (
     <Stack ref={viewRef} gap={labelVariant === 'title' ? 'md' : 'sm'}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Spinner } from '../../components/Common';
 import { PhotoViewer } from '../../components/Photos/PhotoViewer';
+import { useKeyboardDidShow } from '../../hooks/useKeyboardDidShow';
 import { useLoadOlderMessages } from '../../hooks/useMessages';
 import { CONTROL_HEIGHT, spacing } from '../../theme/tokens';
 import { MessageActionSheet } from './MessageActionSheet';
@@ -24,6 +26,12 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   const olderMessages = useLoadOlderMessages(conversationId);
   const [viewedPhotoUrl, setViewedPhotoUrl] = useState(null);
   const [selectedRow, setSelectedRow] = useState(null);
+  const isFocused = useIsFocused();
+
+  // The keyboard shortens the list from the bottom, which covers the newest messages.
+  useKeyboardDidShow(() => {
+    if (isFocused) ref.current?.scrollToEnd({ animated: true });
+  });
 
   const renderItem = useCallback(
     ({ item }) => (

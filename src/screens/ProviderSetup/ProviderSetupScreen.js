@@ -8,6 +8,7 @@ import { FormError, useApiForm } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useSearchCenter } from '../../context/SearchCenterContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { spacing } from '../../theme/tokens';
 import { buildInitialValues, profileFieldNames, profileSchema } from './profileForm';
 import { sections } from './sections';
@@ -42,6 +43,9 @@ export function ProviderSetupScreen() {
   });
   const serviceCount = useWatch({ control: form.control, name: 'serviceIds' }).length;
 
+  const openPreviousStep = () => setStepIndex(stepIndex - 1);
+  useAndroidBack(stepIndex > 0 ? openPreviousStep : null);
+
   async function openNextStep() {
     const isValid = await form.trigger(listValueNames(step), { shouldFocus: true });
     if (isValid) setStepIndex(stepIndex + 1);
@@ -60,7 +64,7 @@ export function ProviderSetupScreen() {
       <ScreenHeader
         title={t('setup.title')}
         hasBackButton={stepIndex > 0}
-        onBack={() => setStepIndex(stepIndex - 1)}
+        onBack={openPreviousStep}
         actions={<SetupExitMenu hasUnsavedChanges={form.hasUnsavedChanges} />}
       />
       <View style={styles.progress}>

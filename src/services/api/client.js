@@ -13,7 +13,7 @@ let unauthenticatedHandler = null;
 export const api = axios.create({ timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
 
 export function setApiBaseUrl(baseUrl) {
-  api.defaults.baseURL = baseUrl;
+  api.defaults.baseURL = baseUrl.replace(/\/$/, '');
 }
 
 export function getApiBaseUrl() {

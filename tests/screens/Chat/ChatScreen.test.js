@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { Routes } from '../../../src/navigation/routeNames';
 import { ChatScreen } from '../../../src/screens/Chat/ChatScreen';
@@ -182,4 +184,16 @@ test('a first message can be queued offline', async () => {
   sendText('Hello');
 
   expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
+});
+
+test('opening the keyboard scrolls to the newest message', async () => {
+  await renderChat();
+  const [, handleKeyboardShow] = KeyboardEvents.addListener.mock.lastCall;
+  ScrollView.prototype.scrollToEnd.mockClear();
+
+  act(() => handleKeyboardShow());
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: true }),
+  );
 });
