@@ -2,17 +2,12 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { createUser, fetchLastCode } from './support/api';
 import { createConversation, fetchTexts, sendMessages } from './support/chat';
-import { API_URL } from './support/environment';
+import { choosePhoto, confirmDialog, getVisibleText } from './support/controls';
 import { test as baseTest, expect } from './support/fixtures';
-import { createProvider } from './support/providers';
+import { restartOffline } from './support/offline';
 import { createQuoteRequest } from './support/requests';
 
-const PHOTO_PATH = 'assets/icon.png';
-
 const test = baseTest.extend({
-  customer: ({}, use) => createUser().then(use),
-  provider: ({ location }, use) => createProvider({ location }).then(use),
-
   /** The pair's conversation, with one message from the provider, and its deep link as `path`. */
   conversation: async ({ customer, provider }, use) => {
     const conversation = await createConversation(customer, provider);
@@ -33,16 +28,6 @@ async function openChat(openApp, user, conversation) {
   const page = await openApp({ user, path: conversation.path });
   await expect(getMessage(page, 'How can I help?')).toBeVisible();
   return page;
-}
-
-/** Restarts the app without a network. A phone needs none to load the app itself. */
-async function restartOffline(page) {
-  await page.context().setOffline(true);
-  await page.route(
-    (url) => url.origin !== API_URL,
-    async (route) => route.fulfill({ response: await route.fetch() }),
-  );
-  await page.reload();
 }
 
 test('a message sent offline is pending, then delivered once and seen live', async ({
@@ -73,9 +58,7 @@ test('a photo queued offline is sent after a restart', async ({
   const page = await openChat(openApp, customer, conversation);
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await choosePhoto(page);
   await expect(page.getByText('Waiting for connection')).toBeVisible();
 
   const context = page.context();
@@ -104,12 +87,7 @@ test('a chat and its draft open from the cache after a restart without a network
   await restartOffline(page);
 
   await expect(getMessage(page, 'How can I help?')).toBeVisible();
-  await expect(
-    page
-      .getByText(/offline/i)
-      .filter({ visible: true })
-      .last(),
-  ).toBeVisible();
+  await expect(getVisibleText(page, /offline/i)).toBeVisible();
   await expect(getComposer(page)).toHaveValue('Half a sent');
 });
 
@@ -217,11 +195,11 @@ test('blocking replaces the composer until the block is lifted', async ({
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(page.getByText('Block Mehmet Demir?')).toBeVisible();
-  await page.getByRole('button', { name: 'Block', exact: true }).last().click();
+  await confirmDialog(page, 'Block');
   await expect(page.getByText('You blocked this person.')).toBeVisible();
   await expect(getComposer(page)).toBeHidden();
   await page.getByRole('button', { name: 'Unblock' }).click();
-  await page.getByRole('button', { name: 'Unblock' }).last().click();
+  await confirmDialog(page, 'Unblock');
 
   await expect(getComposer(page)).toBeVisible();
 });

@@ -1,13 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { createUser } from './support/api';
+import { getButton, getVisibleText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { moveNorth } from './support/locations';
 import { createProvider } from './support/providers';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPin(page, displayName) {
   return page.getByTestId('map').getByRole('button', { name: displayName });
@@ -121,12 +118,7 @@ test('offline, the last results stay on the map and are marked', async ({ openAp
 
   await page.context().setOffline(true);
 
-  await expect(
-    page
-      .getByText(/^Offline/)
-      .filter({ visible: true })
-      .last(),
-  ).toBeVisible();
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible();
   await getButton(page, 'List').click();
   await expect(page.getByTestId('provider-card')).toContainText('Mehmet Demir');
 });

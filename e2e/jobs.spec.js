@@ -1,14 +1,9 @@
 import { addCalendarDays, getToday } from '../src/utils/dates';
 import { createConversation, sendMessages } from './support/chat';
+import { getButton, getField, pickValue } from './support/controls';
 import { expect } from './support/fixtures';
-import { getButton, getField, test } from './support/jobs';
+import { test } from './support/jobs';
 import { REQUEST_ADDRESS, REQUEST_DESCRIPTION } from './support/requests';
-
-async function pickValue(page, fieldName, value) {
-  await page.getByRole('button', { name: fieldName }).click();
-  await page.getByTestId('date-picker').fill(value);
-  await page.getByTestId('date-picker-confirm').click();
-}
 
 test('a customer hires a provider from their chat, and the provider sees the job', async ({
   openApp,

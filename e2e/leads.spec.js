@@ -1,18 +1,13 @@
-import { createUser } from './support/api';
+import { getButton, getField } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
 import { createProvider } from './support/providers';
 import { acceptQuote, createQuote } from './support/quotes';
 import { createQuoteRequest, REQUEST_DESCRIPTION } from './support/requests';
 
 const test = baseTest.extend({
-  customer: async ({}, use) => use(await createUser()),
-  provider: async ({ location }, use) => use(await createProvider({ location })),
   lead: async ({ customer, location }, use) =>
     use(await createQuoteRequest(customer, { location })),
 });
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function fetchReceivedQuotes(customer, lead) {
   const { items } = await customer.api.get(`/requests/${lead.id}/quotes`);

@@ -1,8 +1,7 @@
-import { createUser } from './support/api';
 import { createConversation, sendMessages } from './support/chat';
-import { WEB_URL } from './support/environment';
+import { getVisibleText } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
-import { createProvider } from './support/providers';
+import { restartOffline } from './support/offline';
 import { createQuote } from './support/quotes';
 import { createQuoteRequest } from './support/requests';
 
@@ -12,9 +11,7 @@ const QUOTE_MESSAGE = 'I can come at noon.';
 const CHAT_MESSAGE = 'Are you free today?';
 
 const test = baseTest.extend({
-  records: async ({ location }, use) => {
-    const customer = await createUser();
-    const provider = await createProvider({ location });
+  records: async ({ customer, provider, location }, use) => {
     const quoteRequest = await createQuoteRequest(customer, { location });
     const conversation = await createConversation(customer, provider);
     await createQuote(provider, quoteRequest, { message: QUOTE_MESSAGE });
@@ -61,30 +58,21 @@ async function waitUntilCacheIsStored(page, user) {
   await expect.poll(isCacheUnchanged, { intervals: [CACHE_POLL_INTERVAL_MS] }).toBe(true);
 }
 
-/** The app's own files stay available, as they are on a phone. */
-async function restartOffline(page) {
-  await page.route(`${WEB_URL}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
-  await page.context().setOffline(true);
-  await page.clock.setSystemTime(Date.now() + OFFLINE_DURATION_MS);
-  await page.reload();
-}
-
 for (const { name, getPath, text } of SCREENS) {
   test(`after a cold start without a network, ${name} opens from the cache with its age`, async ({
     openApp,
     records,
   }) => {
     const page = await openApp({ user: records.customer, path: getPath(records) });
-    const getVisibleText = (content) => page.getByText(content).filter({ visible: true }).last();
-    await expect(getVisibleText(text)).toBeVisible();
+
+    await expect(getVisibleText(page, text)).toBeVisible();
     await waitUntilCacheIsStored(page, records.customer);
 
+    await page.clock.setSystemTime(Date.now() + OFFLINE_DURATION_MS);
     await restartOffline(page);
 
-    await expect(getVisibleText(text)).toBeVisible();
-    await expect(getVisibleText('Offline · updated 2 h ago')).toBeVisible();
+    await expect(getVisibleText(page, text)).toBeVisible();
+    await expect(getVisibleText(page, 'Offline · updated 2 h ago')).toBeVisible();
     await page.unrouteAll({ behavior: 'wait' });
   });
 }

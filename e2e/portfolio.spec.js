@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { createUser } from './support/api';
+import { choosePhoto, confirmDialog } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProvider } from './support/providers';
 
 async function addPhoto(page) {
   await page.getByRole('button', { name: 'Add photo' }).first().click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByText('Choose from library').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await choosePhoto(page);
   await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible();
 }
 
@@ -57,7 +56,7 @@ test('deleting an edited item asks once and empties the list', async ({ openApp,
   await page.getByLabel('Title').fill('Older kitchen');
 
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(page, 'Delete');
 
   await expect(page.getByText('Let your work speak')).toBeVisible();
 });

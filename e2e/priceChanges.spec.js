@@ -1,5 +1,6 @@
+import { getButton, getField } from './support/controls';
 import { expect } from './support/fixtures';
-import { createCompletedJob, getButton, getField, markCompleted, test } from './support/jobs';
+import { createCompletedJob, markCompleted, test } from './support/jobs';
 import { createQuote } from './support/quotes';
 import { createQuoteRequest } from './support/requests';
 

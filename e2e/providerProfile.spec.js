@@ -1,4 +1,5 @@
 import { createUser } from './support/api';
+import { confirmDialog } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProvider } from './support/providers';
 
@@ -48,7 +49,7 @@ test('blocking a provider closes their profile', async ({ openApp, location }) =
 
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: /Block$/ }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+  await confirmDialog(page, 'Block');
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

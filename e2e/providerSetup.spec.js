@@ -1,10 +1,9 @@
 import { createUser } from './support/api';
+import { getButton, pickValue } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProvider } from './support/providers';
 
 const PROFILE_PATH = '/me/provider-profile';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function openSetup(openApp, location) {
   const provider = await createUser({ displayName: 'Hasan Yıldız', roles: ['provider'] });
@@ -29,22 +28,20 @@ test('a new provider completes setup and the profile holds every answer', async 
   const { provider, page } = await openSetup(openApp, location);
 
   await chooseLeakRepair(page);
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await page.getByLabel('Price hint for Leak repair').fill('From ₺750');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Use my location');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Use my location').click();
   await expect(page.getByTestId('map')).toBeVisible();
-  await pressButton(page, '25 km');
-  await pressButton(page, 'Continue');
+  await getButton(page, '25 km').click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await pressButton(page, 'To: 18:00');
-  await page.getByTestId('date-picker').fill('02:00');
-  await page.getByTestId('date-picker-confirm').click();
-  await pressButton(page, 'Continue');
+  await pickValue(page, 'To: 18:00', '02:00');
+  await getButton(page, 'Continue').click();
   await page.getByLabel('About you').fill('I find leaks without breaking tiles.');
   await page.getByLabel('Phone number').fill('0532 123 45 67');
   await page.getByRole('switch', { name: 'Let customers call me' }).click();
-  await pressButton(page, 'Publish profile');
+  await getButton(page, 'Publish profile').click();
 
   await expect(page.getByText('Complete your profile')).toBeVisible();
   expect(await provider.api.get(PROFILE_PATH)).toMatchObject({
@@ -61,12 +58,12 @@ test('a new provider completes setup and the profile holds every answer', async 
 test('setup stays on a step until its required answer is given', async ({ openApp, location }) => {
   const { page } = await openSetup(openApp, location);
 
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await expect(page.getByText('Choose at least one service.')).toBeVisible();
   await chooseLeakRepair(page);
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Use your location or type a district.')).toBeVisible();
 });
@@ -74,7 +71,7 @@ test('setup stays on a step until its required answer is given', async ({ openAp
 test('a provider leaves setup by switching to the customer role', async ({ openApp }) => {
   const page = await openApp({ user: await createUser({ roles: ['provider'] }) });
 
-  await pressButton(page, 'Leave setup');
+  await getButton(page, 'Leave setup').click();
   await page.getByText('Continue as a customer').click();
 
   await expect(page.getByRole('tab', { name: 'Requests' })).toBeVisible();
@@ -88,7 +85,7 @@ test('an invalid phone number gets a field error and stays in the field', async 
   const page = await openApp({ user, path: '/my-profile/contact' });
 
   await page.getByLabel('Phone number').fill('0532 123');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText("This number isn't valid.")).toBeVisible();
   await expect(page.getByLabel('Phone number')).toHaveValue('0532 123');
@@ -99,11 +96,11 @@ test('the hub shows a replaced service after saving', async ({ openApp, location
   const page = await openApp({ user, path: '/my-profile' });
 
   await page.getByText('Services and prices').click();
-  await pressButton(page, 'Remove Blocked drain');
-  await pressButton(page, 'Add a service');
+  await getButton(page, 'Remove Blocked drain').click();
+  await getButton(page, 'Add a service').click();
   await chooseLeakRepair(page);
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: 'Services and prices' })).toHaveText(
     /Services and pricesLeak repair\W*$/,
@@ -115,7 +112,7 @@ test('a paused listing says so in the preview', async ({ openApp, location }) =>
 
   await page.getByRole('switch', { name: 'Pause my listing' }).click();
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
-  await pressButton(page, 'View as a customer');
+  await getButton(page, 'View as a customer').click();
 
   await expect(page.getByText('This is how customers see your profile.')).toBeVisible();
   await expect(page.getByText('Not taking new jobs').last()).toBeVisible();

@@ -1,35 +1,15 @@
 import { createUser } from './support/api';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { moveNorth } from './support/locations';
 import { createProvider, fetchService } from './support/providers';
 import { createQuoteRequest, REQUEST_DESCRIPTION } from './support/requests';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { advanceToReview, answerQuestions, enterDescription } from './support/wizard';
 
 async function openWizard(openApp, customer, params = {}) {
   const { id: serviceId } = await fetchService('leak-repair');
   const query = new URLSearchParams({ serviceId, ...params });
   return openApp({ user: customer, path: `/request-wizard?${query}` });
-}
-
-async function answerQuestions(page) {
-  await page.getByRole('radio', { name: 'Bathroom' }).click();
-  await page.getByRole('radio', { name: 'Not sure' }).last().click();
-  await pressButton(page, 'Continue');
-}
-
-async function enterDescription(page, description) {
-  await page.getByLabel('Describe the job').fill(description);
-  await pressButton(page, 'Continue');
-}
-
-async function advanceToReview(page) {
-  await answerQuestions(page);
-  await enterDescription(page, REQUEST_DESCRIPTION);
-  await page.getByRole('radio', { name: 'Within a week' }).click();
-  await pressButton(page, 'Continue');
-  await page.getByLabel('Do you have a budget?').fill('1,500');
-  await pressButton(page, 'Continue');
 }
 
 async function listRequests(customer) {
@@ -48,7 +28,7 @@ test('a request with 30 description characters appears in the Leads of a provide
   await expect(page.getByText('1 pro serves your area')).toBeVisible();
   await advanceToReview(page);
 
-  await pressButton(page, 'Send request');
+  await getButton(page, 'Send request').click();
 
   await expect(page.getByRole('button', { name: /Leak repair.*Waiting for quotes/ })).toBeVisible();
   const providerPage = await openApp({ user: provider, path: '/leads' });
@@ -74,12 +54,12 @@ test('an unreachable server shows a retry and keeps the form', async ({ openApp 
   await advanceToReview(page);
   await page.route('**/requests', (route) => route.abort());
 
-  await pressButton(page, 'Send request');
+  await getButton(page, 'Send request').click();
 
   await expect(page.getByRole('alert')).toContainText('Try again');
   await expect(page.getByText(REQUEST_DESCRIPTION)).toBeVisible();
   await page.unrouteAll();
-  await pressButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('Your request is live')).toBeVisible();
   expect(await listRequests(customer)).toMatchObject([{ budgetTry: 1500 }]);
 });
@@ -90,7 +70,7 @@ test('a draft survives a restart of the app', async ({ openApp }) => {
   await page.getByLabel('Describe the job').fill('The pipe under');
 
   await page.reload();
-  await pressButton(page, 'Continue the draft');
+  await getButton(page, 'Continue the draft').click();
 
   await expect(page.getByLabel('Describe the job')).toHaveValue('The pipe under');
 });
@@ -104,7 +84,7 @@ test('a request started from a profile reaches that provider beyond their radius
   await expect(page.getByText(/Mehmet Demir will get your request. Other pros/)).toBeVisible();
   await advanceToReview(page);
 
-  await pressButton(page, 'Send request');
+  await getButton(page, 'Send request').click();
 
   await expect(page.getByText('Your request is live')).toBeVisible();
   expect((await provider.api.get('/leads')).items).toHaveLength(1);
@@ -114,13 +94,13 @@ test('a request without quotes can be edited', async ({ openApp, location }) => 
   const customer = await createUser();
   const { id } = await createQuoteRequest(customer, { location });
   const page = await openApp({ user: customer, path: `/requests/${id}` });
-  await pressButton(page, 'More actions');
+  await getButton(page, 'More actions').click();
   await page.getByText('Edit request').click();
   await page.getByRole('group', { name: 'Budget' }).getByRole('button').click();
   await page.getByLabel('Do you have a budget?').fill('2,000');
-  await pressButton(page, 'Back to review');
+  await getButton(page, 'Back to review').click();
 
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('Request updated')).toBeVisible();
   expect(await listRequests(customer)).toMatchObject([{ id, budgetTry: 2000 }]);
@@ -132,12 +112,12 @@ test('a cancelled request can be posted again, prefilled', async ({ openApp, loc
   await customer.api.post(`/requests/${id}/cancel`);
   const page = await openApp({ user: customer, path: `/requests/${id}` });
 
-  await pressButton(page, 'Post again');
+  await getButton(page, 'Post again').click();
   for (const step of [3, 4, 5]) {
     await expect(page.getByText(`Step ${step} of 6`)).toBeVisible();
-    await pressButton(page, 'Continue');
+    await getButton(page, 'Continue').click();
   }
-  await pressButton(page, 'Send request');
+  await getButton(page, 'Send request').click();
 
   await expect(page.getByText('Your request is live')).toBeVisible();
   expect(await listRequests(customer)).toMatchObject([

@@ -1,23 +1,24 @@
 import { createUser } from './support/api';
+import { confirmDialog } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { moveNorth } from './support/locations';
 import { createProvider } from './support/providers';
 import { createQuote } from './support/quotes';
 import { createQuoteRequest } from './support/requests';
 
-const OFFERS = [
+const QUOTES = [
   { displayName: 'Hasan Yıldız', priceTry: 1200, distanceKm: 6 },
   { displayName: 'Mehmet Demir', priceTry: 1450, distanceKm: 4 },
   { displayName: 'Elif Şahin', priceTry: 1800, distanceKm: 2 },
   { displayName: 'Can Arslan', priceTry: 2500, distanceKm: 8 },
 ];
 
-/** Opens a request that has a quote for each of the first `quoteCount` offers. */
+/** Opens a request that has the first `quoteCount` of `QUOTES`. */
 async function openQuotedRequest({ openApp, location, quoteCount }) {
   const customer = await createUser();
   const quoteRequest = await createQuoteRequest(customer, { location });
-  const offers = await Promise.all(
-    OFFERS.slice(0, quoteCount).map(async ({ displayName, priceTry, distanceKm }) => {
+  const sentQuotes = await Promise.all(
+    QUOTES.slice(0, quoteCount).map(async ({ displayName, priceTry, distanceKm }) => {
       const providerLocation = moveNorth(location, distanceKm);
       const provider = await createProvider({ displayName, location: providerLocation });
       return { provider, quote: await createQuote(provider, quoteRequest, { priceTry }) };
@@ -26,14 +27,10 @@ async function openQuotedRequest({ openApp, location, quoteCount }) {
   const page = await openApp({ user: customer, path: `/requests/${quoteRequest.id}` });
   const listQuotes = async () =>
     (await customer.api.get(`/requests/${quoteRequest.id}/quotes`)).items;
-  return { page, customer, offers, listQuotes };
+  return { page, customer, sentQuotes, listQuotes };
 }
 
 const getQuoteCard = (page, name) => page.getByRole('group', { name: `Quote from ${name}` });
-
-function confirmDialog(page, name) {
-  return page.getByRole('alertdialog').getByRole('button', { name }).click();
-}
 
 test('accepting one of three quotes declines the other two and opens an active job', async ({
   openApp,
@@ -57,12 +54,12 @@ test('accepting a quote that was edited meanwhile shows the new price and accept
   openApp,
   location,
 }) => {
-  const { page, offers, listQuotes } = await openQuotedRequest({
+  const { page, sentQuotes, listQuotes } = await openQuotedRequest({
     openApp,
     location,
     quoteCount: 1,
   });
-  const [{ provider, quote }] = offers;
+  const [{ provider, quote }] = sentQuotes;
   await getQuoteCard(page, 'Hasan Yıldız').getByRole('button', { name: 'Accept' }).click();
   await provider.api.put(`/quotes/${quote.id}`, { priceTry: 1900, durationText: '2 hours' });
 

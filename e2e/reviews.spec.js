@@ -1,25 +1,11 @@
+import { getButton, getField } from './support/controls';
 import { expect } from './support/fixtures';
-import {
-  createReview,
-  getButton,
-  getField,
-  markCompleted,
-  submitReview,
-  test,
-} from './support/jobs';
+import { createReview, markCompleted, submitReview, test } from './support/jobs';
 import { fetchService } from './support/providers';
-import { REQUEST_DESCRIPTION } from './support/requests';
+import { advanceToReview } from './support/wizard';
 
 async function sendRequest(page) {
-  await page.getByRole('radio', { name: 'Bathroom' }).click();
-  await page.getByRole('radio', { name: 'Not sure' }).last().click();
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Describe the job').fill(REQUEST_DESCRIPTION);
-  await getButton(page, 'Continue').click();
-  await page.getByRole('radio', { name: 'Within a week' }).click();
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Do you have a budget?').fill('1,500');
-  await getButton(page, 'Continue').click();
+  await advanceToReview(page);
   await getButton(page, 'Send request').click();
   await page.getByText('Waiting for quotes').waitFor();
 }

@@ -1,10 +1,9 @@
 import fs from 'node:fs/promises';
 
 import { createApiClient, createUser } from './support/api';
+import { choosePhoto, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProvider } from './support/providers';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test('a customer with both roles switches to the provider tabs, also after a restart', async ({
   openApp,
@@ -24,7 +23,7 @@ test('adding the provider role opens provider setup', async ({ openApp }) => {
   const user = await createUser();
   const page = await openApp({ user, path: '/settings' });
 
-  await getButton(page, 'Offer your services').click();
+  await page.getByRole('button', { name: 'Offer your services' }).click();
 
   await expect(page).toHaveURL('/provider-setup');
   expect((await user.api.get('/me')).roles).toEqual(['customer', 'provider']);
@@ -34,7 +33,7 @@ test('a chosen language applies to the app and to the account', async ({ openApp
   const user = await createUser();
   const page = await openApp({ user, path: '/settings' });
 
-  await getButton(page, 'Language').click();
+  await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: 'Türkçe' }).click();
 
   await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
@@ -46,7 +45,7 @@ test('the dark theme is kept after a restart', async ({ openApp }) => {
   const heading = page.getByRole('heading', { name: 'Settings' });
   const darkThemeTextColor = 'rgb(249, 250, 251)';
 
-  await getButton(page, 'Theme').click();
+  await page.getByRole('button', { name: 'Theme' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await expect(heading).toHaveCSS('color', darkThemeTextColor);
@@ -70,17 +69,16 @@ test('an edited name and photo are saved and shown in Settings', async ({ openAp
   const user = await createUser();
   const page = await openApp({ user, path: '/settings' });
 
-  await getButton(page, 'Edit account').click();
+  await page.getByRole('button', { name: 'Edit account' }).click();
   await getButton(page, 'Add photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
+
   const upload = page.waitForResponse('**/photos');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await choosePhoto(page);
   await upload;
   await page.getByRole('textbox', { name: 'Your name' }).fill('Ayşe Yılmaz');
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, 'Edit account')).toContainText('Ayşe Yılmaz');
+  await expect(page.getByRole('button', { name: 'Edit account' })).toContainText('Ayşe Yılmaz');
   expect((await user.api.get('/me')).avatarUrl).toMatch(/^\/photos\//);
 });
 
@@ -88,7 +86,7 @@ test('"Download my data" saves a ZIP file', async ({ openApp }) => {
   const page = await openApp({ user: await createUser(), path: '/settings' });
 
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Download my data').click();
+  await page.getByRole('button', { name: 'Download my data' }).click();
 
   const download = await downloadEvent;
   const content = await fs.readFile(await download.path());
@@ -113,5 +111,7 @@ test('the privacy notice names the operator while signed out', async ({ openApp 
 
   const page = await openApp({ path: '/legal/privacy' });
 
-  await expect(getButton(page, operator.supportEmail)).toContainText(operator.name);
+  await expect(page.getByRole('button', { name: operator.supportEmail })).toContainText(
+    operator.name,
+  );
 });

@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { createUser } from './api';
 import { API_URL, WEB_URL } from './environment';
 import { fetchGridLocation, SHARED_LOCATION } from './locations';
+import { createProvider } from './providers';
 
 // Chromium logs these for every refused or offline request, which the app handles.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
@@ -58,6 +60,11 @@ export const test = baseTest.extend({
     appDefaults.searchCenter = await fetchGridLocation(reserveIndex(testInfo.project.outputDir));
     await use(appDefaults.searchCenter);
   },
+
+  customer: async ({}, use) => use(await createUser()),
+
+  /** A listed provider at `location`. */
+  provider: async ({ location }, use) => use(await createProvider({ location })),
 
   /**
    * `openApp({ user, path, role, searchCenter, waitsForSocket, beforeLoad, ...contextOptions })`

@@ -1,6 +1,5 @@
-import { createUser } from './api';
+import { getButton, getField } from './controls';
 import { test as baseTest } from './fixtures';
-import { createProvider } from './providers';
 import { acceptQuote, createQuote } from './quotes';
 import { createQuoteRequest } from './requests';
 
@@ -25,16 +24,11 @@ export async function createReview(
   return customer.api.post('/reviews', { jobId: job.id, stars, text });
 }
 
-/** Adds the fixtures of a customer, a provider at the test's location, and their active job. */
+/** Adds the fixture of an active job between `customer` and `provider`. */
 export const test = baseTest.extend({
-  customer: async ({}, use) => use(await createUser()),
-  provider: async ({ location }, use) => use(await createProvider({ location })),
   job: async ({ customer, provider, location }, use) =>
     use(await createJob(customer, provider, { location })),
 });
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-export const getField = (page, name) => page.getByRole('textbox', { name });
 
 export async function markCompleted(page, { paidPrice } = {}) {
   await getButton(page, 'Mark completed').click();

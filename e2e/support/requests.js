@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getToday } from '../../src/utils/dates';
 import { fetchService } from './providers';
 
 export const REQUEST_ADDRESS = 'Moda Cad. No: 12 D: 5';
@@ -13,8 +14,7 @@ export async function createQuoteRequest(
   const { id: serviceId } = await fetchService(serviceSlug);
   const service = await customer.api.get(`/services/${serviceId}`);
   const choiceQuestions = service.questions.filter((question) => question.type === 'choice');
-  // The Swedish locale formats dates as YYYY-MM-DD.
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Istanbul' });
+
   return customer.api.post('/requests', {
     clientId: randomUUID(),
     serviceId,
@@ -23,8 +23,8 @@ export async function createQuoteRequest(
     lat: location.lat,
     lng: location.lng,
     address: REQUEST_ADDRESS,
-    dateFrom: today,
-    dateTo: today,
+    dateFrom: getToday(),
+    dateTo: getToday(),
     ...bodyOverrides,
   });
 }

@@ -1,10 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/Common';
 import { useConfirm, useSnackbar } from '../../src/context/FeedbackContext';
+import { pressButton } from '../support/interactions';
 import { renderWithApp } from '../support/renderWithApp';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function ConfirmTrigger({ onResult, onAlternative }) {
   const confirm = useConfirm();

@@ -1,8 +1,4 @@
-const SERVICE = {
-  id: 'service-1',
-  name: { tr: 'Su kaçağı tamiri', en: 'Leak repair' },
-  artwork: 'droplet',
-};
+import { LEAK_REPAIR } from './catalog';
 
 /** An active job as its customer receives it. */
 export function buildJob(overrides) {
@@ -10,7 +6,7 @@ export function buildJob(overrides) {
     id: 'job-1',
     role: 'customer',
     state: 'active',
-    service: SERVICE,
+    service: LEAK_REPAIR,
     customer: { id: 'account-1', displayName: 'Ayşe Kaya', avatarUrl: null },
     provider: {
       id: 'provider-1',

@@ -1,7 +1,4 @@
-const buildService = (id, name) => ({ id, name: { tr: name, en: name }, artwork: 'droplet' });
-
-export const LEAK_REPAIR = buildService('service-1', 'Leak repair');
-export const BLOCKED_DRAIN = buildService('service-2', 'Blocked drain');
+import { LEAK_REPAIR } from './catalog';
 
 const SHARED_FIELDS = {
   id: 'provider-1',

@@ -1,28 +1,6 @@
 import { addCalendarDays, getToday } from '../../src/utils/dates';
+import { LEAK_REPAIR } from './catalog';
 import { KADIKOY } from './fakeAdapters';
-
-const buildText = (text) => ({ tr: text, en: text });
-
-export const LEAK_REPAIR = {
-  id: 'service-1',
-  name: buildText('Leak repair'),
-  artwork: 'droplet',
-  emergency: 'water',
-  questions: [
-    {
-      id: 'room',
-      type: 'choice',
-      text: buildText('Where is the leak?'),
-      options: [
-        { id: 'kitchen', text: buildText('Kitchen') },
-        { id: 'not_sure', text: buildText('Not sure') },
-      ],
-      unit: null,
-    },
-    { id: 'count', type: 'number', text: buildText('How many?'), options: [], unit: null },
-    { id: 'area', type: 'number', text: buildText('Wet area'), options: [], unit: buildText('m²') },
-  ],
-};
 
 export const DESCRIPTION = 'The pipe under the sink leaks.';
 

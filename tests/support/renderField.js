@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { Button } from '../../src/components/Common';
@@ -24,8 +23,4 @@ export async function renderField(Field, { schema, defaultValue, ...fieldProps }
   }
 
   return { onSubmit, ...(await renderWithApp(<Form />)) };
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

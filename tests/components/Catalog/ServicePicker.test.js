@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ServicePicker } from '../../../src/components/Catalog/ServicePicker';
+import { mockCatalog } from '../../support/catalog';
 import { renderWithApp } from '../../support/renderWithApp';
-import { mockCatalog } from '../../support/search';
 
 async function renderPicker(props) {
   const onSelect = jest.fn();

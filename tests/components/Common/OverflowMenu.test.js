@@ -1,18 +1,19 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { OverflowMenu } from '../../../src/components/Common';
+import { pressButton } from '../../support/interactions';
 import { renderWithApp } from '../../support/renderWithApp';
 
 async function openMenu(onPress = jest.fn()) {
   await renderWithApp(<OverflowMenu items={[{ label: 'Report', icon: 'flag', onPress }]} />);
-  await userEvent.press(screen.getByRole('button', { name: 'More actions' }));
+  await pressButton('More actions');
 }
 
 test('choosing an item runs its action and closes the menu', async () => {
   const onPress = jest.fn();
   await openMenu(onPress);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Report' }));
+  await pressButton('Report');
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Report')).toBeNull();

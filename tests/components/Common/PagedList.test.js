@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PagedList, Text } from '../../../src/components/Common';
 import { usePagedQuery } from '../../../src/hooks/usePagedQuery';
 import { ApiError } from '../../../src/services/api/ApiError';
+import { pressButton } from '../../support/interactions';
 import { renderWithApp } from '../../support/renderWithApp';
 
 const FIRST_PAGE = { items: [{ id: 'first' }], nextCursor: 'cursor' };
@@ -34,7 +35,7 @@ test('a next page that failed loads on retry', async () => {
     .mockResolvedValue(LAST_PAGE);
   await renderWithApp(<IdList fetchPage={fetchPage} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: /load more/ }));
+  await pressButton(/load more/);
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
 });

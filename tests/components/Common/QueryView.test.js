@@ -1,8 +1,9 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Button, QueryView, Text } from '../../../src/components/Common';
 import { ApiError } from '../../../src/services/api/ApiError';
+import { pressButton } from '../../support/interactions';
 import { renderWithApp } from '../../support/renderWithApp';
 
 function ServiceName({ fetchName }) {
@@ -32,7 +33,7 @@ test('retrying a failed query shows its data', async () => {
   const fetchName = jest.fn().mockRejectedValueOnce(error).mockResolvedValue('Plumbing');
   await renderWithApp(<ServiceName fetchName={fetchName} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Plumbing')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('going offline marks the data with its age', async () => {
 test('a refetch that fails with 500 keeps the data under a notice', async () => {
   await renderLoadedView({ refetchError: new ApiError({ code: 'unexpected', status: 500 }) });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Refetch' }));
+  await pressButton('Refetch');
 
   expect(await screen.findByText("Couldn't refresh · updated just now")).toBeOnTheScreen();
   expect(screen.getByText('Plumbing')).toBeOnTheScreen();
@@ -57,7 +58,7 @@ test('a refetch that fails with 500 keeps the data under a notice', async () => 
 test('a refetch that fails with 404 hides the cached data', async () => {
   await renderLoadedView({ refetchError: new ApiError({ code: 'unexpected', status: 404 }) });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Refetch' }));
+  await pressButton('Refetch');
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   expect(screen.queryByText('Plumbing')).toBeNull();

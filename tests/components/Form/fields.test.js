@@ -1,7 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { z } from 'zod';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { Button, Screen } from '../../../src/components/Common';
 import {
   buildChoiceSchema,
   ChoiceField,
@@ -10,83 +8,79 @@ import {
   SwitchField,
   TextField,
   TimeField,
-  useApiForm,
 } from '../../../src/components/Form';
-import { renderWithApp } from '../../support/renderWithApp';
-
-const schema = z.object({ answer: buildChoiceSchema() });
-const onSubmit = jest.fn();
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderField } from '../../support/renderField';
 
 const ROOM_OPTIONS = [
   { value: 'kitchen', label: 'Kitchen' },
   { value: 'bathroom', label: 'Bathroom' },
 ];
 
-function SingleFieldForm({ Field, defaultValue = null, ...fieldProps }) {
-  const form = useApiForm({ schema, defaultValues: { answer: defaultValue }, onSubmit });
-  return (
-    <Screen footer={<Button label="Send" onPress={form.submit} />}>
-      <Field control={form.control} name="answer" label="Answer" {...fieldProps} />
-    </Screen>
-  );
-}
-
-const renderField = (Field, props) => renderWithApp(<SingleFieldForm Field={Field} {...props} />);
-const pressControl = (role, name) => userEvent.press(screen.getByRole(role, { name }));
-
-async function submitAnswer() {
-  await pressControl('button', 'Send');
-  return onSubmit.mock.lastCall[0].answer;
+function renderAnswer(Field, props) {
+  return renderField(Field, {
+    schema: buildChoiceSchema(),
+    defaultValue: null,
+    label: 'Answer',
+    ...props,
+  });
 }
 
 test('the counter of a TextField counts the code points of trimmed text', async () => {
-  await renderField(TextField, { defaultValue: ' 😀😀 ', maxLength: 60 });
+  await renderAnswer(TextField, { defaultValue: ' 😀😀 ', maxLength: 60 });
 
   expect(screen.getByText('2/60')).toBeOnTheScreen();
 });
 
 test('a stepper stops at its maximum', async () => {
-  await renderField(NumberField, { variant: 'stepper', defaultValue: 1, maximum: 2 });
+  await renderAnswer(NumberField, { variant: 'stepper', defaultValue: 1, maximum: 2 });
 
-  await pressControl('button', 'Increase');
-  await pressControl('button', 'Increase');
+  await pressButton('Increase');
+  await pressButton('Increase');
 
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('2');
 });
 
 test('a ChoiceField without a selection shows a translated error', async () => {
-  await renderField(ChoiceField, { options: ROOM_OPTIONS });
+  await renderAnswer(ChoiceField, { options: ROOM_OPTIONS });
 
-  await pressControl('button', 'Send');
+  await pressButton('Save');
 
   expect(screen.getByText('Make a selection.')).toBeOnTheScreen();
 });
 
 test('pressing a selected option of a multiple ChoiceField removes it', async () => {
   const defaultValue = ['kitchen', 'bathroom'];
-  await renderField(ChoiceField, { options: ROOM_OPTIONS, isMultiple: true, defaultValue });
+  const { onSubmit } = await renderAnswer(ChoiceField, {
+    options: ROOM_OPTIONS,
+    isMultiple: true,
+    defaultValue,
+  });
 
   await pressControl('checkbox', 'Kitchen');
+  await pressButton('Save');
 
-  expect(await submitAnswer()).toEqual(['bathroom']);
+  expect(onSubmit).toHaveBeenCalledWith(['bathroom']);
 });
 
 test('pressing a SwitchField toggles its value', async () => {
-  await renderField(SwitchField, { defaultValue: false });
+  const { onSubmit } = await renderAnswer(SwitchField, { defaultValue: false });
 
   await pressControl('switch', 'Answer');
+  await pressButton('Save');
 
-  expect(await submitAnswer()).toBe(true);
+  expect(onSubmit).toHaveBeenCalledWith(true);
 });
 
 test.each([
   ['DateField', DateField, '2027-01-12'],
   ['TimeField', TimeField, '00:30'],
 ])('%s stores what the picker showed at 00:30', async (_, Field, expectedValue) => {
-  await renderField(Field);
+  const { onSubmit } = await renderAnswer(Field);
 
-  await pressControl('button', /^Answer/);
+  await pressButton(/^Answer/);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2027, 0, 12, 0, 30));
+  await pressButton('Save');
 
-  expect(await submitAnswer()).toBe(expectedValue);
+  expect(onSubmit).toHaveBeenCalledWith(expectedValue);
 });

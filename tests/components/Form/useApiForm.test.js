@@ -11,6 +11,7 @@ import {
 } from '../../../src/components/Form';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { ApiError } from '../../../src/services/api/ApiError';
+import { pressButton } from '../../support/interactions';
 import { getCurrentRoute, renderWithApp } from '../../support/renderWithApp';
 
 const schema = z.object({ priceTry: buildPriceSchema() });
@@ -32,8 +33,6 @@ async function renderFilledForm({ onSubmit = jest.fn(), price = '1.500' } = {}) 
   await renderWithApp(<PriceForm onSubmit={onSubmit} />);
   await userEvent.paste(screen.getByLabelText('Price'), price);
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function rejectWithFieldErrors(fieldErrors) {
   const error = new ApiError({ code: 'invalid', message: 'Invalid', status: 422, fieldErrors });

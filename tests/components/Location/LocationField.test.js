@@ -7,8 +7,9 @@ import {
   EMPTY_LOCATION,
 } from '../../../src/components/Location/locationSchema';
 import { KADIKOY } from '../../support/fakeAdapters';
+import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
-import { pressButton, renderField } from '../../support/renderField';
+import { renderField } from '../../support/renderField';
 
 const USKUDAR = { province: 'İstanbul', district: 'Üsküdar', lat: 41.02, lng: 29.01 };
 const SAVED_LOCATION = { ...KADIKOY, address: 'Moda Cd. 12' };

@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AvatarField } from '../../../src/components/Photos/AvatarField';
 import { avatarUrlSchema } from '../../../src/components/Photos/photoSchemas';
+import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
-import { pressButton, renderField } from '../../support/renderField';
+import { renderField } from '../../support/renderField';
 import { buildAccount } from '../../support/session';
 
 function renderAvatarField(defaultValue) {

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PhotoField } from '../../../src/components/Photos/PhotoField';
 import { photoUrlsSchema } from '../../../src/components/Photos/photoSchemas';
+import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
-import { pressButton, renderField } from '../../support/renderField';
+import { renderField } from '../../support/renderField';
 
 function renderPhotoField(options) {
   return renderField(PhotoField, {

@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FavoriteButton } from '../../../src/components/Search/FavoriteButton';
+import { pressButton } from '../../support/interactions';
 import { buildErrorBody, mockApi } from '../../support/mockApi';
 import { renderWithApp } from '../../support/renderWithApp';
 
 const FAVORITE_URL = '/me/favorites/provider-1';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderButton(favoriteIds) {
   mockApi.onGet('/me/favorites/ids').reply(200, { items: favoriteIds });

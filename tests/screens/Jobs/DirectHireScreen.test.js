@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Routes } from '../../../src/navigation/routeNames';
 import { DirectHireScreen } from '../../../src/screens/Jobs/DirectHireScreen';
+import { pressButton } from '../../support/interactions';
 import { buildJob } from '../../support/jobs';
 import { mockApi } from '../../support/mockApi';
 import { buildPublicProfile } from '../../support/providerProfiles';
-import { pressButton } from '../../support/renderField';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
 
 async function retryWithPrice(price) {

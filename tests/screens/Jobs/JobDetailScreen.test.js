@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { JobDetailScreen } from '../../../src/screens/Jobs/JobDetailScreen';
+import { pressButton } from '../../support/interactions';
 import { buildCompletedJob, buildJob } from '../../support/jobs';
 import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
@@ -12,12 +13,10 @@ async function openJob(job) {
   return result;
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 test('Call dials the phone that the provider shows', async () => {
   const { adapters } = await openJob(buildJob({ providerPhone: '+905321234567' }));
 
-  pressButton('Call');
+  await pressButton('Call');
 
   expect(adapters.systemLinks.dial).toHaveBeenCalledWith('+905321234567');
 });
@@ -49,9 +48,9 @@ test('completing sends the amount paid and leads to the review', async () => {
   await openJob(buildJob());
   mockApi.onPost('/jobs/job-1/complete').reply(200, buildCompletedJob());
 
-  pressButton('Mark completed');
-  pressButton('As agreed: ₺1,500');
-  pressButton("Yes, it's done");
+  await pressButton('Mark completed');
+  await pressButton('As agreed: ₺1,500');
+  await pressButton("Yes, it's done");
 
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'Review', params: { jobId: 'job-1' } }),
@@ -62,7 +61,7 @@ test('completing sends the amount paid and leads to the review', async () => {
 test('completing warns that a pending price change will not count', async () => {
   await openJob(buildJob({ hasPendingPriceChange: true }));
 
-  pressButton('Mark completed');
+  await pressButton('Mark completed');
 
   expect(await screen.findByText(/won't count if you complete the job now/)).toBeOnTheScreen();
 });
@@ -71,7 +70,7 @@ test('a cancellation without a reason sends nothing', async () => {
   await openJob(buildJob());
 
   fireEvent.press(screen.getByText('Cancel the job'));
-  pressButton('Yes, cancel it');
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   expect(getRequestBodies('post', '/jobs/job-1/cancel')).toEqual([]);

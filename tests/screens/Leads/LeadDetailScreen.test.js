@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Routes } from '../../../src/navigation/routeNames';
 import { LeadDetailScreen } from '../../../src/screens/Leads/LeadDetailScreen';
+import { pressButton } from '../../support/interactions';
+import { buildLead, buildQuotedLead } from '../../support/leads';
 import { mockApi } from '../../support/mockApi';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
-import { buildLead, buildQuotedLead } from './builders';
 
 async function openLead(lead) {
   mockApi.onGet('/leads/request-1').reply(200, lead);
@@ -12,12 +13,10 @@ async function openLead(lead) {
   await screen.findByText(lead.description);
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 test('"Ask a question" opens the chat with the customer about this request', async () => {
   await openLead(buildLead());
 
-  pressButton('Ask a question');
+  await pressButton('Ask a question');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.Chat,
@@ -28,7 +27,7 @@ test('"Ask a question" opens the chat with the customer about this request', asy
 test('the menu reports the customer', async () => {
   await openLead(buildLead());
 
-  pressButton('More actions');
+  await pressButton('More actions');
   fireEvent.press(await screen.findByRole('button', { name: /Report/ }));
 
   await waitFor(() =>
@@ -65,7 +64,7 @@ test.each([
 test('the withdrawal confirmation offers editing instead', async () => {
   await openLead(buildQuotedLead());
 
-  pressButton('Withdraw');
+  await pressButton('Withdraw');
   await screen.findByText(/This is final/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Edit quote' }).at(-1));
 
@@ -75,7 +74,7 @@ test('the withdrawal confirmation offers editing instead', async () => {
 test('an accepted quote opens its job', async () => {
   await openLead({ ...buildQuotedLead({ state: 'accepted', allowedActions: [] }), jobId: 'job-1' });
 
-  pressButton('View job');
+  await pressButton('View job');
 
   expect(getCurrentRoute()).toEqual({ name: Routes.JobDetail, params: { jobId: 'job-1' } });
 });

@@ -1,18 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { QuoteFormScreen } from '../../../src/screens/Leads/QuoteFormScreen';
-import { mockApi } from '../../support/mockApi';
+import { LEAK_REPAIR } from '../../support/catalog';
+import { pressButton } from '../../support/interactions';
+import { buildLead, buildQuote, buildQuotedLead } from '../../support/leads';
+import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderWithApp';
-import { buildLead, buildQuote, buildQuotedLead } from './builders';
 
 async function openForm(lead) {
   mockApi.onGet('/leads/request-1').reply(200, lead);
-  mockApi.onGet('/services/service-1/price-guide').reply(200, null);
+  mockApi.onGet(`/services/${LEAK_REPAIR.id}/price-guide`).reply(200, null);
   await renderScreen(QuoteFormScreen, { params: { requestId: 'request-1' } });
   await screen.findByText('Leak repair');
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test('a price and a duration are enough to send a quote', async () => {
   mockApi.onPost('/requests/request-1/quotes').reply(201, buildQuote());
@@ -23,7 +23,7 @@ test('a price and a duration are enough to send a quote', async () => {
   await pressButton('Send quote');
 
   await screen.findByText('Quote sent');
-  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({
+  expect(getRequestBodies('post', '/requests/request-1/quotes')[0]).toEqual({
     priceTry: 1500,
     priceType: null,
     includesMaterials: null,
@@ -57,7 +57,7 @@ test('reopening and saving a quote keeps its terms', async () => {
   await pressButton('Save changes');
 
   await screen.findByText('Quote updated');
-  expect(JSON.parse(mockApi.history.put[0].data)).toEqual(terms);
+  expect(getRequestBodies('put', '/quotes/quote-1')).toEqual([terms]);
 });
 
 test('the last message for the service fills the message field', async () => {

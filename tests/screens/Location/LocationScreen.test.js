@@ -1,12 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LocationScreen } from '../../../src/screens/Location/LocationScreen';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderWithApp';
 
 async function locateWithStatus(status) {
   const { adapters } = await renderScreen(LocationScreen, { searchCenter: null });
   adapters.location.getCurrentPosition.mockResolvedValue({ status });
-  await userEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await pressButton('Use my location');
   return adapters;
 }
 
@@ -25,7 +26,7 @@ test.each([
 test('a permanently denied permission links to the system settings', async () => {
   const { systemLinks } = await locateWithStatus('blocked');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   expect(systemLinks.openSettings).toHaveBeenCalledTimes(1);
 });

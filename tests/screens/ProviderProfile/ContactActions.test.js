@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ContactActions } from '../../../src/screens/ProviderProfile/ContactActions';
-import { BLOCKED_DRAIN, buildPublicProfile, LEAK_REPAIR } from '../../support/providerProfiles';
+import { BLOCKED_DRAIN, LEAK_REPAIR } from '../../support/catalog';
+import { buildPublicProfile } from '../../support/providerProfiles';
 import { renderWithApp } from '../../support/renderWithApp';
 
 const provider = buildPublicProfile({

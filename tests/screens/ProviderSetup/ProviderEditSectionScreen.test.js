@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ProviderEditSectionScreen } from '../../../src/screens/ProviderSetup/ProviderEditSectionScreen';
-import { mockApi } from '../../support/mockApi';
+import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { buildOwnProfile } from '../../support/providerProfiles';
 import { renderScreen } from '../../support/renderWithApp';
 
@@ -21,7 +21,7 @@ test('saving a section keeps a change made to another section on another phone',
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await screen.findByText('Profile updated');
-  expect(JSON.parse(mockApi.history.put[0].data)).toMatchObject({
+  expect(getRequestBodies('put', PATH)[0]).toMatchObject({
     phone: '0532 123 45 67',
     radiusKm: 40,
   });

@@ -1,12 +1,12 @@
 import '../../../src/i18n';
-
 import { hoursSchema, toHoursValue } from '../../../src/screens/ProviderSetup/hoursForm';
 import {
   profileSchema,
   toFormValues,
   toProfileBody,
 } from '../../../src/screens/ProviderSetup/profileForm';
-import { buildOwnProfile, LEAK_REPAIR } from '../../support/providerProfiles';
+import { LEAK_REPAIR } from '../../support/catalog';
+import { buildOwnProfile } from '../../support/providerProfiles';
 
 const OFFICE = { opensAt: '09:00', closesAt: '18:00' };
 const NIGHT = { opensAt: '20:00', closesAt: '02:00' };

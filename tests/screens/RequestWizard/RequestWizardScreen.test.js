@@ -4,13 +4,10 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { Routes } from '../../../src/navigation/routeNames';
 import { RequestWizardScreen } from '../../../src/screens/RequestWizard/RequestWizardScreen';
 import { createAccountStorage } from '../../../src/services/storage/storage';
+import { LEAK_REPAIR } from '../../support/catalog';
+import { pressButton } from '../../support/interactions';
 import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
-import {
-  buildFormValues,
-  buildQuoteRequest,
-  DESCRIPTION,
-  LEAK_REPAIR,
-} from '../../support/quoteRequests';
+import { buildFormValues, buildQuoteRequest, DESCRIPTION } from '../../support/quoteRequests';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
 import { buildAccount } from '../../support/session';
 
@@ -21,11 +18,6 @@ beforeEach(() => {
   mockApi.onGet(/price-guide/).reply(200, null);
   mockApi.onGet('/providers/coverage').reply(200, { count: 50, hasMore: true, providers: [] });
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function startRequest() {
   return renderScreen(RequestWizardScreen, { params: { serviceId: LEAK_REPAIR.id } });

@@ -8,7 +8,8 @@ import {
   findIncompleteStep,
 } from '../../../src/screens/RequestWizard/wizardSteps';
 import { addCalendarDays, getToday } from '../../../src/utils/dates';
-import { buildFormValues, buildQuoteRequest, LEAK_REPAIR } from '../../support/quoteRequests';
+import { LEAK_REPAIR } from '../../support/catalog';
+import { buildFormValues, buildQuoteRequest } from '../../support/quoteRequests';
 
 const { questions } = LEAK_REPAIR;
 const getDate = (dayCount) => addCalendarDays(getToday(), dayCount);

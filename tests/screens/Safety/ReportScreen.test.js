@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ReportScreen } from '../../../src/screens/Safety/ReportScreen';
-import { getRequestBodies, mockApi } from '../../support/mockApi';
+import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderWithApp';
 
 const TARGET = { targetType: 'review', targetId: 'review-1' };
@@ -37,7 +37,7 @@ test('blank details are sent as null', async () => {
 });
 
 test('a duplicate report is shown as already received', async () => {
-  const error = { code: 'already_reported', message: 'Duplicate.', fieldErrors: {}, details: {} };
+  const error = buildErrorBody({ code: 'already_reported', message: 'Duplicate.' });
   mockApi.onPost('/reports').reply(409, error);
   await renderScreen(ReportScreen, { params: TARGET });
 

@@ -2,15 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Routes } from '../../../src/navigation/routeNames';
 import { SearchScreen } from '../../../src/screens/Search/SearchScreen';
+import { pressButton, pressControl } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
 import { buildListing, getLastSearchParams, mockSearch } from '../../support/search';
 
 const USKUDAR = { lat: 41.02, lng: 29.02, province: 'İstanbul', district: 'Üsküdar' };
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderList(listings, params) {
   mockSearch(listings);
@@ -30,7 +27,7 @@ async function searchPannedArea(nearbyPlaces) {
 
   const region = { lat: 41.03, lng: 29.04, latDelta: 0.1, lngDelta: 0.1 };
   fireEvent(screen.getByTestId('map'), 'regionChange', region, { isGesture: true });
-  await pressControl('button', 'Search this area');
+  await pressButton('Search this area');
 }
 
 test('a search starts at 10 km around the search center, with "Available now" off', async () => {
@@ -48,7 +45,7 @@ test('a search starts at 10 km around the search center, with "Available now" of
 test('the filter sheet sets the radius and the minimum rating', async () => {
   await renderList([buildListing()]);
 
-  await pressControl('button', 'Filters');
+  await pressButton('Filters');
   await pressControl('radio', '25 km');
   await pressControl('radio', '4.0+');
 
@@ -58,7 +55,7 @@ test('the filter sheet sets the radius and the minimum rating', async () => {
 test('choosing a whole category replaces the service filter', async () => {
   await renderList([buildListing()], { serviceId: 'leak-repair' });
 
-  await pressControl('button', 'Change service: Leak repair');
+  await pressButton('Change service: Leak repair');
   await pressControl('radio', /All of Plumbing/);
 
   await expectSearchWith({ category: 'plumbing', service: undefined });
@@ -79,7 +76,7 @@ test('a provider without reviews is shown as new', async () => {
 test('a card opens the profile with its service', async () => {
   await renderList([buildListing()]);
 
-  await pressControl('button', /Mehmet Demir/);
+  await pressButton(/Mehmet Demir/);
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.ProviderProfile,
@@ -90,7 +87,7 @@ test('a card opens the profile with its service', async () => {
 test('the empty state starts a quote request for the searched service', async () => {
   await renderList([], { serviceId: 'leak-repair' });
 
-  await pressControl('button', 'Post a quote request');
+  await pressButton('Post a quote request');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.RequestWizard,
@@ -101,8 +98,8 @@ test('the empty state starts a quote request for the searched service', async ()
 test('at 50 km the empty state no longer offers to widen', async () => {
   await renderList([]);
 
-  await pressControl('button', 'Widen to 25 km');
-  await pressControl('button', 'Widen to 50 km');
+  await pressButton('Widen to 25 km');
+  await pressButton('Widen to 50 km');
 
   expect(await screen.findByText(/within 50 km/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Widen/ })).toBeNull();
@@ -118,14 +115,14 @@ test('"Search this area" searches around the middle of the map and names its dis
 test('"Search this area" outside Turkey keeps the center and says why', async () => {
   await searchPannedArea([]);
 
-  expect(await screen.findAllByText(/Turkey|Türkiye/)).not.toHaveLength(0);
+  expect(await screen.findByText(/^This location is outside/)).toBeOnTheScreen();
   expect(getLastSearchParams()).toMatchObject({ lat: 40.99, lng: 29.03 });
 });
 
 test('an account without a search center is asked for one', async () => {
   await renderScreen(SearchScreen, { searchCenter: null });
 
-  await pressControl('button', 'Choose a location');
+  await pressButton('Choose a location');
 
   expect(getCurrentRoute().name).toBe(Routes.Location);
 });

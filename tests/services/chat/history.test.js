@@ -13,7 +13,7 @@ const buildPage = (sequences, fields) => buildHistoryPage(buildMessages(...seque
 const getSequences = (history) => history.messages.map((message) => message.sequence);
 const HISTORY = addMessages({ ...EMPTY_HISTORY, revision: 0 }, buildMessages(1, 2));
 
-function synchronize(history, { newerPage, newestPage }) {
+function synchronizeWithPages(history, { newerPage, newestPage }) {
   const fetchMessages = async (range) => (range ? newerPage : newestPage);
   return synchronizeHistory({ getHistory: () => history, fetchMessages });
 }
@@ -30,13 +30,13 @@ test('a skipped sequence is a gap until its message arrives', () => {
 });
 
 test('a hidden message leaves no gap after a catch-up', async () => {
-  const history = await synchronize(HISTORY, { newerPage: buildPage([4]) });
+  const history = await synchronizeWithPages(HISTORY, { newerPage: buildPage([4]) });
 
   expect([getSequences(history), hasSequenceGap(history)]).toEqual([[1, 2, 4], false]);
 });
 
 test('a catch-up of more than a page starts again from the newest page', async () => {
-  const history = await synchronize(HISTORY, {
+  const history = await synchronizeWithPages(HISTORY, {
     newerPage: buildPage([3], { hasMore: true }),
     newestPage: buildPage([90], { hasMore: true }),
   });
@@ -45,7 +45,7 @@ test('a catch-up of more than a page starts again from the newest page', async (
 });
 
 test('a new revision drops a message that was hidden', async () => {
-  const history = await synchronize(HISTORY, {
+  const history = await synchronizeWithPages(HISTORY, {
     newerPage: buildPage([], { revision: 1 }),
     newestPage: buildPage([2], { revision: 1 }),
   });
@@ -56,7 +56,7 @@ test('a new revision drops a message that was hidden', async () => {
 test('the first page keeps a live message that is newer', async () => {
   const liveHistory = addMessages(EMPTY_HISTORY, buildMessages(3));
 
-  const history = await synchronize(liveHistory, { newestPage: buildPage([1, 2]) });
+  const history = await synchronizeWithPages(liveHistory, { newestPage: buildPage([1, 2]) });
 
   expect([getSequences(history), history.syncedSequence]).toEqual([[1, 2, 3], 3]);
 });

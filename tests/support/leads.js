@@ -1,3 +1,5 @@
+import { LEAK_REPAIR } from './catalog';
+
 export function buildQuote(overrides) {
   return {
     id: 'quote-1',
@@ -20,7 +22,7 @@ export function buildQuote(overrides) {
 export function buildLead(overrides) {
   return {
     id: 'request-1',
-    service: { id: 'service-1', name: { tr: 'Su kaçağı', en: 'Leak repair' }, artwork: 'droplet' },
+    service: LEAK_REPAIR,
     state: 'open',
     status: 'new',
     description: 'The pipe under the sink leaks.',
