@@ -1,5 +1,6 @@
 import { createUser } from './support/api';
 import { createConversation, sendMessages } from './support/chat';
+import { getButton } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
 import { createReview } from './support/jobs';
 import { createModerator, createReport, suspendUser } from './support/moderation';
@@ -11,8 +12,6 @@ const test = baseTest.extend({
   // One per worker, because granting the role starts a Python process.
   moderator: [async ({}, use) => use(await createModerator()), { scope: 'worker' }],
 });
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('hiding a review removes it and recalculates the average', async ({
   openApp,

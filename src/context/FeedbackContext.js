@@ -38,11 +38,11 @@ export function FeedbackProvider({ children }) {
   const value = useMemo(() => ({ showSnackbar, confirm }), [showSnackbar, confirm]);
 
   return (
-    <FeedbackContext.Provider value={value}>
+    <FeedbackContext value={value}>
       {children}
       {confirmation && <ConfirmDialog {...confirmation} onClose={closeConfirmation} />}
       {snackbar && <Snackbar key={snackbar.id} {...snackbar} onDismiss={hideSnackbar} />}
-    </FeedbackContext.Provider>
+    </FeedbackContext>
   );
 }
 

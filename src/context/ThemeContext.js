@@ -43,12 +43,12 @@ export function ThemeProvider({ children }) {
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
   return (
-    <ThemePreferenceContext.Provider value={preferenceValue}>
-      <ThemeContext.Provider value={theme}>
+    <ThemePreferenceContext value={preferenceValue}>
+      <ThemeContext value={theme}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         {children}
-      </ThemeContext.Provider>
-    </ThemePreferenceContext.Provider>
+      </ThemeContext>
+    </ThemePreferenceContext>
   );
 }
 

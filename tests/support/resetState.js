@@ -4,6 +4,7 @@ import { act, configure } from '@testing-library/react-native';
 
 import { i18n } from '../../src/i18n';
 import { setApiBaseUrl, setSessionToken } from '../../src/services/api/client';
+import './failOnConsoleOutput';
 import { mockApi } from './mockApi';
 
 configure({ asyncUtilTimeout: 10_000 });

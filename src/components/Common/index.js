@@ -31,6 +31,7 @@ export { Photo } from './Photo';
 export { ProviderIdentity } from './ProviderIdentity';
 export { hasDisplayableData, QueryFallback } from './QueryFallback';
 export { QueryView } from './QueryView';
+export { RadioChips } from './RadioChips';
 export { RatingLabel } from './RatingLabel';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJobs } from '../../hooks/useJobs';
 import { Routes } from '../../navigation/routeNames';
-import { EmptyState, PagedList } from '../Common';
-import { RadioChips } from '../Common/RadioChips';
+import { EmptyState, PagedList, RadioChips } from '../Common';
 import { JobCard } from './JobCard';
 
 const FILTERS = ['all', 'active', 'completed', 'cancelled'];

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LargeHeader, PagedList, Screen } from '../../components/Common';
-import { RadioChips } from '../../components/Common/RadioChips';
+import { LargeHeader, PagedList, RadioChips, Screen } from '../../components/Common';
 import { NotificationBell } from '../../components/Notifications/NotificationBell';
 import { useLeadCounts, useLeads, useRefetchLeadsOnFocus } from '../../hooks/useLeads';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';

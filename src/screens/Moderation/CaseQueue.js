@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList } from '../../components/Common';
-import { RadioChips } from '../../components/Common/RadioChips';
+import { EmptyState, PagedList, RadioChips } from '../../components/Common';
 import { useOpenCases } from '../../hooks/useModeration';
 import { Routes } from '../../navigation/routeNames';
 import { CaseCard } from './CaseCard';

@@ -2,8 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, Section } from '../../components/Common';
-import { RadioChips } from '../../components/Common/RadioChips';
+import { PagedList, RadioChips, Section } from '../../components/Common';
 import { useReceivedQuotes, useViewedQuotesReport } from '../../hooks/useReceivedQuotes';
 import { Routes } from '../../navigation/routeNames';
 import { NoQuotesYet } from './NoQuotesYet';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList } from '../../components/Common';
-import { RadioChips } from '../../components/Common/RadioChips';
+import { EmptyState, PagedList, RadioChips } from '../../components/Common';
 import { useQuoteRequests } from '../../hooks/useQuoteRequests';
 import { Routes } from '../../navigation/routeNames';
 import { RequestCard } from './RequestCard';

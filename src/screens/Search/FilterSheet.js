@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, RowGroup, Section, Sheet, SwitchRow } from '../../components/Common';
-import { RadioChips } from '../../components/Common/RadioChips';
+import {
+  Button,
+  RadioChips,
+  Row,
+  RowGroup,
+  Section,
+  Sheet,
+  SwitchRow,
+} from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { DEFAULT_FILTERS, MIN_RATING_OPTIONS, RADIUS_OPTIONS_KM } from './searchFilters';
 

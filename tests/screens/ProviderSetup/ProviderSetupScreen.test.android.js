@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
+import { mockCatalog } from '../../support/catalog';
 import { renderApp } from '../../support/renderApp';
-import { mockCatalog } from '../../support/search';
 import { buildAccount } from '../../support/session';
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp');
