@@ -9,6 +9,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: 'e2e/screens',
   testIgnore: [],
+  globalSetup: './e2e/screens/demoData.js',
   use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   webServer: [webServer, { ...apiServer, env: { ...apiServer.env, DEMO_DATA: 'true' } }],
 });

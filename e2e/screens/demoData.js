@@ -15,8 +15,8 @@ async function findId(user, path, isMatch = () => true) {
   return item.id;
 }
 
-/** Resolves to the users that screens open as, and the ids that their paths name. */
-export async function fetchDemoData() {
+/** Resolves to the tokens of the users that screens open as, and the ids that their paths name. */
+async function fetchDemoData() {
   const customer = await signInDemoUser('customer');
   const provider = await signInDemoUser('provider');
   const moderator = await signInDemoUser('moderator');
@@ -49,5 +49,22 @@ export async function fetchDemoData() {
     reviewCase: await findCase('review'),
     messageCase: await findCase('message'),
   };
-  return { users: { customer, provider, moderator, newProvider }, ids };
+  const users = Object.entries({ customer, provider, moderator, newProvider });
+  return { users: Object.fromEntries(users.map(([name, { id, token }]) => [name, { id, token }])), ids };
+}
+
+/** The global setup. It signs in for all workers, because concurrent code requests are refused. */
+export default async function shareDemoData() {
+  process.env.SCREENS_DEMO_DATA = JSON.stringify(await fetchDemoData());
+}
+
+export function getDemoUser(name) {
+  const user = JSON.parse(process.env.SCREENS_DEMO_DATA).users[name];
+  return user && { ...user, api: createApiClient(user.token) };
+}
+
+/** Replaces each `:name` in `path` with that id of the demo data. */
+export function resolveDemoPath(path) {
+  const { ids } = JSON.parse(process.env.SCREENS_DEMO_DATA);
+  return path.replace(/:(\w+)/g, (_, name) => ids[name]);
 }

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import * as en from '../../src/i18n/locales/en';
 import * as tr from '../../src/i18n/locales/tr';
 import { test as baseTest } from '../support/fixtures';
-import { DEMO_CENTER, fetchDemoData } from './demoData';
+import { DEMO_CENTER, getDemoUser, resolveDemoPath } from './demoData';
 import { trackActivity } from './idle';
 import { overrideAccount } from './interception';
 
@@ -11,13 +11,11 @@ const i18n = createInstance();
 i18n.init({ resources: { en, tr } });
 
 export const test = baseTest.extend({
-  demoData: [async ({}, use) => use(await fetchDemoData()), { scope: 'worker', timeout: 60_000 }],
-
   /**
    * `openScreen(screen, { language, intercept })` opens an entry of the screen list. It resolves
    * to `{ page, t, waitUntilIdle, runSteps }` before the screen's data has loaded.
    */
-  openScreen: async ({ openApp, demoData }, use) => {
+  openScreen: async ({ openApp }, use) => {
     const pages = [];
 
     await use(async (screen, { language, intercept }) => {
@@ -25,8 +23,8 @@ export const test = baseTest.extend({
       let waitUntilIdle;
 
       const page = await openApp({
-        user: demoData.users[screen.user],
-        path: screen.path.replace(/:(\w+)/g, (_, name) => demoData.ids[name]),
+        user: getDemoUser(screen.user),
+        path: resolveDemoPath(screen.path),
         searchCenter: screen.searchCenter === null ? null : DEMO_CENTER,
         locale: language,
         geolocation: { latitude: DEMO_CENTER.lat, longitude: DEMO_CENTER.lng },

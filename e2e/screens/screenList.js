@@ -3,7 +3,7 @@ import { advanceSetup, advanceWizard, press, pressFirst, pressText, typeText } f
 
 /**
  * @typedef {object} ScreenEntry
- * @property {string} path A deep link. `:name` stands for that id of `fetchDemoData`.
+ * @property {string} path A deep link. `:name` stands for that id in demoData.js.
  * @property {string} [route] The route that the entry covers.
  * @property {string[]} [states] Its states besides "ready".
  * @property {Function[]} [steps] Run after the load, to reach a step or a sheet.

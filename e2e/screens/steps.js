@@ -27,6 +27,7 @@ const SETUP_STEPS = [
   [next],
   [next],
 ];
+const WIZARD_STEPS = [[next], [press('wizard:schedule.presets.week', 'radio'), next], [next]];
 
 /** Advances the provider setup to `stepNumber`, which counts from 1. */
 export function advanceSetup(stepNumber) {
@@ -35,5 +36,5 @@ export function advanceSetup(stepNumber) {
 
 /** Advances a reposted request, which opens at the third step, to `stepNumber`. */
 export function advanceWizard(stepNumber) {
-  return Array(stepNumber - 3).fill(next);
+  return WIZARD_STEPS.slice(0, stepNumber - 3).flat();
 }

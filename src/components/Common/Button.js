@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'card', foreground: 'text', border: 'border' },
+  secondary: { background: 'card', foreground: 'text', border: 'controlBorder' },
   text: { background: 'transparent', foreground: 'accent' },
   destructive: { background: 'error', foreground: 'onError' },
   destructiveText: { background: 'transparent', foreground: 'error' },

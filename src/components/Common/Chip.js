@@ -53,7 +53,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },

@@ -8,7 +8,7 @@ import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  outlined: { background: 'card', foreground: 'text', border: 'border' },
+  outlined: { background: 'card', foreground: 'text', border: 'controlBorder' },
   filled: { background: 'accent', foreground: 'onAccent' },
   plain: { background: 'transparent', foreground: 'textSecondary' },
   onMedia: { background: 'scrim', foreground: 'onMedia' },

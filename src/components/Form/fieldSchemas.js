@@ -74,12 +74,12 @@ export function buildNumberSchema(
 }
 
 /** For a value that is picked rather than typed: a choice, a calendar date or a clock time. */
-export function buildChoiceSchema({ isOptional } = {}) {
+export function buildChoiceSchema({ isOptional, error = 'form:errors.choiceRequired' } = {}) {
   return z
     .any()
     .optional()
     .transform((value) => (value === '' ? null : (value ?? null)))
-    .refine((value) => isOptional || value !== null, { error: 'form:errors.choiceRequired' });
+    .refine((value) => isOptional || value !== null, { error });
 }
 
 export function buildListSchema({ minItems = 0, maxItems = Infinity } = {}, itemSchema = z.any()) {

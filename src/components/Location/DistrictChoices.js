@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNearbyPlaces } from '../../hooks/usePlaces';
 import { formatDistrictName, formatPlaceName } from '../../utils/placeName';
-import { Chip, Row, Stack, Text } from '../Common';
+import { Chip, ChipRow, Stack, Text } from '../Common';
 
 /** Corrects the district of `place` without moving it: the nearest center may be a neighbor's. */
 export function DistrictChoices({ place, onChange }) {
@@ -15,7 +15,7 @@ export function DistrictChoices({ place, onChange }) {
       <Text variant="caption" color="textSecondary">
         {t('field.correctDistrict')}
       </Text>
-      <Row wrap role="radiogroup" aria-label={t('field.correctDistrict')} style={{ rowGap: 0 }}>
+      <ChipRow isInsideGutter role="radiogroup" aria-label={t('field.correctDistrict')}>
         {nearbyPlaces.map((nearbyPlace) => (
           <Chip
             role="radio"
@@ -25,7 +25,7 @@ export function DistrictChoices({ place, onChange }) {
             onPress={() => onChange({ ...nearbyPlace, lat: place.lat, lng: place.lng })}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Stack>
   );
 }

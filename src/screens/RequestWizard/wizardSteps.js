@@ -40,11 +40,13 @@ function buildAnswerSchema({ type, unit }) {
   return buildNumberSchema({}, { isOptional: true, isInteger: !unit });
 }
 
+const dateSchema = buildChoiceSchema({ error: 'wizard:errors.dateRequired' });
+
 const plannedDatesSchema = z
   .object({
     isUrgent: z.literal(false),
-    dateFrom: buildChoiceSchema().refine((date) => date >= getToday(), 'wizard:errors.dateInPast'),
-    dateTo: buildChoiceSchema(),
+    dateFrom: dateSchema.refine((date) => date >= getToday(), 'wizard:errors.dateInPast'),
+    dateTo: dateSchema,
   })
   .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo, {
     path: ['dateTo'],
