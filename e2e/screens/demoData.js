@@ -50,7 +50,10 @@ async function fetchDemoData() {
     messageCase: await findCase('message'),
   };
   const users = Object.entries({ customer, provider, moderator, newProvider });
-  return { users: Object.fromEntries(users.map(([name, { id, token }]) => [name, { id, token }])), ids };
+  return {
+    users: Object.fromEntries(users.map(([name, { id, token }]) => [name, { id, token }])),
+    ids,
+  };
 }
 
 /** The global setup. It signs in for all workers, because concurrent code requests are refused. */

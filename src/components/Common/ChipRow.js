@@ -15,7 +15,7 @@ export function ChipRow({ wrap = false, isInsideGutter = false, ...viewProps }) 
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, isInsideGutter && styles.edgeToEdge]}
+      style={[styles.scrollView, isInsideGutter ? styles.edgeToEdge : styles.aboveList]}
       contentContainerStyle={styles.content}
       {...viewProps}
     />
@@ -25,6 +25,7 @@ export function ChipRow({ wrap = false, isInsideGutter = false, ...viewProps }) 
 const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0 },
+  aboveList: { marginBottom: spacing.xs },
   edgeToEdge: { marginHorizontal: -spacing.gutter },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

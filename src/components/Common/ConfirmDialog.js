@@ -9,13 +9,14 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 // iOS cannot present a Modal from the root while a Sheet's Modal is presented.
-function DialogLayer({ onRequestClose, children }) {
+function DialogLayer({ label, onRequestClose, children }) {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label={label}
       onRequestClose={onRequestClose}
     >
       {children}
@@ -44,7 +45,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <DialogLayer onRequestClose={cancel}>
+    <DialogLayer label={title} onRequestClose={cancel}>
       <View style={styles.layer} onAccessibilityEscape={cancel}>
         <Backdrop onPress={cancel} />
         <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>

@@ -14,7 +14,7 @@ function JobTags({ job }) {
   const { formatDateTime } = useFormat();
 
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       <JobStateTag state={job.state} />
       {job.state === 'active' && job.appointmentAt && (
         <Tag label={formatDateTime(job.appointmentAt)} icon="calendar-outline" tone="accent" />

@@ -12,7 +12,7 @@ export function LeadTags({ lead, children }) {
   const isOpen = lead.state === 'open';
 
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       {children}
       {lead.isUrgent && isOpen ? (
         <UrgentTag />

@@ -23,7 +23,6 @@ export function NewestLeads({ query }) {
     return (
       <Card
         key={lead.id}
-        padding="md"
         gap="sm"
         onPress={() => navigation.navigate(Routes.LeadDetail, { requestId: lead.id })}
       >

@@ -14,7 +14,7 @@ export function RequestsScreen({ navigation, route }) {
   const segment = route.params?.segment === 'jobs' ? 'jobs' : 'requests';
 
   return (
-    <Screen scroll={false} header={<LargeHeader title={t('title')} />}>
+    <Screen scroll={false} header={<LargeHeader title={t('title', { context: segment })} />}>
       <View style={styles.segments}>
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}

@@ -36,3 +36,19 @@ test('an unreachable server offers a retry and keeps the input', async () => {
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0532 123 45 67');
 });
+
+test('the weekdays preset selects Monday to Friday', async () => {
+  mockApi.onGet(PATH).reply(200, buildOwnProfile({ weeklyHours: {} }));
+  await renderScreen(ProviderEditSectionScreen, { params: { section: 'hours' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Weekdays' }));
+
+  const checkedDays = screen.getAllByRole('checkbox', { checked: true });
+  expect(checkedDays.map((day) => day.props.accessibilityLabel)).toEqual([
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+  ]);
+});

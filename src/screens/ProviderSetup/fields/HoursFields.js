@@ -1,11 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Row, Stack, Text } from '../../../components/Common';
+import { Chip, ChipRow, Notice, Row, Stack, Text } from '../../../components/Common';
 import { ChoiceField, SwitchField, TimeField } from '../../../components/Form';
 import { useFormat } from '../../../hooks/useFormat';
 import { getIsoWeekday, WEEKDAYS } from '../../../utils/weeklyHours';
 import { buildHoursByDay } from '../hoursForm';
+
+const DAY_PRESETS = { weekdays: WEEKDAYS.slice(0, 5), everyDay: WEEKDAYS };
 
 export function HoursFields({ form }) {
   const { t } = useTranslation('providerSetup');
@@ -35,7 +37,11 @@ export function HoursFields({ form }) {
         isMultiple
         isOptional
       />
-      {openDays.length > 0 && (
+      {openDays.length === 0 ? (
+        <DayPresets
+          onSelect={(days) => form.setValue('hours.openDays', days, { shouldDirty: true })}
+        />
+      ) : (
         <>
           <SwitchField
             control={control}
@@ -60,6 +66,27 @@ export function HoursFields({ form }) {
           </Text>
         </>
       )}
+    </>
+  );
+}
+
+function DayPresets({ onSelect }) {
+  const { t } = useTranslation('providerSetup');
+
+  return (
+    <>
+      <ChipRow wrap>
+        {Object.entries(DAY_PRESETS).map(([name, days]) => (
+          <Chip
+            key={name}
+            icon="calendar-check-outline"
+            iconColor="accent"
+            label={t(`hours.presets.${name}`)}
+            onPress={() => onSelect(days)}
+          />
+        ))}
+      </ChipRow>
+      <Notice tone="accent" icon="clock-outline" message={t('hours.purpose')} />
     </>
   );
 }
