@@ -1,5 +1,5 @@
 import asyncio
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request, Response, UploadFile
@@ -16,9 +16,8 @@ from civar.photos.storage import PhotoSize, get_photo_path
 
 router = APIRouter(prefix="/photos", tags=["photos"])
 
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
+JPEG_MEDIA_TYPE = "image/jpeg"
+JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {JPEG_MEDIA_TYPE: {}}}}
 
 
 async def get_visible_photo(photo_id: UUID, user: CurrentUser, session: DatabaseSession) -> Photo:
@@ -38,12 +37,12 @@ async def upload_photo(
     return await service.upload_photo(runtime, auth_session_id=auth_session_id, file=file.file)
 
 
-@router.get("/{photo_id}", response_class=JpegResponse)
+@router.get("/{photo_id}", response_class=Response, responses=JPEG_RESPONSES)
 async def get_photo(request: Request, photo: VisiblePhoto) -> Response:
     return await build_photo_response(request, photo, PhotoSize.FULL)
 
 
-@router.get("/{photo_id}/thumbnail", response_class=JpegResponse)
+@router.get("/{photo_id}/thumbnail", response_class=Response, responses=JPEG_RESPONSES)
 async def get_photo_thumbnail(request: Request, photo: VisiblePhoto) -> Response:
     return await build_photo_response(request, photo, PhotoSize.THUMBNAIL)
 
@@ -56,6 +55,8 @@ async def build_photo_response(request: Request, photo: Photo, size: PhotoSize) 
         return Response(status_code=304, headers=headers)
     path = get_photo_path((await get_runtime(request)).settings.photo_directory, photo.id, size)
     try:
-        return JpegResponse(await asyncio.to_thread(path.read_bytes), headers=headers)
+        return Response(
+            await asyncio.to_thread(path.read_bytes), headers=headers, media_type=JPEG_MEDIA_TYPE
+        )
     except FileNotFoundError as exception:
         raise NotFoundError from exception
