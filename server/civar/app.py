@@ -27,6 +27,15 @@ from civar.realtime.server import (
 )
 from civar.routes import CLIENT_EVENTS, ROUTERS, SERVER_EVENTS
 
+API_DESCRIPTION = """\
+An error's `message` and `fieldErrors` are in English if `Accept-Language` starts with `en`, and in
+Turkish otherwise. Statuses: 401 no valid session; 403 forbidden by role, account status or a block;
+404 missing or not visible to the caller; 409 forbidden by the current state; 413 and 429 past a
+size or rate limit; 422 invalid input; 503 temporarily unavailable.
+
+`webhooks` lists the Socket.IO events. Connect to `/socket.io` over WebSocket with `auth: {token}`.
+"""
+
 
 @dataclass(frozen=True)
 class Adapters:
@@ -52,6 +61,7 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
 
     app = FastAPI(
         title="Civar",
+        description=API_DESCRIPTION,
         version=version("civar"),
         lifespan=run_lifespan,
         docs_url=None,
