@@ -1,4 +1,4 @@
-from typing import Any, TypeVar
+from typing import Any, TypeVar, TypeVarTuple
 
 from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,10 +6,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from civar.core.errors import NotFoundError
 
 Row = TypeVar("Row")
+Columns = TypeVarTuple("Columns")
 
 
 async def load_one(session: AsyncSession, statement: Select[Row]) -> Row:
     row = (await session.scalars(statement)).unique().one_or_none()
+    if row is None:
+        raise NotFoundError
+    return row
+
+
+async def load_row(
+    session: AsyncSession, statement: Select[*Columns], parameters: dict[str, Any] | None = None
+) -> tuple[*Columns]:
+    """Like `load_one`, for a statement that selects several values."""
+    row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NotFoundError
     return row

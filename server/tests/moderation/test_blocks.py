@@ -26,7 +26,7 @@ from tests.builders.quotes import (
     put_quote,
 )
 from tests.builders.search import list_all_pages, list_ids, search_providers
-from tests.harness import read_error
+from tests.harness import read_error, run_simultaneously
 
 UNAVAILABLE = (403, "counterpart_unavailable")
 
@@ -89,6 +89,14 @@ def test_a_block_removes_a_sent_quote_from_the_request(customer, provider, creat
     create_block()
 
     assert list_quotes(customer, quote_request) == []
+    assert get_quote_request(customer, quote_request)["quoteCount"] == 0
+
+
+def test_a_quote_sent_during_a_block_never_stays_sent(
+    customer, provider, quote_request, create_block
+):
+    run_simultaneously(lambda: post_quote(provider, quote_request), create_block)
+
     assert get_quote_request(customer, quote_request)["quoteCount"] == 0
 
 

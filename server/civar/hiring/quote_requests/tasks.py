@@ -10,11 +10,10 @@ from civar.core.runtime import Runtime
 from civar.core.scheduling import ScheduledTask
 from civar.hiring.quote_requests.follow_ups import needs_confirmation, needs_suggestions
 from civar.hiring.quote_requests.lifecycle import QuoteRequestAction, apply_transition
+from civar.hiring.quote_requests.notifications import notify_customer
 from civar.hiring.quote_requests.queries import is_due_to_expire
 from civar.models.notification import NotificationType
 from civar.models.quote_request import QuoteRequest
-from civar.models.user import Role
-from civar.notifications.delivery import notify_users
 
 BATCH_SIZE = 100
 
@@ -43,34 +42,25 @@ async def process_matching_requests(
         processed_count = len(quote_requests)
 
 
-async def notify_customer(
-    session: AsyncSession, quote_request: QuoteRequest, notification_type: NotificationType
-) -> None:
-    await notify_users(
-        session,
-        user_ids=[quote_request.customer_id],
-        notification_type=notification_type,
-        role=Role.CUSTOMER,
-        target_id=quote_request.id,
-        service_id=quote_request.service_id,
-    )
-
-
 async def expire_request(session: AsyncSession, quote_request: QuoteRequest) -> None:
     await apply_transition(
         session, quote_request=quote_request, action=QuoteRequestAction.EXPIRE, actor=Actor.SYSTEM
     )
-    await notify_customer(session, quote_request, NotificationType.REQUEST_EXPIRED)
+    await notify_customer(session, NotificationType.REQUEST_EXPIRED, quote_request=quote_request)
 
 
 async def suggest_providers(session: AsyncSession, quote_request: QuoteRequest) -> None:
     quote_request.suggestions_sent_at = get_now()
-    await notify_customer(session, quote_request, NotificationType.REQUEST_WITHOUT_QUOTES)
+    await notify_customer(
+        session, NotificationType.REQUEST_WITHOUT_QUOTES, quote_request=quote_request
+    )
 
 
 async def ask_if_still_needed(session: AsyncSession, quote_request: QuoteRequest) -> None:
     quote_request.confirmation_sent_at = get_now()
-    await notify_customer(session, quote_request, NotificationType.REQUEST_STILL_NEEDED)
+    await notify_customer(
+        session, NotificationType.REQUEST_STILL_NEEDED, quote_request=quote_request
+    )
 
 
 async def expire_requests(runtime: Runtime) -> None:

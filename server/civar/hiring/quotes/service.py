@@ -2,21 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, true, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from civar.access.loading import load_one, lock_one
+from civar.access.loading import load_one, load_row, lock_one
 from civar.access.quote_requests import can_see_lead, matches_provider
 from civar.access.quotes import select_own_quote
 from civar.access.rate_limits import QUOTE_LIMIT, consume_rate_limit
-from civar.access.users import lock_counterpart
+from civar.access.users import CounterpartUnavailableError, is_unblocked, lock_counterpart
 from civar.core.clock import get_now
 from civar.core.lifecycle import Actor
+from civar.hiring.quote_requests.notifications import notify_customer
 from civar.hiring.quotes.errors import QuoteExistsError, RequestClosedError
 from civar.hiring.quotes.lifecycle import QUOTE_LIFECYCLE, QuoteAction
 from civar.hiring.quotes.schemas import QuoteDetail, QuoteInput
 from civar.hiring.quotes.summaries import describe_quote
-from civar.hiring.quotes.transitions import apply_action, lock_quote, notify_customer
+from civar.hiring.quotes.transitions import apply_action, lock_quote
 from civar.models.notification import NotificationType
 from civar.models.quote import Quote, QuoteState
 from civar.models.quote_request import QuoteRequest, QuoteRequestState
@@ -35,7 +36,12 @@ async def send_quote(
     quote_request = await lock_one(session, request_statement)
 
     has_quoted = exists().where(Quote.request_id == request_id, Quote.provider_id == provider.id)
-    if await session.scalar(select(has_quoted)):
+    # A block that held the request's lock is visible only now.
+    is_pair_unblocked = is_unblocked(provider.id, lead.customer_id)
+    is_duplicate, is_permitted = await load_row(session, select(has_quoted, is_pair_unblocked))
+    if not is_permitted:
+        raise CounterpartUnavailableError
+    if is_duplicate:
         raise QuoteExistsError
     if quote_request.current_state is not QuoteRequestState.OPEN:
         raise RequestClosedError
@@ -93,15 +99,18 @@ async def withdraw_matching_quotes(
 ) -> list[QuoteRequest]:
     """Withdraw the provider's sent quotes without notifying anyone, and return their requests.
 
-    `customer_id` limits this to the quotes that one customer received.
+    `customer_id` limits this to the quotes that one customer received. All of that customer's open
+    requests are then locked, which waits for a quote that is being sent.
     """
     is_sent_by_provider = (Quote.provider_id == provider_id) & (Quote.state == QuoteState.SENT)
+    is_in_scope = (
+        QuoteRequest.customer_id == customer_id
+        if customer_id
+        else QuoteRequest.id.in_(select(Quote.request_id).where(is_sent_by_provider))
+    )
     quote_requests = await session.scalars(
         select(QuoteRequest)
-        .where(
-            QuoteRequest.id.in_(select(Quote.request_id).where(is_sent_by_provider)),
-            QuoteRequest.customer_id == customer_id if customer_id else true(),
-        )
+        .where(is_in_scope, QuoteRequest.state == QuoteRequestState.OPEN)
         .order_by(QuoteRequest.id)
         .with_for_update(key_share=True, of=QuoteRequest)
         .execution_options(populate_existing=True)

@@ -26,7 +26,8 @@ async def block_user(session: AsyncSession, *, user: User, blocked_id: UUID) -> 
         insert(Block).values(blocker_id=user.id, blocked_id=blocked_id).on_conflict_do_nothing()
     )
     # A sent quote would keep counting on its request and notify one party of the other's actions.
-    for provider_id, customer_id in ((user.id, blocked_id), (blocked_id, user.id)):
+    # Sorted, so that two users who block each other lock their requests in the same order.
+    for provider_id, customer_id in sorted([(user.id, blocked_id), (blocked_id, user.id)]):
         await withdraw_matching_quotes(session, provider_id=provider_id, customer_id=customer_id)
 
 
