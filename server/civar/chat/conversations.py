@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.conversations import is_conversation_member
+from civar.access.loading import load_row
 from civar.access.quote_requests import can_see_lead, select_own_quote_request
 from civar.access.sessions import RoleRequiredError
 from civar.access.users import is_unblocked, lock_counterpart
@@ -43,9 +44,7 @@ async def get_conversation(
     session: AsyncSession, *, user: User, conversation_id: UUID
 ) -> ConversationSummary:
     statement = SUMMARIES.where(Conversation.id == conversation_id, is_conversation_member(user.id))
-    row = (await session.execute(statement, {"viewer_id": user.id})).one_or_none()
-    if row is None:
-        raise NotFoundError
+    row = await load_row(session, statement, {"viewer_id": user.id})
     return summarize_conversation(*row)
 
 

@@ -11,7 +11,6 @@ from sqlalchemy import (
     bindparam,
     case,
     exists,
-    func,
     select,
     true,
     union_all,
@@ -19,6 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased, load_only
 
 from civar.access.users import is_unblocked
+from civar.core.counting import build_bounded_count
 from civar.models.conversation import Conversation, Message
 from civar.models.job import Job, JobState
 from civar.models.provider import ProviderProfile
@@ -52,14 +52,8 @@ MEMBERSHIPS = union_all(
 
 
 def count_unread_messages(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    unread_messages = (
-        select(true())
-        .where(IS_UNREAD, *conditions)
-        .limit(MAX_UNREAD_COUNT)
-        .correlate(Conversation)
-        .subquery()
-    )
-    return select(func.count()).select_from(unread_messages).scalar_subquery()
+    unread_messages = select(Message).where(IS_UNREAD, *conditions).correlate(Conversation)
+    return build_bounded_count(unread_messages, MAX_UNREAD_COUNT)
 
 
 def select_summaries() -> Select[*tuple[Any, ...]]:

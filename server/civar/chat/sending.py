@@ -6,6 +6,7 @@ from sqlalchemy import Uuid, and_, bindparam, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.conversations import is_conversation_member
+from civar.access.loading import load_row
 from civar.access.rate_limits import MESSAGE_LIMIT, consume_rate_limit
 from civar.access.users import lock_counterpart
 from civar.chat.errors import AwaitingReplyError, ClientIdReusedError
@@ -14,7 +15,6 @@ from civar.chat.queries import ACTIVE_JOB_ID
 from civar.chat.schemas import ChatMessage, MessageSend
 from civar.chat.summaries import MAX_UNANSWERED_MESSAGE_COUNT, summarize_message
 from civar.core.clock import get_now
-from civar.core.errors import NotFoundError
 from civar.models.conversation import Conversation, Message
 from civar.models.photo import AttachmentType
 from civar.models.user import User
@@ -57,10 +57,7 @@ async def check_unanswered_limit(session: AsyncSession, conversation: Conversati
 async def send_message(session: AsyncSession, *, user: User, payload: MessageSend) -> ChatMessage:
     """Store the message, or return the one that `user` already sent with this `client_id`."""
     keys = {"conversation": payload.conversation_id, "sender": user.id, "client": payload.client_id}
-    row = (await session.execute(CONVERSATION_AND_DUPLICATE, keys)).one_or_none()
-    if row is None:
-        raise NotFoundError
-    conversation, duplicate = row
+    conversation, duplicate = await load_row(session, CONVERSATION_AND_DUPLICATE, keys)
     if duplicate:
         if duplicate.conversation_id != conversation.id:
             raise ClientIdReusedError

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.core.clock import get_now
+from civar.core.counting import build_bounded_count
 from civar.core.pagination import Page, fetch_page
 from civar.models.notification import Notification
 from civar.models.user import User
@@ -34,12 +35,12 @@ async def list_notifications(
 
 
 async def count_unread(session: AsyncSession, *, user: User) -> UnreadNotificationCount:
-    unread_ids = (
-        select(Notification.id)
-        .where(Notification.user_id == user.id, Notification.read_at.is_(None))
-        .limit(MAX_UNREAD_COUNT)
+    unread_notifications = select(Notification).where(
+        Notification.user_id == user.id, Notification.read_at.is_(None)
     )
-    count = await session.scalar(select(func.count()).select_from(unread_ids.subquery()))
+    count = await session.scalar(
+        select(build_bounded_count(unread_notifications, MAX_UNREAD_COUNT))
+    )
     return UnreadNotificationCount(count=count)
 
 

@@ -4,14 +4,14 @@ from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from civar.access.loading import load_row
 from civar.access.providers import select_visible_provider
-from civar.core.errors import NotFoundError
 from civar.core.geometry import calculate_distance_km
 from civar.models.provider import Favorite, ProviderProfile
 from civar.models.user import User
 from civar.providers.portfolio.service import list_published_items
 from civar.providers.schemas import PublicProviderProfile
-from civar.providers.views import collect_shared_fields
+from civar.providers.summaries import collect_shared_fields
 
 
 async def get_public_profile(
@@ -25,10 +25,7 @@ async def get_public_profile(
             exists().where(Favorite.customer_id == viewer.id, Favorite.provider_id == provider_id)
         )
     )
-    row = (await session.execute(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError
-    profile, is_favorite = row
+    profile, is_favorite = await load_row(session, statement)
 
     distance_km = None
     if lat is not None and lng is not None:

@@ -12,7 +12,7 @@ from civar.models.provider import ProviderProfile, ProviderService
 from civar.models.user import User
 from civar.providers.listing import lock_existing_profile, lock_profile, refresh_listing
 from civar.providers.schemas import OwnProviderProfile, ProviderProfileInput, ProviderStatusUpdate
-from civar.providers.views import build_own_profile
+from civar.providers.summaries import build_own_profile
 
 PHONE_REQUIRED = LocalizedText(
     tr="Müşterilerin arayabilmesi için numaranı yaz.",

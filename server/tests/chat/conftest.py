@@ -4,5 +4,5 @@ from tests.builders.accounts import create_customer
 
 
 @pytest.fixture
-def stranger(server):
+def unrelated_user(server):
     return create_customer(server, display_name="Can Aksoy")

@@ -5,12 +5,7 @@ from uuid import UUID
 from civar.chat.removal import erase_messages, set_message_hidden
 from civar.core.clock import get_now
 from civar.models.conversation import Conversation, Message
-from civar.models.user import Block, User
-
-
-def store_block(blocker, blocked):
-    with blocker.server.open_session() as session:
-        session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+from civar.models.user import User
 
 
 def set_status_time(user, column_name):

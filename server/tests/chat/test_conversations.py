@@ -1,5 +1,7 @@
 from functools import partial
 
+import pytest
+
 from tests.builders.accounts import create_customer
 from tests.builders.chat import (
     create_conversation,
@@ -7,8 +9,9 @@ from tests.builders.chat import (
     get_unread_count,
     send_message,
 )
+from tests.builders.moderation import block_user
 from tests.builders.providers import create_provider
-from tests.chat.state import set_status_time, store_block, store_customer_messages
+from tests.chat.state import set_status_time, store_customer_messages
 from tests.harness import read_error, read_json, run_simultaneously
 
 
@@ -34,8 +37,8 @@ def test_opening_with_ones_own_account_is_refused(server):
     assert read_error(response) == (403, "own_account")
 
 
-def test_opening_with_a_user_who_is_no_provider_gives_404(customer, stranger):
-    response = customer.post("/conversations", json={"providerId": stranger.id})
+def test_opening_with_a_user_who_is_no_provider_gives_404(customer, unrelated_user):
+    response = customer.post("/conversations", json={"providerId": unrelated_user.id})
 
     assert read_error(response) == (404, "not_found")
 
@@ -44,8 +47,9 @@ def test_opening_without_a_counterpart_is_refused(customer):
     assert read_error(customer.post("/conversations", json={})) == (422, "validation_failed")
 
 
+@pytest.mark.usefixtures("quote_request")
 def test_first_opening_after_a_block_is_refused(customer, provider):
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     response = customer.post("/conversations", json={"providerId": provider.id})
 
@@ -53,7 +57,7 @@ def test_first_opening_after_a_block_is_refused(customer, provider):
 
 
 def test_only_the_blocker_learns_of_the_block(customer, provider, conversation):
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     views = [create_conversation(customer, provider), get_conversation(provider, conversation)]
 
@@ -77,10 +81,10 @@ def test_conversation_without_messages_is_not_listed(provider, conversation):
     assert list_ids(provider) == []
 
 
-def test_list_holds_no_conversation_of_other_users(customer, stranger, conversation):
+def test_list_holds_no_conversation_of_other_users(customer, unrelated_user, conversation):
     send_message(customer, conversation)
 
-    assert list_ids(stranger) == []
+    assert list_ids(unrelated_user) == []
 
 
 def test_new_message_moves_its_conversation_to_the_top(server, customer, conversation):

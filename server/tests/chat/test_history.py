@@ -44,10 +44,13 @@ def test_history_after_the_last_message_is_empty(customer, conversation):
 @pytest.mark.parametrize(
     ("method", "suffix"), [("GET", ""), ("GET", "/messages"), ("POST", "/read")]
 )
-def test_non_member_gets_404(stranger, conversation, method, suffix):
+def test_non_member_gets_404(unrelated_user, conversation, method, suffix):
     path = f"/conversations/{conversation['id']}{suffix}"
 
-    assert read_error(stranger.request(method, path, json={"sequence": 1})) == (404, "not_found")
+    assert read_error(unrelated_user.request(method, path, json={"sequence": 1})) == (
+        404,
+        "not_found",
+    )
 
 
 def test_own_messages_are_not_unread(customer, provider, conversation):

@@ -42,10 +42,10 @@ def test_provider_cannot_open_from_a_request_outside_their_services(customer, pr
     assert read_error(post_opening(provider, customer, request_id)) == (404, "not_found")
 
 
-def test_provider_cannot_use_a_lead_to_reach_another_customer(customer, provider, stranger):
+def test_provider_cannot_use_a_lead_to_reach_another_customer(customer, provider, unrelated_user):
     request_id = create_quote_request(customer)["id"]
 
-    assert read_error(post_opening(provider, stranger, request_id)) == (404, "not_found")
+    assert read_error(post_opening(provider, unrelated_user, request_id)) == (404, "not_found")
 
 
 def test_provider_cannot_open_without_a_lead_or_a_job(customer, provider):
@@ -88,8 +88,8 @@ def test_conversation_keeps_the_request_that_it_was_last_opened_from(customer, p
     assert create_conversation(customer, provider)["request"]["id"] == second_id
 
 
-def test_another_customers_request_is_not_linked(customer, provider, stranger, conversation):
-    request_id = create_quote_request(stranger)["id"]
+def test_another_customers_request_is_not_linked(customer, provider, unrelated_user, conversation):
+    request_id = create_quote_request(unrelated_user)["id"]
 
     assert create_conversation(customer, provider, request_id=request_id)["request"] is None
 

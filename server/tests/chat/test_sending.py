@@ -11,10 +11,11 @@ from tests.builders.chat import (
     list_texts,
     send_message,
 )
+from tests.builders.moderation import block_user
 from tests.builders.photos import upload_photo
 from tests.builders.providers import create_provider
 from tests.builders.sockets import connect_socket
-from tests.chat.state import set_status_time, store_block
+from tests.chat.state import set_status_time
 from tests.harness import run_simultaneously
 
 
@@ -85,7 +86,7 @@ def test_client_id_from_another_conversation_is_refused(server, customer, conver
 def test_retry_after_a_block_is_still_acknowledged(customer, provider, conversation):
     payload = build_message(conversation)
     message = emit_message(customer, payload)
-    store_block(provider, customer)
+    block_user(provider, customer)
 
     assert emit_message(customer, payload) == message
 
@@ -97,12 +98,12 @@ def test_text_is_delivered_unchanged(customer, provider, conversation, text):
     assert list_texts(provider, conversation) == [text]
 
 
-def test_non_member_cannot_send(stranger, conversation):
-    assert get_error_code(stranger, build_message(conversation)) == "not_found"
+def test_non_member_cannot_send(unrelated_user, conversation):
+    assert get_error_code(unrelated_user, build_message(conversation)) == "not_found"
 
 
 def test_block_stops_messages_in_both_directions(customer, provider, conversation):
-    store_block(customer, provider)
+    block_user(customer, provider)
 
     codes = [get_error_code(user, build_message(conversation)) for user in (customer, provider)]
 
@@ -149,14 +150,16 @@ def test_rate_limit_resets_after_a_minute(server, customer, conversation, advanc
     assert send_message(customer, conversation)["sequence"] == 2
 
 
-def test_only_members_can_fetch_a_message_photo(customer, provider, stranger, conversation):
+def test_only_members_can_fetch_a_message_photo(customer, provider, unrelated_user, conversation):
     url = send_message(customer, conversation, photo_url=upload_photo(customer))["photoUrl"]
 
-    assert (provider.get(url).status_code, stranger.get(url).status_code) == (200, 404)
+    assert (provider.get(url).status_code, unrelated_user.get(url).status_code) == (200, 404)
 
 
-def test_another_users_photo_is_refused_without_using_a_sequence(customer, stranger, conversation):
-    payload = build_message(conversation, None, photoUrl=upload_photo(stranger))
+def test_another_users_photo_is_refused_without_using_a_sequence(
+    customer, unrelated_user, conversation
+):
+    payload = build_message(conversation, None, photoUrl=upload_photo(unrelated_user))
 
     assert get_error_code(customer, payload) == "photo_unavailable"
     assert get_history(customer, conversation)["lastSequence"] == 0

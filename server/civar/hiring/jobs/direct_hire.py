@@ -33,7 +33,7 @@ SERVICE_NOT_OFFERED = LocalizedText(
 async def get_direct_hire_status(
     session: AsyncSession, *, customer: User, provider_id: UUID
 ) -> DirectHireStatus:
-    """A further direct job needs a message from the provider, so a stranger cannot repeat it."""
+    """A further direct job needs a message from the provider, which stops repeated reviews."""
     has_later_message = exists().where(
         Conversation.customer_id == customer.id,
         Conversation.provider_id == provider_id,

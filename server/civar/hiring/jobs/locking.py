@@ -4,8 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.jobs import select_own_job
-from civar.access.loading import lock_one
-from civar.core.errors import NotFoundError
+from civar.access.loading import load_row, lock_one
 from civar.hiring.jobs.queries import build_counterpart_id
 from civar.models.job import Job
 from civar.models.quote_request import QuoteRequest
@@ -18,15 +17,13 @@ async def lock_job(session: AsyncSession, *, user: User, job_id: UUID) -> tuple[
     Callers may go on to share-lock the other party. Taking that lock first prevents a deadlock
     with their deletion request, which locks the user and then their jobs.
     """
-    result = await session.execute(
+    job, counterpart = await load_row(
+        session,
         select_own_job(user.id, job_id)
         .add_columns(User)
         .join(User, User.id == build_counterpart_id(user.id))
-        .with_for_update(read=True, key_share=True, of=User)
+        .with_for_update(read=True, key_share=True, of=User),
     )
-    if (row := result.one_or_none()) is None:
-        raise NotFoundError
-    job, counterpart = row
     if job.request_id:
         await session.execute(
             select(QuoteRequest.id)

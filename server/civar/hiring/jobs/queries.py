@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, lazyload
 
 from civar.access.jobs import is_job_party
+from civar.access.loading import load_row
 from civar.access.users import is_reachable
-from civar.core.errors import NotFoundError
 from civar.core.pagination import Page, fetch_page
 from civar.hiring.jobs.schemas import JobDetail, JobRole, JobSummary
 from civar.hiring.jobs.summaries import JobRow, describe_job, summarize_job
@@ -47,9 +47,7 @@ def select_job_rows(user_id: UUID) -> Select[*tuple[Any, ...]]:
 
 async def get_job(session: AsyncSession, *, user: User, job_id: UUID) -> JobDetail:
     statement = select_job_rows(user.id).where(Job.id == job_id, is_job_party(user.id))
-    row = (await session.execute(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError
+    row = await load_row(session, statement)
     price_changes = await session.scalars(
         select(PriceChange).where(PriceChange.job_id == job_id).order_by(PriceChange.number)
     )

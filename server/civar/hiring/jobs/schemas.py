@@ -103,7 +103,7 @@ class DirectHireInput(InputSchema):
 
 
 class DirectHireStatus(Schema):
-    """What stands in the way of a direct hire. Nothing does if both fields are empty."""
+    """A direct hire is allowed if `activeJobId` is null and `needsProviderMessage` is false."""
 
     active_job_id: UUID | None
     needs_provider_message: bool

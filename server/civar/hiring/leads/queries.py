@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, Subquery, and_, desc, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from civar.access.loading import load_row
 from civar.access.quote_requests import is_lead_of
 from civar.access.users import is_reachable
 from civar.core.clock import get_now
-from civar.core.errors import NotFoundError
 from civar.core.geometry import EARTH_RADIUS_KM
 from civar.core.pagination import SortKey
 from civar.hiring.leads.schemas import LeadStatus
@@ -20,7 +20,7 @@ from civar.models.quote_request import LeadDismissal, QuoteRequest, QuoteRequest
 
 
 @dataclass(frozen=True)
-class Coverage:
+class ServiceArea:
     """The services that a provider offers, and the circle around their public position."""
 
     provider_id: UUID
@@ -39,7 +39,7 @@ class LeadSelection:
     sort_keys: list[SortKey]
 
 
-async def load_coverage(session: AsyncSession, provider_id: UUID) -> Coverage:
+async def load_service_area(session: AsyncSession, provider_id: UUID) -> ServiceArea:
     service_ids = select(ProviderService.service_id).where(
         ProviderService.provider_id == provider_id
     )
@@ -49,42 +49,34 @@ async def load_coverage(session: AsyncSession, provider_id: UUID) -> Coverage:
         ProviderProfile.radius_km,
         func.array(service_ids.scalar_subquery()),
     ).where(ProviderProfile.user_id == provider_id)
-    row = (await session.execute(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError
-    return Coverage(provider_id, *row)
+    row = await load_row(session, statement)
+    return ServiceArea(provider_id, *row)
 
 
-def is_in_bounding_box(coverage: Coverage) -> ColumnElement[bool]:
-    radius_radians = coverage.radius_km / EARTH_RADIUS_KM
+def is_in_bounding_box(area: ServiceArea) -> ColumnElement[bool]:
+    radius_radians = area.radius_km / EARTH_RADIUS_KM
     lat_delta = math.degrees(radius_radians)
-    lng_delta = math.degrees(
-        math.asin(math.sin(radius_radians) / math.cos(math.radians(coverage.lat)))
-    )
+    lng_delta = math.degrees(math.asin(math.sin(radius_radians) / math.cos(math.radians(area.lat))))
     return and_(
-        QuoteRequest.public_lat.between(coverage.lat - lat_delta, coverage.lat + lat_delta),
-        QuoteRequest.public_lng.between(coverage.lng - lng_delta, coverage.lng + lng_delta),
+        QuoteRequest.public_lat.between(area.lat - lat_delta, area.lat + lat_delta),
+        QuoteRequest.public_lng.between(area.lng - lng_delta, area.lng + lng_delta),
     )
 
 
-def select_candidates(coverage: Coverage) -> Subquery:
+def select_candidates(area: ServiceArea) -> Subquery:
     """Select a superset of the provider's leads, newest first.
 
     The partial index alone answers the nearby part. Sorting here lets PostgreSQL run the costlier
     access checks only until a page is full.
     """
-    is_nearby = and_(
-        QuoteRequest.service_id.in_(coverage.service_ids), is_in_bounding_box(coverage)
-    )
+    is_nearby = and_(QuoteRequest.service_id.in_(area.service_ids), is_in_bounding_box(area))
     open_requests = select(QuoteRequest.created_at, QuoteRequest.id).where(
         QuoteRequest.state == QuoteRequestState.OPEN
     )
     return (
         open_requests.where(is_nearby)
         .union_all(
-            open_requests.where(
-                QuoteRequest.invited_provider_id == coverage.provider_id, ~is_nearby
-            )
+            open_requests.where(QuoteRequest.invited_provider_id == area.provider_id, ~is_nearby)
         )
         .order_by(desc("created_at"), desc("id"))
         .subquery()
@@ -101,8 +93,8 @@ def is_dismissal_of(provider_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def select_leads(coverage: Coverage, status: LeadStatus) -> LeadSelection:
-    provider_id = coverage.provider_id
+def select_leads(area: ServiceArea, status: LeadStatus) -> LeadSelection:
+    provider_id = area.provider_id
     if status is LeadStatus.QUOTED:
         return LeadSelection(
             select(QuoteRequest, Quote)
@@ -123,7 +115,7 @@ def select_leads(coverage: Coverage, status: LeadStatus) -> LeadSelection:
             sort_keys=[LeadDismissal.created_at, LeadDismissal.request_id],
         )
 
-    candidates = select_candidates(coverage)
+    candidates = select_candidates(area)
     return LeadSelection(
         unquoted_leads.join(candidates, candidates.c.id == QuoteRequest.id).where(
             ~exists().where(is_dismissal_of(provider_id))

@@ -1,20 +1,20 @@
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from civar.access.loading import load_one
+from civar.access.loading import load_one, load_row
 from civar.access.quote_requests import can_see_lead, is_lead_of
 from civar.accounts.summaries import summarize_customer
-from civar.core.errors import NotFoundError
+from civar.core.counting import build_bounded_count
 from civar.core.pagination import Page, fetch_page
 from civar.hiring.leads.queries import (
     is_dismissal_of,
     is_quote_of,
-    load_coverage,
+    load_service_area,
     select_leads,
 )
 from civar.hiring.leads.quote_history import find_last_message
@@ -32,33 +32,30 @@ MAX_LEAD_COUNT = 50
 async def list_leads(
     session: AsyncSession, *, provider: User, status: LeadStatus, cursor: str | None
 ) -> Page[Lead]:
-    coverage = await load_coverage(session, provider.id)
-    selection = select_leads(coverage, status)
+    area = await load_service_area(session, provider.id)
+    selection = select_leads(area, status)
     return await fetch_page(
         session,
         selection.statement,
         sort_keys=selection.sort_keys,
         cursor=cursor,
-        build_item=partial(build_lead, coverage, status),
+        build_item=partial(build_lead, area, status),
     )
 
 
 async def count_leads(session: AsyncSession, *, provider: User) -> LeadCounts:
-    coverage = await load_coverage(session, provider.id)
-
-    def select_count(status: LeadStatus) -> ScalarSelect[int]:
-        ids = select_leads(coverage, status).statement.with_only_columns(QuoteRequest.id)
-        return (
-            select(func.count()).select_from(ids.limit(MAX_LEAD_COUNT).subquery()).scalar_subquery()
-        )
-
-    statement = select(select_count(LeadStatus.NEW), select_count(LeadStatus.QUOTED))
+    area = await load_service_area(session, provider.id)
+    select_new_count, select_quoted_count = (
+        build_bounded_count(select_leads(area, status).statement, MAX_LEAD_COUNT)
+        for status in (LeadStatus.NEW, LeadStatus.QUOTED)
+    )
+    statement = select(select_new_count, select_quoted_count)
     new_count, quoted_count = (await session.execute(statement)).one()
     return LeadCounts(new=new_count, quoted=quoted_count, max_count=MAX_LEAD_COUNT)
 
 
 async def get_lead(session: AsyncSession, *, provider: User, request_id: UUID) -> LeadDetail:
-    coverage = await load_coverage(session, provider.id)
+    area = await load_service_area(session, provider.id)
     statement = (
         select(QuoteRequest, Quote, Job.id, exists().where(is_dismissal_of(provider.id)))
         .select_from(QuoteRequest)
@@ -67,15 +64,11 @@ async def get_lead(session: AsyncSession, *, provider: User, request_id: UUID) -
         .options(joinedload(QuoteRequest.customer, innerjoin=True))
         .where(QuoteRequest.id == request_id, can_see_lead(provider.id))
     )
-    row = (await session.execute(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError
-
-    quote_request, quote, job_id, is_dismissed = row
+    quote_request, quote, job_id, is_dismissed = await load_row(session, statement)
     unquoted_status = LeadStatus.DISMISSED if is_dismissed else LeadStatus.NEW
     status = LeadStatus.QUOTED if quote else unquoted_status
     return LeadDetail(
-        **dict(build_lead(coverage, status, quote_request, quote)),
+        **dict(build_lead(area, status, quote_request, quote)),
         answer_details=describe_answers(quote_request.service_id, quote_request.answers),
         customer=summarize_customer(quote_request.customer),
         job_id=job_id,

@@ -1,4 +1,4 @@
-"""Prompts for an open request that has gone quiet."""
+"""Prompts for an open request without quotes, or with unanswered ones."""
 
 from datetime import timedelta
 

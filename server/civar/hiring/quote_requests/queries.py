@@ -5,12 +5,12 @@ from sqlalchemy import ColumnElement, and_, case, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from civar.access.loading import load_row
 from civar.access.quote_requests import is_open, select_own_quote_request
 from civar.access.users import is_reachable
 from civar.accounts.summaries import summarize_provider
 from civar.catalog.service import get_service_detail
 from civar.core.clock import get_now
-from civar.core.errors import NotFoundError
 from civar.core.pagination import Page, fetch_page
 from civar.hiring.quote_requests.follow_ups import needs_confirmation, needs_suggestions
 from civar.hiring.quote_requests.lifecycle import get_allowed_actions
@@ -93,17 +93,15 @@ async def get_quote_request(
         ProviderProfile.user_id == QuoteRequest.invited_provider_id,
         is_reachable(ProviderProfile.user_id, customer.id),
     )
-    result = await session.execute(
+    quote_request, invited_profile, job_id, follow_up = await load_row(
+        session,
         select_own_quote_request(customer.id, request_id)
         .add_columns(ProviderProfile, Job.id, follow_up_column)
         .select_from(QuoteRequest)
         .outerjoin(ProviderProfile, is_invited)
         .outerjoin(Job, Job.request_id == QuoteRequest.id)
-        .options(joinedload(ProviderProfile.user, innerjoin=False))
+        .options(joinedload(ProviderProfile.user, innerjoin=False)),
     )
-    if (row := result.one_or_none()) is None:
-        raise NotFoundError
-    quote_request, invited_profile, job_id, follow_up = row
     return QuoteRequestDetail(
         **dict(build_content(quote_request)),
         service_id=quote_request.service_id,

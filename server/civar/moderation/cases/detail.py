@@ -4,9 +4,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from civar.access.loading import load_row
 from civar.access.moderation import is_about_others
 from civar.accounts.summaries import summarize_user
-from civar.core.errors import NotFoundError
 from civar.models.moderation import Decision, ModerationCase, Report
 from civar.models.user import User
 from civar.moderation.cases.context import get_review_context, list_context_messages
@@ -20,10 +20,9 @@ MAX_SANCTION_COUNT = 10
 
 
 async def get_case(session: AsyncSession, *, moderator: User, case_id: UUID) -> CaseDetail:
-    result = await session.execute(select_cases(moderator.id).where(ModerationCase.id == case_id))
-    if (row := result.one_or_none()) is None:
-        raise NotFoundError
-    case, snapshot, sanction_count = row
+    case, snapshot, sanction_count = await load_row(
+        session, select_cases(moderator.id).where(ModerationCase.id == case_id)
+    )
 
     reports = await session.scalars(
         select(Report)

@@ -1,12 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, func, literal, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.moderation import is_about_others
 from civar.accounts.summaries import summarize_user
+from civar.core.counting import build_bounded_count
 from civar.core.pagination import Page, fetch_page
 from civar.models.moderation import IS_OPEN, Decision, ModerationCase, Report, TargetType
 from civar.models.user import User
@@ -76,17 +77,14 @@ async def list_open_cases(
     )
 
 
-def build_bounded_count(statement: Select[*tuple[Any, ...]], name: str) -> Label[int]:
-    rows = statement.with_only_columns(literal(1), maintain_column_froms=True).limit(MAX_OPEN_COUNT)
-    return select(func.count()).select_from(rows.subquery()).label(name)
-
-
 async def count_open_items(session: AsyncSession, *, moderator: User) -> OpenCounts:
     cases = select(ModerationCase).where(IS_OPEN, is_about_others(ModerationCase, moderator.id))
     result = await session.execute(
         select(
-            build_bounded_count(cases, "case_count"),
-            build_bounded_count(select_pending_certifications(moderator.id), "certification_count"),
+            build_bounded_count(cases, MAX_OPEN_COUNT).label("case_count"),
+            build_bounded_count(select_pending_certifications(moderator.id), MAX_OPEN_COUNT).label(
+                "certification_count"
+            ),
         )
     )
     return OpenCounts.model_validate(result.one())

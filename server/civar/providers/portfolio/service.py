@@ -22,7 +22,7 @@ from civar.providers.portfolio.schemas import (
     PortfolioItemInput,
     PublicPortfolioItem,
 )
-from civar.providers.portfolio.views import build_own_item, build_public_item
+from civar.providers.portfolio.summaries import build_own_item, build_public_item
 
 MAX_ITEM_COUNT = 20
 
