@@ -65,7 +65,7 @@ test('type-ahead: "su kacagi" leads to the providers of leak repair', async ({
   await createProvider({ location: moveNorth(location, 1) });
   const page = await openApp({ user: await createUser() });
 
-  await page.getByRole('button', { name: 'What do you need done?' }).click();
+  await page.getByRole('button', { name: 'What do you need?' }).click();
   await page.getByRole('searchbox').pressSequentially('su kacagi');
   await expect(getButton(page, 'All of Plumbing')).toBeVisible();
   await page.getByRole('button', { name: /^Leak repair/ }).click();

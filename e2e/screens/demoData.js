@@ -6,7 +6,9 @@ export const DEMO_CENTER = { lat: 40.99, lng: 29.03, province: 'İstanbul', dist
 async function signInDemoUser(role) {
   const { items } = await createApiClient().get('/dev/demo-accounts');
   const session = await signIn(items.find((account) => account.role === role).email);
-  return { ...(await session.api.get('/me')), ...session };
+  // The scheduled tasks' notifications would cover the header of whichever screen is open.
+  const account = await session.api.patch('/me', { bannersEnabled: false });
+  return { ...account, ...session };
 }
 
 async function findId(user, path, isMatch = () => true) {

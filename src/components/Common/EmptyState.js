@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+// On a shorter screen, the full illustration would push the actions under the tab bar.
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /**
  * @param {object} props
@@ -21,10 +24,13 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }) {
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const regularStyle = [styles.regular, !isTallScreen && styles.short];
+  const illustrationSize = isTallScreen ? 168 : 112;
   const buttonSize = isCompact ? 'small' : 'regular';
   return (
-    <View style={isCompact ? styles.compact : styles.regular}>
-      <Illustration artwork={artwork} size={isCompact ? 88 : 168} />
+    <View style={isCompact ? styles.compact : regularStyle}>
+      <Illustration artwork={artwork} size={isCompact ? 88 : illustrationSize} />
       <Stack gap={isCompact ? 'xs' : 'sm'}>
         <Text variant={isCompact ? 'bodyStrong' : 'title'} role="heading" align="center">
           {title}
@@ -47,5 +53,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   regular: { gap: spacing.xxl, paddingHorizontal: spacing.md, paddingVertical: spacing.xxxl },
+  short: { gap: spacing.lg, paddingVertical: spacing.md },
   compact: { gap: spacing.md, padding: spacing.md },
 });

@@ -12,6 +12,7 @@ import { ConversationActions } from './ConversationActions';
 
 /** `counterpart` is false while the conversation is unknown. */
 export function ChatHeader({ conversation, counterpart }) {
+  const { t } = useTranslation('chat');
   const styles = useStyles(createStyles);
 
   return (
@@ -19,7 +20,9 @@ export function ChatHeader({ conversation, counterpart }) {
       {conversation ? (
         <ConversationHeader conversation={conversation} />
       ) : (
-        <ScreenHeader>{counterpart && <ChatTitle user={counterpart} />}</ScreenHeader>
+        <ScreenHeader title={!counterpart && t('title')}>
+          {counterpart && <ChatTitle user={counterpart} />}
+        </ScreenHeader>
       )}
     </View>
   );
