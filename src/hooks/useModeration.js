@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useAuth } from '../context/AuthContext';
 import * as moderationApi from '../services/api/moderation';
 import { queryRoots } from './queryRoots';
 import { usePagedQuery } from './usePagedQuery';
@@ -7,6 +8,8 @@ import { usePagedQuery } from './usePagedQuery';
 // Other users' private content is never written to the phone's storage, and other moderators
 // change it at any time.
 const QUERY_OPTIONS = { staleTime: 0, gcTime: 300_000, meta: { persist: false } };
+
+const COUNT_POLL_INTERVAL_MS = 60_000;
 
 const DECISION_META = {
   invalidates: [
@@ -88,4 +91,17 @@ export function useSuspendUser() {
 
 export function useReverseDecision() {
   return useMutation({ mutationFn: moderationApi.reverseDecision, meta: DECISION_META });
+}
+
+/** Returns `{caseCount, certificationCount}`, each capped at 100. Both are 0 for other roles. */
+export function useOpenCounts() {
+  const { account } = useAuth();
+  const { data = { caseCount: 0, certificationCount: 0 } } = useQuery({
+    queryKey: [queryRoots.moderation, 'openCounts'],
+    queryFn: moderationApi.fetchOpenCounts,
+    enabled: account.roles.includes('moderator') && account.status === 'active',
+    refetchInterval: COUNT_POLL_INTERVAL_MS,
+    meta: { persist: false },
+  });
+  return data;
 }

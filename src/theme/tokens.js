@@ -22,7 +22,7 @@ export const TAB_BAR_OVERHANG = 24;
 /** Upper bound on the system text scale. */
 export const MAX_FONT_SCALE = 2;
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

@@ -1,6 +1,4 @@
 const KM_PER_LATITUDE_DEGREE = 111.195;
-// Leaves a margin between a service area's circle and the edge of a static map.
-export const CIRCLE_MARGIN_FACTOR = 1.15;
 
 /** @typedef {{lat: number, lng: number, latDelta: number, lngDelta: number}} MapRegion */
 

@@ -4,7 +4,6 @@ import { useCatalog, useServiceMatches } from '../../hooks/useCatalog';
 import { EmptyState, QueryView } from '../Common';
 import { ServiceList } from './ServiceList';
 
-export const MAX_SEARCH_TEXT_LENGTH = 100;
 const MAX_MATCH_COUNT = 20;
 
 /** The services that match `searchText`. Also accepts the props of ServiceList. */

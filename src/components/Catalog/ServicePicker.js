@@ -8,7 +8,7 @@ import { OptionCard, QueryView, SearchField, Section, Stack, useScrollIntoView }
 import { CategoryGridSkeleton } from './CategoryGridSkeleton';
 import { CategoryGroups } from './CategoryGroups';
 import { ServiceList } from './ServiceList';
-import { MAX_SEARCH_TEXT_LENGTH, ServiceMatches } from './ServiceMatches';
+import { ServiceMatches } from './ServiceMatches';
 
 /**
  * Finds a service by typing or by category. Put it in a Screen or Sheet that scrolls.
@@ -80,7 +80,6 @@ export function ServicePicker({
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t('searchServices')}
-          maxLength={MAX_SEARCH_TEXT_LENGTH}
         />
         {searchText.trim() ? (
           <ServiceMatches

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -31,7 +31,6 @@ export function Screen({
   isPadded = scroll,
   isEdgeToEdge = false,
   onRefresh,
-  scrollRef,
   children,
 }) {
   const styles = useStyles(createStyles);
@@ -40,7 +39,6 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef(null);
-  useImperativeHandle(scrollRef, () => scrollViewRef.current);
 
   const bottomInset = isInTab ? 0 : insets.bottom;
   const contentInset = footer || isEdgeToEdge ? 0 : bottomInset;

@@ -7,6 +7,9 @@ import { InputFrame } from './InputFrame';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 
+// The server's limit for every search text.
+const MAX_TEXT_LENGTH = 100;
+
 /** A search input with a clear button or, with `onPress`, a button that looks like one. */
 export function SearchField({ value, onChangeText, placeholder, onPress, ...inputProps }) {
   const { t } = useTranslation('common');
@@ -35,6 +38,7 @@ export function SearchField({ value, onChangeText, placeholder, onPress, ...inpu
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
+      maxLength={MAX_TEXT_LENGTH}
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}

@@ -48,7 +48,6 @@ export { Stack } from './Stack';
 export { Stars } from './Stars';
 export { StatRow } from './StatRow';
 export { StepProgress } from './StepProgress';
-export { SwitchIndicator } from './SwitchIndicator';
 export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Text } from './Text';

@@ -11,7 +11,7 @@ import { TextField } from './TextField';
  *
  * @param {object} props Also accepts the props of TextField.
  * @param {'decimal' | 'stepper'} [props.variant]
- * @param {number} [props.minimum] With `maximum` and `step`, applies to the stepper's buttons.
+ * @param {number} [props.minimum] With `maximum`, applies to the stepper's buttons.
  */
 export function NumberField({
   control,
@@ -20,7 +20,7 @@ export function NumberField({
   unit,
   minimum = 0,
   maximum = Infinity,
-  step = 1,
+
   ...fieldProps
 }) {
   const { t } = useTranslation('form');
@@ -46,7 +46,7 @@ export function NumberField({
             shape="square"
             label={t('decrease')}
             isDisabled={value === null || value <= minimum}
-            onPress={() => changeValue(-step)}
+            onPress={() => changeValue(-1)}
           />
         </View>
       }
@@ -59,7 +59,7 @@ export function NumberField({
               shape="square"
               label={t('increase')}
               isDisabled={value !== null && value >= maximum}
-              onPress={() => changeValue(step)}
+              onPress={() => changeValue(1)}
             />
           </View>
         </>

@@ -9,7 +9,7 @@ const TIP_OFFSET = PIN_SIZE * (1 / 2 - 2 / 24);
 /** A pin whose tip marks the center of the map that it covers. */
 export function CenterPin() {
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Icon name="map-marker" size={PIN_SIZE} color="accent" />
     </View>
   );

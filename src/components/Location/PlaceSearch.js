@@ -5,7 +5,6 @@ import { usePlaceSuggestions } from '../../hooks/usePlaces';
 import { formatDistrictName, formatPlaceName } from '../../utils/placeName';
 import { Chip, ListRow, Notice, Row, RowGroup, SearchField, Spinner, Stack, Text } from '../Common';
 
-const MAX_QUERY_LENGTH = 100;
 const LARGEST_CITIES = ['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya'];
 
 /** A district search with suggestions. `onSelect` receives `{province, district, lat, lng}`. */
@@ -20,7 +19,7 @@ export function PlaceSearch({ onSelect, autoFocus = true }) {
         value={text}
         onChangeText={setText}
         placeholder={t('search.placeholder')}
-        maxLength={MAX_QUERY_LENGTH}
+
         autoFocus={autoFocus}
       />
       {query ? (

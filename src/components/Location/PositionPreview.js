@@ -2,22 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '../../context/AdaptersContext';
 import { spacing } from '../../theme/tokens';
-import { CIRCLE_MARGIN_FACTOR, getRegionAround } from '../../utils/mapRegion';
 import { Button, Stack, Text } from '../Common';
 import { CenterPin } from './CenterPin';
 import { PinPicker } from './PinPicker';
-
-const DEFAULT_VIEW_RADIUS_KM = 2;
+import { StaticMap } from './StaticMap';
 
 /** A static map of a position, with a button that opens the pin picker. */
 export function PositionPreview({ lat, lng, radiusKm, onMove }) {
   const { t } = useTranslation('location');
-  const { MapView } = useAdapters();
+
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [hasMapFailed, setHasMapFailed] = useState(false);
-  const viewRadiusKm = radiusKm ? radiusKm * CIRCLE_MARGIN_FACTOR : DEFAULT_VIEW_RADIUS_KM;
 
   function confirmPin(place) {
     setIsPickerOpen(false);
@@ -36,17 +32,8 @@ export function PositionPreview({ lat, lng, radiusKm, onMove }) {
 
   return (
     <View style={styles.preview}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.map]}>
-        <MapView
-          key={`${lat},${lng},${radiusKm}`}
-          style={StyleSheet.absoluteFill}
-          initialRegion={getRegionAround({ lat, lng }, viewRadiusKm)}
-          circle={radiusKm ? { lat, lng, radiusKm } : undefined}
-          isInteractive={false}
-          onFailure={() => setHasMapFailed(true)}
-        />
-        <CenterPin />
-      </View>
+      <StaticMap lat={lat} lng={lng} radiusKm={radiusKm} onFailure={() => setHasMapFailed(true)} />
+      <CenterPin />
       <View style={styles.action}>
         <Button
           variant="secondary"
@@ -70,7 +57,7 @@ export function PositionPreview({ lat, lng, radiusKm, onMove }) {
 
 const styles = StyleSheet.create({
   preview: { height: 196 },
-  map: { pointerEvents: 'none' },
+
   action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   failure: { paddingBottom: 0 },
 });

@@ -1,8 +1,9 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DisplayNameField } from '../../components/Account/DisplayNameField';
 import { Button, Logo, OptionCard, Row, Screen, Stack, Text } from '../../components/Common';
-import { FormFooter, TextField, useApiForm } from '../../components/Form';
+import { FormFooter, useApiForm } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
 import { LegalLink } from './LegalLink';
@@ -60,16 +61,7 @@ export function OnboardingScreen() {
       <Text variant="caption" color="textSecondary">
         {t('onboarding.roleHint')}
       </Text>
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('onboarding.nameLabel')}
-        hint={t('onboarding.nameHint')}
-        icon="account-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={form.control} />
       <Stack gap="none">
         <Text variant="caption" color="textSecondary">
           {t('onboarding.termsNotice')}

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { buildTextSchema } from '../../components/Form';
-import constraints from '../../services/api/constraints.json';
+import { displayNameSchema } from '../../components/Account/DisplayNameField';
 
 export const emailSchema = z.object({
   email: z
@@ -15,5 +14,5 @@ export const emailSchema = z.object({
 
 export const onboardingSchema = z.object({
   role: z.string(),
-  displayName: buildTextSchema(constraints.AccountUpdate.displayName),
+  displayName: displayNameSchema,
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceList } from '../../components/Catalog/ServiceList';
-import { MAX_SEARCH_TEXT_LENGTH, ServiceMatches } from '../../components/Catalog/ServiceMatches';
+import { ServiceMatches } from '../../components/Catalog/ServiceMatches';
 import { QueryView, Screen, ScreenHeader, SearchField, Section } from '../../components/Common';
 import { useCatalog } from '../../hooks/useCatalog';
 import { Routes } from '../../navigation/routeNames';
@@ -37,7 +37,6 @@ export function ServiceSearchScreen({ navigation }) {
         value={typedText}
         onChangeText={setTypedText}
         placeholder={t('searchPrompt')}
-        maxLength={MAX_SEARCH_TEXT_LENGTH}
       />
     </ScreenHeader>
   );

@@ -19,9 +19,9 @@ export function AgreedPriceCard({ job }) {
   }
 
   const terms = joinDetails([
-    job.priceType && t(`price.type.${job.priceType}`),
+    job.priceType && t(`pricing:priceTypes.${job.priceType}`),
     job.includesMaterials !== null &&
-      t(job.includesMaterials ? 'price.materialsIncluded' : 'price.materialsExcluded'),
+      t(job.includesMaterials ? 'pricing:materials.included' : 'pricing:materials.excluded'),
   ]);
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, Row, Stack, Tag, Text } from '../../components/Common';
+import { MaterialsTag } from '../../components/Pricing/MaterialsTag';
 import { useFormat } from '../../hooks/useFormat';
 import { getQuoteStatus } from './quoteStatus';
 
@@ -21,11 +22,8 @@ export function OwnQuoteCard({ quote }) {
       </Stack>
       <Row wrap>
         <Tag label={quote.durationText} icon="clock-outline" />
-        {quote.priceType && <Tag label={t(`form.priceTypes.${quote.priceType}.label`)} />}
-        {quote.includesMaterials === true && (
-          <Tag label={t('form.materials.included')} tone="success" />
-        )}
-        {quote.includesMaterials === false && <Tag label={t('form.materials.excluded')} />}
+        {quote.priceType && <Tag label={t(`pricing:priceTypes.${quote.priceType}`)} />}
+        <MaterialsTag includesMaterials={quote.includesMaterials} />
       </Row>
       {Boolean(quote.message) && <Text>{quote.message}</Text>}
       <Notice

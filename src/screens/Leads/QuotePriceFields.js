@@ -30,23 +30,23 @@ export function QuotePriceFields({ control, lead }) {
         control={control}
         name="priceType"
         variant="chips"
-        label={t('form.priceTypes.label')}
-        hint={priceType && t(`form.priceTypes.${priceType}.hint`)}
+        label={t('form.priceType')}
+        hint={priceType && t(`form.priceTypeHints.${priceType}`)}
         isOptional
         options={['fixed', 'estimate'].map((value) => ({
           value,
-          label: t(`form.priceTypes.${value}.label`),
+          label: t(`pricing:priceTypes.${value}`),
         }))}
       />
       <ChoiceField
         control={control}
         name="includesMaterials"
         variant="chips"
-        label={t('form.materials.label')}
+        label={t('form.materials')}
         isOptional
         options={[
-          { value: true, label: t('form.materials.included') },
-          { value: false, label: t('form.materials.excluded') },
+          { value: true, label: t('pricing:materials.included') },
+          { value: false, label: t('pricing:materials.excluded') },
         ]}
       />
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, ScreenHeader, SegmentedControl } from '../../components/Common';
-import { useOpenCounts } from '../../hooks/useOpenReportCount';
+import { useOpenCounts } from '../../hooks/useModeration';
 import { spacing } from '../../theme/tokens';
 import { CaseQueue } from './CaseQueue';
 import { CertificationQueue } from './CertificationQueue';

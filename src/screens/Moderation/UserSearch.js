@@ -6,7 +6,6 @@ import { useUserMatches } from '../../hooks/useModeration';
 import { spacing } from '../../theme/tokens';
 import { UserRow } from './UserRow';
 
-const MAX_TEXT_LENGTH = 100;
 // The server searches only for text that has a word of three letters or digits.
 const SEARCHABLE_TEXT = /[\p{L}\p{N}]{3}/u;
 
@@ -49,12 +48,7 @@ export function UserSearch() {
   return (
     <>
       <Stack style={{ paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs }}>
-        <SearchField
-          value={text}
-          onChangeText={setText}
-          placeholder={t('users.placeholder')}
-          maxLength={MAX_TEXT_LENGTH}
-        />
+        <SearchField value={text} onChangeText={setText} placeholder={t('users.placeholder')} />
       </Stack>
       {SEARCHABLE_TEXT.test(searchText) ? (
         <UserMatches text={searchText} />

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow, Section } from '../../components/Common';
-import { useAdapters } from '../../context/AdaptersContext';
-import { CIRCLE_MARGIN_FACTOR, getRegionAround } from '../../utils/mapRegion';
+import { StaticMap } from '../../components/Location/StaticMap';
 import { formatPlaceName } from '../../utils/placeName';
 
 export function AreaSection({ provider }) {
   const { t } = useTranslation('providerProfile');
-  const { MapView } = useAdapters();
+
   const [hasMapFailed, setHasMapFailed] = useState(false);
   const { lat, lng, radiusKm } = provider;
 
@@ -17,13 +16,11 @@ export function AreaSection({ provider }) {
     <Section title={t('area')}>
       <Card padding="none" gap="none">
         {!hasMapFailed && (
-          <View aria-hidden style={styles.map}>
-            <MapView
-              key={`${lat},${lng},${radiusKm}`}
-              style={StyleSheet.absoluteFill}
-              initialRegion={getRegionAround({ lat, lng }, radiusKm * CIRCLE_MARGIN_FACTOR)}
-              circle={{ lat, lng, radiusKm }}
-              isInteractive={false}
+          <View style={styles.map}>
+            <StaticMap
+              lat={lat}
+              lng={lng}
+              radiusKm={radiusKm}
               onFailure={() => setHasMapFailed(true)}
             />
           </View>
@@ -39,5 +36,5 @@ export function AreaSection({ provider }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 150, pointerEvents: 'none' },
+  map: { height: 150 },
 });

@@ -50,7 +50,7 @@ function useComparisonRows() {
         <Value variant="heading">{formatPrice(quote.priceTry)}</Value>
         {quote.priceType && (
           <Value variant="tiny" color="textSecondary">
-            {t(`quote.priceTypes.${quote.priceType}`)}
+            {t(`pricing:priceTypes.${quote.priceType}`)}
           </Value>
         )}
         {renderLabel(quote, 'lowestPrice')}

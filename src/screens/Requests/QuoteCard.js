@@ -12,6 +12,7 @@ import {
   Tag,
   Text,
 } from '../../components/Common';
+import { MaterialsTag } from '../../components/Pricing/MaterialsTag';
 import { useFormat } from '../../hooks/useFormat';
 import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
@@ -27,8 +28,7 @@ function QuoteTags({ quote: { state, version, durationText, includesMaterials, l
       {state === 'declined' && <Tag label={t('quote.states.declined')} tone="error" />}
       {state === 'sent' && version > 1 && <Tag label={t('quote.updated')} tone="warning" hasDot />}
       <Tag label={durationText} icon="clock-outline" />
-      {includesMaterials === true && <Tag label={t('quote.materialsIncluded')} tone="success" />}
-      {includesMaterials === false && <Tag label={t('quote.materialsExcluded')} />}
+      <MaterialsTag includesMaterials={includesMaterials} />
       <QuoteLabels labels={labels} />
     </Row>
   );
@@ -55,7 +55,7 @@ export function QuoteCard({ quote, decisions }) {
       </Text>
       {priceType && (
         <Text variant="tiny" color="textSecondary">
-          {t(`quote.priceTypes.${priceType}`)}
+          {t(`pricing:priceTypes.${priceType}`)}
         </Text>
       )}
     </Stack>

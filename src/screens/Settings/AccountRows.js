@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ListRow, RowGroup } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
-import { useOpenReportCount } from '../../hooks/useOpenReportCount';
+import { useOpenCounts } from '../../hooks/useModeration';
 import { Routes } from '../../navigation/routeNames';
 
 export function AccountRows() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { account, activeRole } = useAuth();
-  const openReportCount = useOpenReportCount();
+  const { caseCount, certificationCount } = useOpenCounts();
 
   return (
     <RowGroup title={t('groups.account')}>
@@ -19,7 +19,7 @@ export function AccountRows() {
           icon="shield-account-outline"
           tone="warning"
           title={t('moderationQueue')}
-          trailing={<Badge count={openReportCount} />}
+          trailing={<Badge count={caseCount + certificationCount} />}
           onPress={() => navigation.navigate(Routes.Moderation)}
         />
       )}

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DisplayNameField, displayNameSchema } from '../../components/Account/DisplayNameField';
 import { ListRow, RowGroup, Screen, ScreenHeader } from '../../components/Common';
-import {
-  buildTextSchema,
-  FormFooter,
-  TextField,
-  useApiForm,
-  useDiscardGuard,
-} from '../../components/Form';
+import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { AvatarField } from '../../components/Photos/AvatarField';
 import { avatarUrlSchema } from '../../components/Photos/photoSchemas';
 import { useAuth } from '../../context/AuthContext';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useUpdateIdentity } from '../../hooks/useAccount';
-import constraints from '../../services/api/constraints.json';
 
 const schema = z.object({
   avatarUrl: avatarUrlSchema,
-  displayName: buildTextSchema(constraints.AccountUpdate.displayName),
+  displayName: displayNameSchema,
 });
 
 export function EditAccountScreen({ navigation }) {
@@ -44,16 +38,7 @@ export function EditAccountScreen({ navigation }) {
       footer={<FormFooter form={form} submitLabel={t('common:save')} />}
     >
       <AvatarField control={form.control} name="avatarUrl" user={account} />
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('auth:onboarding.nameLabel')}
-        hint={t('auth:onboarding.nameHint')}
-        icon="account-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={form.control} />
       <RowGroup>
         <ListRow title={account.email} subtitle={t('edit.emailHint')} />
       </RowGroup>

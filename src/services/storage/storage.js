@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Stored with every value, so that a release that changes a value's shape can convert it. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Creates a store of JSON values whose keys start with `prefix`. */
 function createStorage(prefix) {

@@ -113,6 +113,15 @@ test('sending deletes the draft', async () => {
 
   await waitUntilClosed();
   expect(await storage.getItem('requestDraft')).toBeNull();
+});
+
+test('a request that was stored as sent gets no edit', async () => {
+  mockApi.onPost('/requests').reply(201, buildQuoteRequest());
+  await resumeDraft('review');
+
+  await pressButton('Send request');
+
+  await waitUntilClosed();
   expect(mockApi.history.put).toHaveLength(0);
 });
 
