@@ -4,6 +4,9 @@ import { format } from 'node:util';
 // printed without failing the test.
 const ACT_WARNING = /not wrapped in act/;
 
+// @react-navigation/stack reads this deprecated export of React Native when it loads.
+const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+
 const messages = [];
 
 for (const level of ['error', 'warn']) {
@@ -11,7 +14,7 @@ for (const level of ['error', 'warn']) {
   console[level] = (...parameters) => {
     const message = format(...parameters);
     if (ACT_WARNING.test(message)) printMessage(message);
-    else messages.push(message);
+    else if (!LIBRARY_WARNING.test(message)) messages.push(message);
   };
 }
 

@@ -69,6 +69,8 @@ export function waitUntilNavigationIsReady() {
 
 /** Returns `{ name, params }` of the visible route. */
 export function getCurrentRoute() {
+  // Sign-in replaces the navigator. Failing here lets an enclosing waitFor try again.
+  expect(navigationRef.isReady()).toBe(true);
   const { name, params } = navigationRef.getCurrentRoute();
   return { name, params };
 }
