@@ -20,7 +20,7 @@ export function OwnQuoteCard({ quote }) {
         </Text>
         <Text variant="display">{formatPrice(quote.priceTry)}</Text>
       </Stack>
-      <Row wrap>
+      <Row wrap gap="xs">
         <Tag label={quote.durationText} icon="clock-outline" />
         {quote.priceType && <Tag label={t(`pricing:priceTypes.${quote.priceType}`)} />}
         <MaterialsTag includesMaterials={quote.includesMaterials} />

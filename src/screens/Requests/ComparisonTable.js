@@ -20,16 +20,23 @@ import { QuoteLabels } from './QuoteLabels';
 function ProviderCell({ provider }) {
   const navigation = useNavigation();
   const { formatDisplayName } = useFormat();
+  const styles = useStyles(createStyles);
   return (
     <Touchable
       onPress={() => navigation.navigate(Routes.ProviderProfile, { providerId: provider.id })}
     >
       <Stack gap="xs" align="center">
-        <Avatar user={provider} size={52} />
+        <View>
+          <Avatar user={provider} size={52} />
+          {provider.verified && (
+            <View style={styles.badge}>
+              <VerifiedBadge />
+            </View>
+          )}
+        </View>
         <Text variant="label" align="center" numberOfLines={2}>
           {formatDisplayName(provider)}
         </Text>
-        {provider.verified && <VerifiedBadge />}
       </Stack>
     </Touchable>
   );
@@ -119,7 +126,14 @@ export function ComparisonTable({ quotes }) {
   );
 }
 
-const createStyles = ({ colors, spacing }) => ({
+const createStyles = ({ colors, radii, spacing }) => ({
+  badge: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
   rowTitle: { paddingVertical: spacing.xs, backgroundColor: colors.muted },
   cell: {
     flex: 1,

@@ -8,7 +8,8 @@ const WORLD_BOUNDS = [-180, -85, 180, 85];
 
 export function getZoomLevel(region, mapWidthPx) {
   const zoom = Math.log2((360 / region.lngDelta) * (mapWidthPx / TILE_SIZE_PX));
-  return Math.min(Math.round(zoom), MAX_ZOOM);
+  // Rounding up would shrink the cluster radius on screen, and pins would overlap.
+  return Math.min(Math.floor(zoom), MAX_ZOOM);
 }
 
 export function createClusterIndex(providers) {
