@@ -5,11 +5,11 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Routes } from '../../src/navigation/routeNames';
 import { signedInRoutes, signedOutRoutes } from '../../src/navigation/routes';
 import { tabPaths } from '../../src/navigation/tabs';
+import { mockCatalog } from '../support/catalog';
 import { mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
 import { getCurrentRoute } from '../support/renderWithApp';
 import { mockSampleResponses, SAMPLE_ID } from '../support/sampleResponses';
-import { mockCatalog } from '../support/search';
 import { buildAccount } from '../support/session';
 
 const SCREEN_NAMES = Object.values(Routes).filter((name) => name !== Routes.Tabs);
