@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { Routes } from '../../src/navigation/routeNames';
 import { mockApi } from './mockApi';
-import { getCurrentRoute } from './renderWithApp';
+import { waitUntilNavigationIsReady } from './renderWithApp';
 
 /** Signs in as `account`, starting from the Welcome screen of `renderApp`. */
 export async function signIn(account) {
@@ -13,5 +12,6 @@ export async function signIn(account) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), account.email);
   fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '012345');
-  await waitFor(() => expect(getCurrentRoute().name).not.toBe(Routes.CodeEntry));
+  await waitFor(() => expect(screen.queryAllByLabelText('Sign-in code').length).toBe(0));
+  await waitUntilNavigationIsReady();
 }
