@@ -24,6 +24,7 @@ export function PortfolioCarousel({ items, canReport }) {
   const { width } = useWindowDimensions();
   const carouselRef = useRef(null);
   const [openItem, setOpenItem] = useState(null);
+  const [currentIndex, setCurrentIndex] = useState(0);
   if (items.length === 0) return null;
 
   return (
@@ -58,7 +59,10 @@ export function PortfolioCarousel({ items, canReport }) {
         itemSize={SLIDE_WIDTH}
         style={{ width: width - spacing.gutter, height: SLIDE_HEIGHT }}
         onConfigurePanGesture={configurePan}
-        renderItem={({ item }) => <Slide item={item} onPress={() => setOpenItem(item)} />}
+        onSnapToItem={setCurrentIndex}
+        renderItem={({ item, index }) => (
+          <Slide item={item} isCurrent={index === currentIndex} onPress={() => setOpenItem(item)} />
+        )}
       />
       {openItem && (
         <PortfolioItemSheet
@@ -71,9 +75,16 @@ export function PortfolioCarousel({ items, canReport }) {
   );
 }
 
-function Slide({ item, onPress }) {
+/** The carousel hides other slides from screen readers, so they must not take the focus either. */
+function Slide({ item, isCurrent, onPress }) {
   return (
-    <Card padding="none" gap="none" style={styles.slide} onPress={onPress}>
+    <Card
+      padding="none"
+      gap="none"
+      tabIndex={isCurrent ? 0 : -1}
+      style={styles.slide}
+      onPress={onPress}
+    >
       <PortfolioCover item={item} artworkSize={72} style={styles.cover} />
       <Text variant="label" numberOfLines={1} style={styles.title}>
         {item.title}
