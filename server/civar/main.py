@@ -1,5 +1,7 @@
 """The production entry point."""
 
+import gc
+
 from fastapi import FastAPI
 
 from civar.app import Adapters, create_app
@@ -9,8 +11,15 @@ from civar.core.mail import SmtpMailer
 from civar.core.settings import Settings, SmtpSettings
 from civar.tasks import SCHEDULED_TASKS
 
+# The default of 700 allocations would run a collection during most requests.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def create_production_app() -> FastAPI:
     configure_production_logging()
     adapters = Adapters(mailer=SmtpMailer(SmtpSettings()), code_store=PostgresCodeStore())
-    return create_app(Settings(), adapters, SCHEDULED_TASKS)
+    app = create_app(Settings(), adapters, SCHEDULED_TASKS)
+    # The objects of start-up live as long as the process. Scanning them would stall requests.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -43,6 +43,8 @@ class Database:
             build_driver_url(settings.database_url),
             pool_size=settings.database_pool_size,
             max_overflow=0,
+            # The connection that was used last has the statements prepared.
+            pool_use_lifo=True,
             pool_timeout=settings.database_pool_timeout_seconds,
             hide_parameters=True,
             connect_args={

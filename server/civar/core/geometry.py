@@ -32,17 +32,15 @@ def convert_to_point(lat: float, lng: float) -> Point3D:
     )
 
 
-def convert_chord_to_distance_km(chord_km: float) -> float:
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, chord_km / (2 * EARTH_RADIUS_KM)))
-
-
 def convert_distance_to_chord_km(distance_km: float) -> float:
     return 2 * EARTH_RADIUS_KM * math.sin(distance_km / (2 * EARTH_RADIUS_KM))
 
 
 def calculate_distance_km(lat1: float, lng1: float, lat2: float, lng2: float) -> float:
-    chord_km = math.dist(convert_to_point(lat1, lng1), convert_to_point(lat2, lng2))
-    return convert_chord_to_distance_km(chord_km)
+    lat_term = math.sin(math.radians(lat2 - lat1) / 2) ** 2
+    lng_term = math.sin(math.radians(lng2 - lng1) / 2) ** 2
+    lng_weight = math.cos(math.radians(lat1)) * math.cos(math.radians(lat2))
+    return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, math.sqrt(lat_term + lng_weight * lng_term)))
 
 
 def build_distance_km_expression(

@@ -1,6 +1,7 @@
 """Converts an uploaded image to upright sRGB JPEGs without metadata."""
 
 import asyncio
+import math
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
@@ -60,7 +61,9 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
     image: Image.Image = Image.open(file, formats=["JPEG", "PNG"])
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise PhotoResolutionError
-    image.draft(None, (FULL_SIZE_PX, FULL_SIZE_PX))
+    # A JPEG then decodes at the smallest scale that still covers the output.
+    scale = min(1, FULL_SIZE_PX / max(image.size))
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
     image = _expand_to_8_bit_channels(image)
     image.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX))
     icc_profile = image.info.get("icc_profile")
