@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ErrorBoundary } from './components/Common';
 import { AppProviders } from './context/AppProviders';
 import { createLaunchLink } from './navigation/launchLink';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -11,7 +12,7 @@ export function App({ adapters }) {
 
   return (
     <AppProviders adapters={adapters}>
-      {areFontsReady && <RootNavigator launchLink={launchLink} />}
+      <ErrorBoundary>{areFontsReady && <RootNavigator launchLink={launchLink} />}</ErrorBoundary>
     </AppProviders>
   );
 }

@@ -10,6 +10,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { Gradient } from './Gradient';
 export { GradientCard } from './GradientCard';
