@@ -13,7 +13,10 @@ export function FeedbackProvider({ children }) {
   const resolveConfirmationRef = useRef(null);
 
   const showSnackbar = useCallback((message, { tone = 'success', action } = {}) => {
-    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    // Haptics mark the result of an action. An info message may come without one.
+    if (tone !== 'info') {
+      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    }
     setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, tone, action }));
   }, []);
 
