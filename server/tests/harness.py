@@ -61,7 +61,9 @@ class Server:
         return [
             each.payload.model_dump(mode="json")
             for each in self.publisher.events
-            if isinstance(each, UserEvent) and (str(each.user_id), each.name) == (user.id, name)
+            if isinstance(each, UserEvent)
+            and each.name == name
+            and user.id in map(str, each.user_ids)
         ]
 
     @contextmanager

@@ -1,6 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, exists, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -53,19 +62,20 @@ def is_reachable(other_id: UserId, viewer_id: UserId) -> ColumnElement[bool]:
     return and_(is_other_active, is_unblocked(other_id, viewer_id))
 
 
-# Built once, because every message runs it.
-LOCKED_COUNTERPART = (
-    select(User)
-    .where(User.id == bindparam("id"), is_active(), is_unblocked(User.id, bindparam("user_id")))
-    .with_for_update(read=True, key_share=True, of=User)
-)
+def select_locked_counterpart(counterpart_id: UserId, user_id: UserId) -> Select[User]:
+    """Select `counterpart_id` if reachable, with a lock that conflicts only with `lock_account`."""
+    return (
+        select(User)
+        .where(User.id == counterpart_id, is_active(), is_unblocked(User.id, user_id))
+        .with_for_update(read=True, key_share=True, of=User)
+    )
+
+
+LOCKED_COUNTERPART = select_locked_counterpart(bindparam("id"), bindparam("user_id"))
 
 
 async def lock_counterpart(session: AsyncSession, *, user: User, counterpart_id: UUID) -> User:
-    """Load the user whom `user` messages, quotes or hires, and keep them active until the commit.
-
-    The share lock conflicts only with `lock_account`.
-    """
+    """Load the user whom `user` contacts or hires, and keep them active until the commit."""
     if counterpart_id == user.id:
         raise OwnAccountError
     counterpart = await session.scalar(

@@ -21,8 +21,8 @@ CHAT_EVENTS: dict[str, type[Schema]] = {
 def queue_member_event(
     session: AsyncSession, conversation: Conversation, name: str, payload: Schema
 ) -> None:
-    for member_id in (conversation.customer_id, conversation.provider_id):
-        queue_event(session, UserEvent(member_id, name, payload))
+    member_ids = [conversation.customer_id, conversation.provider_id]
+    queue_event(session, UserEvent(member_ids, name, payload))
 
 
 def queue_conversation_update(session: AsyncSession, conversation: Conversation) -> None:

@@ -1,14 +1,36 @@
-"""Stores a message. This is the server's most frequent write, so its statements are built once."""
+"""Stores a message.
 
-from uuid import uuid4
+This is the server's most frequent write, and a round trip is its main cost. Its steps are
+therefore the common table expressions of two statements, which are built once.
+"""
 
-from sqlalchemy import Uuid, and_, bindparam, exists, or_, select, update
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    exists,
+    insert,
+    or_,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from civar.access.conversations import is_conversation_member
-from civar.access.loading import load_row
-from civar.access.rate_limits import MESSAGE_LIMIT, consume_rate_limit
-from civar.access.users import lock_counterpart
+from civar.access.loading import load_one, load_row
+from civar.access.rate_limits import (
+    MESSAGE_LIMIT,
+    build_counter_increment,
+    build_counter_parameters,
+    check_use_count,
+)
+from civar.access.users import CounterpartUnavailableError, select_locked_counterpart
 from civar.chat.errors import AwaitingReplyError, ClientIdReusedError
 from civar.chat.events import MESSAGE_NEW, queue_conversation_update, queue_member_event
 from civar.chat.queries import ACTIVE_JOB_ID
@@ -21,28 +43,71 @@ from civar.models.user import User
 from civar.photos.attachments import attach_photos
 
 SENDER_ID = bindparam("sender", type_=Uuid)
+CLIENT_ID = bindparam("client", type_=Text)
 IS_TARGET = Conversation.id == bindparam("conversation")
-IS_DUPLICATE = and_(Message.sender_id == SENDER_ID, Message.client_id == bindparam("client"))
+IS_FROM_CUSTOMER = Conversation.customer_id == SENDER_ID
+IS_DUPLICATE = and_(Message.sender_id == SENDER_ID, Message.client_id == CLIENT_ID)
+RECIPIENT_ID = case((IS_FROM_CUSTOMER, Conversation.provider_id), else_=Conversation.customer_id)
 
-CONVERSATION_AND_DUPLICATE = (
-    select(Conversation, Message)
-    .outerjoin(Message, IS_DUPLICATE)
+# Each expression acts only if the previous one has a row, which also orders their locks.
+TARGET = (
+    select(RECIPIENT_ID.label("recipient_id"), Message.id.label("duplicate_id"))
+    .outerjoin_from(Conversation, Message, IS_DUPLICATE)
     .where(IS_TARGET, is_conversation_member(SENDER_ID))
+    .cte("target")
 )
+LOCKED_RECIPIENT = (
+    select_locked_counterpart(TARGET.c.recipient_id, SENDER_ID)
+    .where(TARGET.c.duplicate_id.is_(None))
+    .with_only_columns(User.id)
+    .cte("locked_recipient")
+)
+COUNTER = build_counter_increment(LOCKED_RECIPIENT.select().exists()).cte("counter")
+ADMIT_MESSAGE = select(TARGET.c.duplicate_id, COUNTER).outerjoin_from(TARGET, COUNTER, true())
+
 # The row lock lasts until the commit, so messages become visible in the order of their sequence.
-ADVANCE_SEQUENCE = (
+ADVANCED_CONVERSATION = (
     update(Conversation)
     .where(IS_TARGET, ~exists().where(IS_DUPLICATE))
     .values(
         last_sequence=Conversation.last_sequence + 1,
         last_message_at=bindparam("now"),
-        has_customer_message=or_(
-            Conversation.has_customer_message, Conversation.customer_id == SENDER_ID
-        ),
+        has_customer_message=or_(Conversation.has_customer_message, IS_FROM_CUSTOMER),
     )
-    .returning(Conversation)
-    .execution_options(synchronize_session=False, populate_existing=True)
+    .returning(Conversation, RECIPIENT_ID.label("recipient_id"))
+    .cte("advanced_conversation")
 )
+MESSAGE_VALUES = {
+    Message.id: bindparam("message", type_=Uuid),
+    Message.conversation_id: ADVANCED_CONVERSATION.c.id,
+    Message.sequence: ADVANCED_CONVERSATION.c.last_sequence,
+    Message.sender_id: SENDER_ID,
+    Message.recipient_id: ADVANCED_CONVERSATION.c.recipient_id,
+    Message.client_id: CLIENT_ID,
+    Message.text: bindparam("message_text", type_=Text),
+    Message.photo_id: bindparam("photo", type_=Uuid),
+    Message.sent_at: ADVANCED_CONVERSATION.c.last_message_at,
+}
+INSERTED_MESSAGE = (
+    insert(Message)
+    .from_select(list(MESSAGE_VALUES), select(*MESSAGE_VALUES.values()))
+    .returning(Message)
+    .cte("inserted_message")
+)
+STORE_MESSAGE = (
+    select(aliased(Conversation, ADVANCED_CONVERSATION), aliased(Message, INSERTED_MESSAGE))
+    .join_from(ADVANCED_CONVERSATION, INSERTED_MESSAGE, true())
+    .execution_options(populate_existing=True)
+)
+
+
+async def load_duplicate(
+    session: AsyncSession, *, message_id: UUID, conversation_id: UUID
+) -> ChatMessage:
+    duplicate = await load_one(session, select(Message).where(Message.id == message_id))
+    if duplicate.conversation_id != conversation_id:
+        raise ClientIdReusedError
+    return summarize_message(duplicate)
 
 
 async def check_unanswered_limit(session: AsyncSession, conversation: Conversation) -> None:
@@ -57,33 +122,30 @@ async def check_unanswered_limit(session: AsyncSession, conversation: Conversati
 async def send_message(session: AsyncSession, *, user: User, payload: MessageSend) -> ChatMessage:
     """Store the message, or return the one that `user` already sent with this `client_id`."""
     keys = {"conversation": payload.conversation_id, "sender": user.id, "client": payload.client_id}
-    conversation, duplicate = await load_row(session, CONVERSATION_AND_DUPLICATE, keys)
-    if duplicate:
-        if duplicate.conversation_id != conversation.id:
-            raise ClientIdReusedError
-        return summarize_message(duplicate)
-
-    recipient_id = conversation.get_counterpart_id(user.id)
-    await lock_counterpart(session, user=user, counterpart_id=recipient_id)
-    # The counter's row lock serializes a sender's messages, so the next statement sees a
-    # duplicate that was still uncommitted above.
-    await consume_rate_limit(session, MESSAGE_LIMIT, user.id)
-    now = get_now()
-    if not await session.scalar(ADVANCE_SEQUENCE, {**keys, "now": now}):
-        return await send_message(session, user=user, payload=payload)
-    await check_unanswered_limit(session, conversation)
-
-    message = Message(
-        id=uuid4(),
-        conversation_id=conversation.id,
-        sequence=conversation.last_sequence,
-        sender_id=user.id,
-        recipient_id=recipient_id,
-        client_id=payload.client_id,
-        text=payload.text,
-        photo_id=payload.photo_url,
-        sent_at=now,
+    duplicate_id, use_count, resets_at = await load_row(
+        session, ADMIT_MESSAGE, keys | build_counter_parameters(MESSAGE_LIMIT, user.id)
     )
+    if duplicate_id:
+        return await load_duplicate(
+            session, message_id=duplicate_id, conversation_id=payload.conversation_id
+        )
+    if use_count is None:
+        raise CounterpartUnavailableError
+    check_use_count(MESSAGE_LIMIT, use_count, resets_at)
+
+    # The counter's row lock serializes a sender's messages, so this separate statement sees a
+    # duplicate that was still uncommitted above.
+    values = {
+        "message": uuid4(),
+        "message_text": payload.text,
+        "photo": payload.photo_url,
+        "now": get_now(),
+    }
+    stored_row = (await session.execute(STORE_MESSAGE, keys | values)).one_or_none()
+    if stored_row is None:
+        return await send_message(session, user=user, payload=payload)
+    conversation, message = stored_row
+    await check_unanswered_limit(session, conversation)
     await attach_photos(
         session,
         owner_id=user.id,
@@ -92,7 +154,6 @@ async def send_message(session: AsyncSession, *, user: User, payload: MessageSen
         attachment_id=message.id,
         field_name="photoUrl",
     )
-    session.add(message)
 
     summary = summarize_message(message)
     queue_member_event(session, conversation, MESSAGE_NEW, summary)

@@ -11,7 +11,7 @@ from civar.core.schemas import Schema
 
 @dataclass(frozen=True)
 class UserEvent:
-    user_id: UUID
+    user_ids: list[UUID]
     name: str
     payload: Schema
 

@@ -24,4 +24,6 @@ async def apply_account_status(session: AsyncSession, *, user: User) -> None:
         await withdraw_sent_quotes(session, provider=user)
     if profile := await lock_profile(session, user.id):
         refresh_listing(profile)
-    queue_event(session, UserEvent(user.id, ACCOUNT_EVENT, AccountStatusChange(status=user.status)))
+    queue_event(
+        session, UserEvent([user.id], ACCOUNT_EVENT, AccountStatusChange(status=user.status))
+    )

@@ -58,4 +58,4 @@ async def notify_users(
     summary = summarize_notification(Notification(id=rows[0].id, **values), actor)
     for notification_id, user_id in rows:
         payload = summary.model_copy(update={"id": notification_id})
-        queue_event(session, UserEvent(user_id, NOTIFICATION_EVENT, payload))
+        queue_event(session, UserEvent([user_id], NOTIFICATION_EVENT, payload))

@@ -98,9 +98,8 @@ class SocketEventPublisher:
 
     async def publish_one(self, event: Event) -> None:
         match event:
-            case UserEvent(user_id, name, payload):
-                await self.socket_server.emit(
-                    name, payload.model_dump(mode="json"), room=get_user_room(user_id)
-                )
+            case UserEvent(user_ids, name, payload):
+                rooms = [get_user_room(user_id) for user_id in user_ids]
+                await self.socket_server.emit(name, payload.model_dump(mode="json"), room=rooms)
             case SessionEndedEvent(auth_session_id):
                 await self.socket_server.close_room(get_session_room(auth_session_id))

@@ -165,8 +165,8 @@ def test_another_users_photo_is_refused_without_using_a_sequence(
     assert get_history(customer, conversation)["lastSequence"] == 0
 
 
-def test_text_message_takes_six_statements(server, customer, conversation):
+def test_text_message_takes_three_statements(server, customer, conversation):
     with connect_socket(customer) as socket, server.record_statements() as statements:
         socket.call("message:send", build_message(conversation))
 
-    assert len(statements) == 6
+    assert len(statements) == 3
