@@ -2,10 +2,11 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select
 
+from civar.access.users import UserId
 from civar.models.job import Job
 
 
-def is_job_party(user_id: UUID) -> ColumnElement[bool]:
+def is_job_party(user_id: UserId) -> ColumnElement[bool]:
     return or_(Job.customer_id == user_id, Job.provider_id == user_id)
 
 

@@ -9,8 +9,10 @@ Row = TypeVar("Row")
 Columns = TypeVarTuple("Columns")
 
 
-async def load_one(session: AsyncSession, statement: Select[Row]) -> Row:
-    row = (await session.scalars(statement)).unique().one_or_none()
+async def load_one(
+    session: AsyncSession, statement: Select[Row], parameters: dict[str, Any] | None = None
+) -> Row:
+    row = (await session.scalars(statement, parameters)).unique().one_or_none()
     if row is None:
         raise NotFoundError
     return row

@@ -2,12 +2,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_
 
-from civar.access.users import OwnAccountError
+from civar.access.users import OwnAccountError, UserId
 from civar.models.moderation import Decision, ModerationCase
 
 
 def is_about_others(
-    model: type[ModerationCase | Decision], moderator_id: UUID
+    model: type[ModerationCase | Decision], moderator_id: UserId
 ) -> ColumnElement[bool]:
     """Match rows that concern neither the moderator's own content nor a review of their work."""
     return and_(

@@ -2,18 +2,18 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
-from civar.access.users import is_reachable
+from civar.access.users import UserId, is_reachable
 from civar.models.portfolio import CertificationState, PortfolioItem
 from civar.models.provider import ProviderProfile
 from civar.models.review import Review
 
 
-def select_visible_provider(viewer_id: UUID, provider_id: UUID) -> Select[ProviderProfile]:
+def select_visible_provider(viewer_id: UserId, provider_id: UserId) -> Select[ProviderProfile]:
     """A paused profile stays visible: pausing only removes it from search and lead matching."""
-    statement = select(ProviderProfile).where(ProviderProfile.user_id == provider_id)
-    if viewer_id == provider_id:
-        return statement
-    return statement.where(is_reachable(provider_id, viewer_id))
+    return select(ProviderProfile).where(
+        ProviderProfile.user_id == provider_id,
+        or_(ProviderProfile.user_id == viewer_id, is_reachable(provider_id, viewer_id)),
+    )
 
 
 def is_portfolio_item_published() -> ColumnElement[bool]:

@@ -1,26 +1,28 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
 
-from civar.access.users import is_reachable
-from civar.core.clock import get_now
+from civar.access.users import UserId, is_reachable
 from civar.core.geometry import build_distance_km_expression
+from civar.core.parameters import NOW
 from civar.models.provider import ProviderProfile, ProviderService
 from civar.models.quote import Quote
 from civar.models.quote_request import QuoteRequest, QuoteRequestState
 
 
-def select_own_quote_request(customer_id: UUID, request_id: UUID) -> Select[QuoteRequest]:
+def select_own_quote_request(
+    customer_id: UserId, request_id: UUID | SQLColumnExpression[UUID]
+) -> Select[QuoteRequest]:
     return select(QuoteRequest).where(
         QuoteRequest.id == request_id, QuoteRequest.customer_id == customer_id
     )
 
 
 def is_open() -> ColumnElement[bool]:
-    return and_(QuoteRequest.state == QuoteRequestState.OPEN, QuoteRequest.expires_at > get_now())
+    return and_(QuoteRequest.state == QuoteRequestState.OPEN, QuoteRequest.expires_at > NOW)
 
 
-def matches_provider(provider_id: UUID) -> ColumnElement[bool]:
+def matches_provider(provider_id: UserId) -> ColumnElement[bool]:
     """Match the quote requests that `provider_id` may quote while they are open."""
     distance_km = build_distance_km_expression(
         ProviderProfile.public_lat,
@@ -45,11 +47,11 @@ def matches_provider(provider_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def is_lead_of(provider_id: UUID) -> ColumnElement[bool]:
+def is_lead_of(provider_id: UserId) -> ColumnElement[bool]:
     return and_(is_open(), matches_provider(provider_id))
 
 
-def can_see_lead(provider_id: UUID) -> ColumnElement[bool]:
+def can_see_lead(provider_id: UserId) -> ColumnElement[bool]:
     """A provider keeps seeing a request that they quoted, to learn the outcome."""
     has_quoted = (
         exists()

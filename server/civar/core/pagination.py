@@ -2,13 +2,14 @@
 
 import base64
 from collections.abc import Callable, Sequence
-from functools import cache
+from dataclasses import dataclass
+from functools import cache, cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -50,6 +51,64 @@ def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]
         raise InvalidFieldsError({"cursor": INVALID}) from exception
 
 
+@dataclass(frozen=True, eq=False)
+class PagedQuery:
+    """Builds its page statements once, so a cached instance needs only parameter values.
+
+    `sort_keys` must be non-null and, taken together, unique.
+    """
+
+    statement: Select[*tuple[Any, ...]]
+    sort_keys: Sequence[SortKey]
+    is_descending: bool = True
+    page_size: int = PAGE_SIZE
+
+    @cached_property
+    def first_page_statement(self) -> Select[*tuple[Any, ...]]:
+        return (
+            self.statement.add_columns(*(key.label(None) for key in self.sort_keys))
+            .order_by(*(key.desc() if self.is_descending else key.asc() for key in self.sort_keys))
+            .limit(self.page_size + 1)
+        )
+
+    @cached_property
+    def next_page_statement(self) -> Select[*tuple[Any, ...]]:
+        row_key = tuple_(*self.sort_keys)
+        boundary = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=key.type)
+                for index, key in enumerate(self.sort_keys)
+            )
+        )
+        is_after_cursor = row_key < boundary if self.is_descending else row_key > boundary
+        return self.first_page_statement.where(is_after_cursor)
+
+    async def fetch_page(
+        self,
+        session: AsyncSession,
+        parameters: dict[str, Any],
+        *,
+        cursor: str | None,
+        build_item: Callable[..., Item],
+    ) -> Page[Item]:
+        """Fetch the page after `cursor`, calling `build_item` with each row's selected values."""
+        if cursor:
+            values = decode_cursor(cursor, tuple(key.type.python_type for key in self.sort_keys))
+            boundary = {f"cursor_{index}": value for index, value in enumerate(values)}
+            result = await session.execute(self.next_page_statement, parameters | boundary)
+        else:
+            result = await session.execute(self.first_page_statement, parameters)
+
+        rows = result.all()
+        page_rows = rows[: self.page_size]
+        key_count = len(self.sort_keys)
+        has_next_page = len(rows) > self.page_size
+        return Page(
+            items=[build_item(*row[:-key_count]) for row in page_rows],
+            next_cursor=encode_cursor(page_rows[-1][-key_count:]) if has_next_page else None,
+        )
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -60,25 +119,6 @@ async def fetch_page(
     is_descending: bool = True,
     page_size: int = PAGE_SIZE,
 ) -> Page[Item]:
-    """Fetch the page after `cursor`, calling `build_item` with each row's selected values.
-
-    `sort_keys` must be non-null and, taken together, unique.
-    """
-    if cursor:
-        values = decode_cursor(cursor, tuple(key.type.python_type for key in sort_keys))
-        boundary = tuple_(*map(literal, values, (key.type for key in sort_keys)))
-        row_key = tuple_(*sort_keys)
-        statement = statement.where(row_key < boundary if is_descending else row_key > boundary)
-
-    statement = (
-        statement.add_columns(*(key.label(None) for key in sort_keys))
-        .order_by(*(key.desc() if is_descending else key.asc() for key in sort_keys))
-        .limit(page_size + 1)
-    )
-    rows = (await session.execute(statement)).all()
-    key_count = len(sort_keys)
-    has_next_page = len(rows) > page_size
-    return Page(
-        items=[build_item(*row[:-key_count]) for row in rows[:page_size]],
-        next_cursor=encode_cursor(rows[page_size - 1][-key_count:]) if has_next_page else None,
-    )
+    """Fetch a page of a `statement` that is built for each request."""
+    query = PagedQuery(statement, sort_keys, is_descending, page_size)
+    return await query.fetch_page(session, {}, cursor=cursor, build_item=build_item)

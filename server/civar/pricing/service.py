@@ -1,14 +1,16 @@
 from datetime import timedelta
 from decimal import ROUND_HALF_UP, Context, Decimal
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.catalog.service import get_service_detail
-from civar.core.clock import get_now
 from civar.core.errors import InvalidFieldsError
+from civar.core.parameters import NOW
 from civar.core.validation import REQUIRED
 from civar.geo.service import suggest_places
 from civar.models.job import Job, JobState
@@ -36,6 +38,31 @@ def find_province(lat: float | None, lng: float | None) -> str | None:
     return places[0].province if places else None
 
 
+@cache
+def select_price_quartiles() -> Select[*tuple[Any, ...]]:
+    final_price_try = func.coalesce(Job.paid_price_try, Job.agreed_price_try)
+    latest_job_of_each_pair = (
+        select(Job.customer_id, Job.provider_id, final_price_try.label("price_try"))
+        .where(
+            Job.state == JobState.COMPLETED,
+            Job.service_id == bindparam("service_id"),
+            Job.province == bindparam("province"),
+            Job.completed_at >= NOW - timedelta(days=PERIOD_DAYS),
+            final_price_try.is_not(None),
+        )
+        .ext(distinct_on(Job.customer_id, Job.provider_id))
+        .order_by(Job.customer_id, Job.provider_id, Job.completed_at.desc())
+        .subquery()
+    )
+    jobs = latest_job_of_each_pair.c
+    quartiles = [func.percentile_cont(q).within_group(jobs.price_try) for q in (0.25, 0.5, 0.75)]
+    return select(func.count(), *quartiles).having(
+        func.count() >= MIN_JOB_COUNT,
+        func.count(jobs.provider_id.distinct()) >= MIN_PROVIDER_COUNT,
+        func.count(jobs.customer_id.distinct()) >= MIN_CUSTOMER_COUNT,
+    )
+
+
 async def get_price_guide(
     session: AsyncSession,
     *,
@@ -49,28 +76,8 @@ async def get_price_guide(
     if province is None:
         return None
 
-    final_price_try = func.coalesce(Job.paid_price_try, Job.agreed_price_try)
-    latest_job_of_each_pair = (
-        select(Job.customer_id, Job.provider_id, final_price_try.label("price_try"))
-        .where(
-            Job.state == JobState.COMPLETED,
-            Job.service_id == service.id,
-            Job.province == province,
-            Job.completed_at >= get_now() - timedelta(days=PERIOD_DAYS),
-            final_price_try.is_not(None),
-        )
-        .ext(distinct_on(Job.customer_id, Job.provider_id))
-        .order_by(Job.customer_id, Job.provider_id, Job.completed_at.desc())
-        .subquery()
-    )
-    jobs = latest_job_of_each_pair.c
-    quartiles = [func.percentile_cont(q).within_group(jobs.price_try) for q in (0.25, 0.5, 0.75)]
-    statement = select(func.count(), *quartiles).having(
-        func.count() >= MIN_JOB_COUNT,
-        func.count(jobs.provider_id.distinct()) >= MIN_PROVIDER_COUNT,
-        func.count(jobs.customer_id.distinct()) >= MIN_CUSTOMER_COUNT,
-    )
-    row = (await session.execute(statement)).one_or_none()
+    parameters = {"service_id": service.id, "province": province}
+    row = (await session.execute(select_price_quartiles(), parameters)).one_or_none()
     if row is None:
         return None
 

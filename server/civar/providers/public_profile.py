@@ -1,12 +1,15 @@
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import Select, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from civar.access.loading import load_row
 from civar.access.providers import select_visible_provider
 from civar.core.geometry import calculate_distance_km
+from civar.core.parameters import PROVIDER_ID, VIEWER_ID
 from civar.models.provider import Favorite, ProviderProfile
 from civar.models.user import User
 from civar.providers.portfolio.service import list_published_items
@@ -14,18 +17,24 @@ from civar.providers.schemas import PublicProviderProfile
 from civar.providers.summaries import collect_shared_fields
 
 
+@cache
+def select_profile() -> Select[*tuple[Any, ...]]:
+    return (
+        select_visible_provider(VIEWER_ID, PROVIDER_ID)
+        .options(selectinload(ProviderProfile.services))
+        .add_columns(
+            exists().where(Favorite.customer_id == VIEWER_ID, Favorite.provider_id == PROVIDER_ID)
+        )
+    )
+
+
 async def get_public_profile(
     session: AsyncSession, *, viewer: User, provider_id: UUID, lat: float | None, lng: float | None
 ) -> PublicProviderProfile:
     """Return the profile as customers see it, even to its owner."""
-    statement = (
-        select_visible_provider(viewer.id, provider_id)
-        .options(selectinload(ProviderProfile.services))
-        .add_columns(
-            exists().where(Favorite.customer_id == viewer.id, Favorite.provider_id == provider_id)
-        )
+    profile, is_favorite = await load_row(
+        session, select_profile(), {"viewer_id": viewer.id, "provider_id": provider_id}
     )
-    profile, is_favorite = await load_row(session, statement)
 
     distance_km = None
     if lat is not None and lng is not None:

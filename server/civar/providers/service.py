@@ -1,11 +1,13 @@
-from sqlalchemy import select
+from functools import cache
+
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.loading import load_one, lock_one
-from civar.access.providers import select_visible_provider
 from civar.core.errors import InvalidFieldsError
 from civar.core.localization import LocalizedText
+from civar.core.parameters import PROVIDER_ID
 from civar.geo.gazetteer import Place
 from civar.geo.service import locate_place
 from civar.models.provider import ProviderProfile, ProviderService
@@ -20,9 +22,17 @@ PHONE_REQUIRED = LocalizedText(
 )
 
 
+@cache
+def select_own_profile() -> Select[ProviderProfile]:
+    return (
+        select(ProviderProfile)
+        .where(ProviderProfile.user_id == PROVIDER_ID)
+        .options(joinedload(ProviderProfile.services))
+    )
+
+
 async def get_own_profile(session: AsyncSession, *, user: User) -> OwnProviderProfile:
-    statement = select_visible_provider(user.id, user.id)
-    profile = await load_one(session, statement.options(joinedload(ProviderProfile.services)))
+    profile = await load_one(session, select_own_profile(), {"provider_id": user.id})
     return build_own_profile(profile)
 
 

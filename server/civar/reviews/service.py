@@ -1,19 +1,22 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.loading import load_one, lock_one
 from civar.access.providers import select_visible_provider
 from civar.core.clock import get_now
-from civar.core.pagination import Page, fetch_page
+from civar.core.pagination import Page, PagedQuery
+from civar.core.parameters import PROVIDER_ID, VIEWER_ID
 from civar.hiring.jobs.locking import lock_job
 from civar.hiring.jobs.notifications import notify_counterpart
 from civar.hiring.jobs.review_summaries import ReviewDetail, describe_review
 from civar.hiring.jobs.service import check_review_period
 from civar.models.job import JobState
 from civar.models.notification import NotificationType
+from civar.models.provider import ProviderProfile
 from civar.models.review import Review
 from civar.models.user import User
 from civar.reviews.errors import (
@@ -68,16 +71,31 @@ async def reply_to_review(
     return describe_review(review, author=customer, viewer_id=provider.id)
 
 
+@cache
+def select_visible_provider_id() -> Select[UUID]:
+    return select_visible_provider(VIEWER_ID, PROVIDER_ID).with_only_columns(
+        ProviderProfile.user_id
+    )
+
+
+@cache
+def build_list_query() -> PagedQuery:
+    return PagedQuery(
+        select(Review)
+        .where(Review.provider_id == PROVIDER_ID, ~Review.hidden)
+        .options(joinedload(Review.customer, innerjoin=True)),
+        sort_keys=[Review.created_at, Review.id],
+    )
+
+
 async def list_provider_reviews(
     session: AsyncSession, *, viewer: User, provider_id: UUID, cursor: str | None
 ) -> Page[ReviewDetail]:
-    await load_one(session, select_visible_provider(viewer.id, provider_id))
-    return await fetch_page(
+    parameters = {"viewer_id": viewer.id, "provider_id": provider_id}
+    await load_one(session, select_visible_provider_id(), parameters)
+    return await build_list_query().fetch_page(
         session,
-        select(Review)
-        .where(Review.provider_id == provider_id, ~Review.hidden)
-        .options(joinedload(Review.customer, innerjoin=True)),
-        sort_keys=[Review.created_at, Review.id],
+        parameters,
         cursor=cursor,
         build_item=lambda review: describe_review(
             review, author=review.customer, viewer_id=viewer.id

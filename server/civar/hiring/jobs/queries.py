@@ -1,14 +1,24 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, exists, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    bindparam,
+    case,
+    exists,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, lazyload
 
 from civar.access.jobs import is_job_party
 from civar.access.loading import load_row
-from civar.access.users import is_reachable
-from civar.core.pagination import Page, fetch_page
+from civar.access.users import UserId, is_reachable
+from civar.core.pagination import Page, PagedQuery
+from civar.core.parameters import VIEWER_ID
 from civar.hiring.jobs.schemas import JobDetail, JobRole, JobSummary
 from civar.hiring.jobs.summaries import JobRow, describe_job, summarize_job
 from civar.models.job import Job, JobState, PriceChange, PriceChangeState
@@ -16,13 +26,16 @@ from civar.models.provider import ProviderProfile
 from civar.models.review import Review
 from civar.models.user import User
 
+JOB_ID = bindparam("job_id", type_=Uuid)
+PRICE_CHANGES = select(PriceChange).where(PriceChange.job_id == JOB_ID).order_by(PriceChange.number)
 
-def build_counterpart_id(user_id: UUID) -> ColumnElement[UUID]:
+
+def build_counterpart_id(user_id: UserId) -> ColumnElement[UUID]:
     return case((Job.customer_id == user_id, Job.provider_id), else_=Job.customer_id)
 
 
-def select_job_rows(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    """Select the fields of `JobRow`, as `user_id` sees them."""
+def select_job_rows() -> Select[*tuple[Any, ...]]:
+    """Select the fields of `JobRow`, as `VIEWER_ID` sees them."""
     has_pending_price_change = exists().where(
         PriceChange.job_id == Job.id, PriceChange.state == PriceChangeState.PENDING
     )
@@ -31,7 +44,7 @@ def select_job_rows(user_id: UUID) -> Select[*tuple[Any, ...]]:
             Job,
             ProviderProfile,
             Review,
-            is_reachable(build_counterpart_id(user_id), user_id).label("is_reachable"),
+            is_reachable(build_counterpart_id(VIEWER_ID), VIEWER_ID).label("is_reachable"),
             has_pending_price_change.label("has_pending_price_change"),
         )
         .select_from(Job)
@@ -45,26 +58,32 @@ def select_job_rows(user_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
+@cache
+def select_job_detail() -> Select[*tuple[Any, ...]]:
+    return select_job_rows().where(Job.id == JOB_ID, is_job_party(VIEWER_ID))
+
+
 async def get_job(session: AsyncSession, *, user: User, job_id: UUID) -> JobDetail:
-    statement = select_job_rows(user.id).where(Job.id == job_id, is_job_party(user.id))
-    row = await load_row(session, statement)
-    price_changes = await session.scalars(
-        select(PriceChange).where(PriceChange.job_id == job_id).order_by(PriceChange.number)
-    )
+    row = await load_row(session, select_job_detail(), {"viewer_id": user.id, "job_id": job_id})
+    price_changes = await session.scalars(PRICE_CHANGES, {"job_id": job_id})
     return describe_job(JobRow(*row), price_changes.all(), viewer=user)
+
+
+@cache
+def build_list_query(role: JobRole, state: JobState | None) -> PagedQuery:
+    party_id = Job.customer_id if role is JobRole.CUSTOMER else Job.provider_id
+    statement = select_job_rows().where(party_id == VIEWER_ID)
+    if state:
+        statement = statement.where(Job.is_active == (state is JobState.ACTIVE), Job.state == state)
+    return PagedQuery(statement, sort_keys=[Job.is_active, Job.created_at, Job.id])
 
 
 async def list_jobs(
     session: AsyncSession, *, user: User, role: JobRole, state: JobState | None, cursor: str | None
 ) -> Page[JobSummary]:
-    party_id = Job.customer_id if role is JobRole.CUSTOMER else Job.provider_id
-    statement = select_job_rows(user.id).where(party_id == user.id)
-    if state:
-        statement = statement.where(Job.is_active == (state is JobState.ACTIVE), Job.state == state)
-    return await fetch_page(
+    return await build_list_query(role, state).fetch_page(
         session,
-        statement,
-        sort_keys=[Job.is_active, Job.created_at, Job.id],
+        {"viewer_id": user.id},
         cursor=cursor,
         build_item=lambda *row: summarize_job(JobRow(*row), viewer=user),
     )

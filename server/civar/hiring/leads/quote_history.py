@@ -1,10 +1,10 @@
 """What a provider's earlier quotes tell them."""
 
-from uuid import UUID
-
-from sqlalchemy import Select, func, select
+from sqlalchemy import ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
+from civar.access.users import UserId
 from civar.hiring.leads.schemas import QuoteStatistics
 from civar.models.quote import Quote, QuoteState
 from civar.models.quote_request import QuoteRequest
@@ -13,7 +13,7 @@ from civar.models.user import User
 HISTORY_QUOTE_COUNT = 100
 
 
-def select_latest_quotes(provider_id: UUID) -> Select[Quote]:
+def select_latest_quotes(provider_id: UserId) -> Select[Quote]:
     return (
         select(Quote)
         .where(Quote.provider_id == provider_id)
@@ -22,23 +22,26 @@ def select_latest_quotes(provider_id: UUID) -> Select[Quote]:
     )
 
 
-async def find_last_message(
-    session: AsyncSession, *, provider: User, lead: QuoteRequest
-) -> str | None:
-    """Find the message of the provider's latest quote on another request for the same service."""
-    quotes = select_latest_quotes(provider.id).subquery()
-    message: str | None = await session.scalar(
+def select_last_message(provider_id: UserId) -> ScalarSelect[str]:
+    """Select the message of the provider's latest quote on another request for the same service.
+
+    Correlates to the `QuoteRequest` of the enclosing statement.
+    """
+    quotes = select_latest_quotes(provider_id).subquery()
+    quoted_request = aliased(QuoteRequest, name="quoted_requests")
+    return (
         select(quotes.c.message)
-        .join(QuoteRequest, QuoteRequest.id == quotes.c.request_id)
+        .join(quoted_request, quoted_request.id == quotes.c.request_id)
         .where(
-            QuoteRequest.service_id == lead.service_id,
-            QuoteRequest.id != lead.id,
+            quoted_request.service_id == QuoteRequest.service_id,
+            quoted_request.id != QuoteRequest.id,
             quotes.c.message != "",
         )
         .order_by(quotes.c.created_at.desc())
         .limit(1)
+        .correlate(QuoteRequest)
+        .scalar_subquery()
     )
-    return message
 
 
 async def get_quote_statistics(session: AsyncSession, *, provider: User) -> QuoteStatistics:

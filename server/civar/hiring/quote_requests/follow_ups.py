@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, and_, exists
 
 from civar.access.quote_requests import is_open
-from civar.core.clock import get_now
+from civar.core.parameters import NOW
 from civar.models.quote import Quote, QuoteState
 from civar.models.quote_request import QuoteRequest
 
@@ -17,7 +17,7 @@ def needs_suggestions() -> ColumnElement[bool]:
     return and_(
         is_open(),
         QuoteRequest.quote_count == 0,
-        QuoteRequest.created_at <= get_now() - SUGGESTION_DELAY,
+        QuoteRequest.created_at <= NOW - SUGGESTION_DELAY,
     )
 
 
@@ -27,7 +27,7 @@ def needs_confirmation() -> ColumnElement[bool]:
         .where(
             Quote.request_id == QuoteRequest.id,
             Quote.state == QuoteState.SENT,
-            Quote.created_at <= get_now() - STILL_NEEDED_DELAY,
+            Quote.created_at <= NOW - STILL_NEEDED_DELAY,
         )
         .correlate_except(Quote)
     )

@@ -1,9 +1,22 @@
 """The quotes of a request, as its customer reads them."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, Subquery, and_, case, cast, func, or_, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Subquery,
+    and_,
+    bindparam,
+    case,
+    cast,
+    func,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import lazyload
 
@@ -14,12 +27,13 @@ from civar.accounts.summaries import summarize_provider
 from civar.core.clock import get_now
 from civar.core.geometry import build_distance_km_expression
 from civar.core.lifecycle import Actor
-from civar.core.pagination import Page, fetch_page
+from civar.core.pagination import Page, PagedQuery
+from civar.core.parameters import REQUEST_ID, VIEWER_ID
 from civar.hiring.quotes.schemas import QuoteLabel, QuoteSort, ReceivedQuote
 from civar.hiring.quotes.summaries import describe_quote
 from civar.models.provider import ProviderProfile
 from civar.models.quote import Quote, QuoteState
-from civar.models.quote_request import QuoteRequest, QuoteRequestState
+from civar.models.quote_request import QuoteRequestState
 from civar.models.user import User
 
 LABELS_BY_SORT = {
@@ -29,6 +43,7 @@ LABELS_BY_SORT = {
 }
 # Sorts a missing rating or distance after every real one.
 MISSING_SCORE = 1e9
+OWN_QUOTE_REQUEST = select_own_quote_request(VIEWER_ID, REQUEST_ID)
 
 
 def is_best(score: ColumnElement[Any]) -> ColumnElement[bool]:
@@ -37,10 +52,13 @@ def is_best(score: ColumnElement[Any]) -> ColumnElement[bool]:
     return and_(sent_score == func.min(sent_score).over(), sent_score < func.max(sent_score).over())
 
 
-def rank_quotes(quote_request: QuoteRequest, sort: QuoteSort) -> Subquery:
+def rank_quotes(sort: QuoteSort) -> Subquery:
     """Select the sort keys and labels of all offered quotes, so that labels hold across pages."""
     distance_km = build_distance_km_expression(
-        quote_request.lat, quote_request.lng, ProviderProfile.public_lat, ProviderProfile.public_lng
+        bindparam("lat", type_=Double),
+        bindparam("lng", type_=Double),
+        ProviderProfile.public_lat,
+        ProviderProfile.public_lng,
     )
     rounded_distance_km = func.round(distance_km * 10, type_=Double) / 10
     scores: dict[QuoteSort, ColumnElement[Any]] = {
@@ -53,7 +71,7 @@ def rank_quotes(quote_request: QuoteRequest, sort: QuoteSort) -> Subquery:
     )
     is_offered = and_(
         Quote.state != QuoteState.WITHDRAWN,
-        is_unblocked(Quote.provider_id, quote_request.customer_id),
+        is_unblocked(Quote.provider_id, VIEWER_ID),
     )
     return (
         select(
@@ -64,7 +82,7 @@ def rank_quotes(quote_request: QuoteRequest, sort: QuoteSort) -> Subquery:
             *(is_best(scores[each]).label(label.name) for each, label in LABELS_BY_SORT.items()),
         )
         .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
-        .where(Quote.request_id == quote_request.id)
+        .where(Quote.request_id == REQUEST_ID)
         .where(or_(Quote.state == QuoteState.ACCEPTED, is_offered))
         # Sorting here lets PostgreSQL join only one page of providers.
         .order_by("state_rank", "score", Quote.id)
@@ -72,10 +90,27 @@ def rank_quotes(quote_request: QuoteRequest, sort: QuoteSort) -> Subquery:
     )
 
 
+@cache
+def build_list_query(sort: QuoteSort) -> PagedQuery:
+    ranks = rank_quotes(sort)
+    label_columns = [ranks.c[label.name] for label in QuoteLabel]
+    statement = (
+        select(Quote, User, ProviderProfile, ranks.c.distance_km, *label_columns)
+        .join_from(ranks, Quote, Quote.id == ranks.c.id)
+        .join(User, User.id == Quote.provider_id)
+        .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
+        .options(lazyload(ProviderProfile.user))
+    )
+    return PagedQuery(
+        statement, sort_keys=[ranks.c.state_rank, ranks.c.score, ranks.c.id], is_descending=False
+    )
+
+
 async def list_received_quotes(
     session: AsyncSession, *, customer: User, request_id: UUID, sort: QuoteSort, cursor: str | None
 ) -> Page[ReceivedQuote]:
-    quote_request = await load_one(session, select_own_quote_request(customer.id, request_id))
+    parameters = {"viewer_id": customer.id, "request_id": request_id}
+    quote_request = await load_one(session, OWN_QUOTE_REQUEST, parameters)
     is_open = quote_request.current_state is QuoteRequestState.OPEN
 
     def build_item(
@@ -95,22 +130,11 @@ async def list_received_quotes(
             labels=labels if is_open else [],
         )
 
-    ranks = rank_quotes(quote_request, sort)
-    label_columns = [ranks.c[label.name] for label in QuoteLabel]
-    statement = (
-        select(Quote, User, ProviderProfile, ranks.c.distance_km, *label_columns)
-        .join_from(ranks, Quote, Quote.id == ranks.c.id)
-        .join(User, User.id == Quote.provider_id)
-        .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
-        .options(lazyload(ProviderProfile.user))
-    )
-    return await fetch_page(
+    return await build_list_query(sort).fetch_page(
         session,
-        statement,
-        sort_keys=[ranks.c.state_rank, ranks.c.score, ranks.c.id],
+        parameters | {"lat": quote_request.lat, "lng": quote_request.lng},
         cursor=cursor,
         build_item=build_item,
-        is_descending=False,
     )
 
 

@@ -1,6 +1,8 @@
 """The live rows around a case's target."""
 
-from sqlalchemy import select
+from functools import cache
+
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
@@ -17,16 +19,13 @@ MESSAGES_PER_SIDE = 5
 ReportedMessage = aliased(Message, name="reported_messages")
 
 
-async def list_context_messages(
-    session: AsyncSession, case: ModerationCase
-) -> list[ContextMessage]:
-    if case.target_type is not TargetType.MESSAGE:
-        return []
-    messages = await session.scalars(
+@cache
+def select_context_messages() -> Select[Message]:
+    return (
         select(Message)
         .join(ReportedMessage, ReportedMessage.conversation_id == Message.conversation_id)
         .where(
-            ReportedMessage.id == case.target_id,
+            ReportedMessage.id == bindparam("message_id"),
             Message.sequence.between(
                 ReportedMessage.sequence - MESSAGES_PER_SIDE,
                 ReportedMessage.sequence + MESSAGES_PER_SIDE,
@@ -34,6 +33,14 @@ async def list_context_messages(
         )
         .order_by(Message.sequence)
     )
+
+
+async def list_context_messages(
+    session: AsyncSession, case: ModerationCase
+) -> list[ContextMessage]:
+    if case.target_type is not TargetType.MESSAGE:
+        return []
+    messages = await session.scalars(select_context_messages(), {"message_id": case.target_id})
     return [
         ContextMessage(
             id=message.id,
@@ -46,15 +53,20 @@ async def list_context_messages(
     ]
 
 
-async def get_review_context(session: AsyncSession, case: ModerationCase) -> ReviewContext | None:
-    if case.target_type not in (TargetType.REVIEW, TargetType.REPLY):
-        return None
-    result = await session.execute(
+@cache
+def select_review_with_job() -> Select[Review, Job]:
+    return (
         select(Review, Job)
         .join(Job, Job.id == Review.job_id)
         .options(joinedload(Job.customer), joinedload(Job.provider))
-        .where(Review.id == case.target_id)
+        .where(Review.id == bindparam("review_id"))
     )
+
+
+async def get_review_context(session: AsyncSession, case: ModerationCase) -> ReviewContext | None:
+    if case.target_type not in (TargetType.REVIEW, TargetType.REPLY):
+        return None
+    result = await session.execute(select_review_with_job(), {"review_id": case.target_id})
     review, job = result.one()
     return ReviewContext(
         customer=summarize_user(job.customer),

@@ -1,12 +1,15 @@
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.loading import load_row
 from civar.access.moderation import is_about_others
 from civar.accounts.summaries import summarize_user
+from civar.core.parameters import VIEWER_ID
 from civar.models.moderation import Decision, ModerationCase, Report
 from civar.models.user import User
 from civar.moderation.cases.context import get_review_context, list_context_messages
@@ -19,27 +22,43 @@ MAX_REPORT_COUNT = 50
 MAX_SANCTION_COUNT = 10
 
 
-async def get_case(session: AsyncSession, *, moderator: User, case_id: UUID) -> CaseDetail:
-    case, snapshot, sanction_count = await load_row(
-        session, select_cases(moderator.id).where(ModerationCase.id == case_id)
-    )
+@cache
+def select_case() -> Select[ModerationCase, dict[str, Any], int]:
+    return select_cases(VIEWER_ID).where(ModerationCase.id == bindparam("case_id"))
 
-    reports = await session.scalars(
+
+@cache
+def select_reports() -> Select[Report]:
+    return (
         select(Report)
         .options(joinedload(Report.reporter, innerjoin=True))
-        .where(Report.case_id == case_id)
+        .where(Report.case_id == bindparam("case_id"))
         .order_by(Report.created_at, Report.id)
         .limit(MAX_REPORT_COUNT)
     )
-    sanctions = await session.scalars(
+
+
+@cache
+def select_sanctions() -> Select[Decision]:
+    return (
         select_decisions()
         .where(
-            Decision.subject_id == case.subject_id,
+            Decision.subject_id == bindparam("subject_id"),
             IS_SANCTION,
-            is_about_others(Decision, moderator.id),
+            is_about_others(Decision, VIEWER_ID),
         )
         .order_by(Decision.created_at.desc())
         .limit(MAX_SANCTION_COUNT)
+    )
+
+
+async def get_case(session: AsyncSession, *, moderator: User, case_id: UUID) -> CaseDetail:
+    case, snapshot, sanction_count = await load_row(
+        session, select_case(), {"viewer_id": moderator.id, "case_id": case_id}
+    )
+    reports = await session.scalars(select_reports(), {"case_id": case_id})
+    sanctions = await session.scalars(
+        select_sanctions(), {"viewer_id": moderator.id, "subject_id": case.subject_id}
     )
     return CaseDetail(
         **dict(summarize_case(case, snapshot, sanction_count)),

@@ -1,11 +1,11 @@
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from civar.access.moderation import is_about_others
+from civar.access.users import UserId
 from civar.accounts.summaries import summarize_user
 from civar.core.counting import build_bounded_count
 from civar.core.pagination import Page, fetch_page
@@ -35,7 +35,7 @@ SANCTION_COUNT = (
 )
 
 
-def select_cases(moderator_id: UUID) -> Select[ModerationCase, dict[str, Any], int]:
+def select_cases(moderator_id: UserId) -> Select[ModerationCase, dict[str, Any], int]:
     return (
         select(ModerationCase, FIRST_SNAPSHOT, SANCTION_COUNT)
         .options(joinedload(ModerationCase.subject, innerjoin=True))

@@ -1,5 +1,6 @@
 """Every write locks the provider's profile first, which serializes the limit and `verified`."""
 
+from functools import cache
 from uuid import UUID, uuid5
 
 from sqlalchemy import Select, exists, func, select
@@ -7,7 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.loading import load_one
 from civar.access.providers import is_portfolio_item_published
+from civar.access.users import UserId
 from civar.core.errors import InvalidFieldsError
+from civar.core.parameters import PROVIDER_ID
 from civar.models.photo import AttachmentType
 from civar.models.portfolio import CertificationState, PortfolioItem
 from civar.models.provider import ProviderProfile
@@ -27,7 +30,7 @@ from civar.providers.portfolio.summaries import build_own_item, build_public_ite
 MAX_ITEM_COUNT = 20
 
 
-def select_items(provider_id: UUID) -> Select[PortfolioItem]:
+def select_items(provider_id: UserId) -> Select[PortfolioItem]:
     return (
         select(PortfolioItem)
         .where(PortfolioItem.provider_id == provider_id)
@@ -35,10 +38,15 @@ def select_items(provider_id: UUID) -> Select[PortfolioItem]:
     )
 
 
+@cache
+def select_published_items() -> Select[PortfolioItem]:
+    return select_items(PROVIDER_ID).where(is_portfolio_item_published())
+
+
 async def list_published_items(
     session: AsyncSession, *, provider_id: UUID
 ) -> list[PublicPortfolioItem]:
-    items = await session.scalars(select_items(provider_id).where(is_portfolio_item_published()))
+    items = await session.scalars(select_published_items(), {"provider_id": provider_id})
     return [build_public_item(item) for item in items]
 
 
