@@ -7,6 +7,14 @@ from civar.models.provider import ProviderProfile
 from civar.models.user import User
 from civar.photos.urls import build_photo_url
 
+# The columns that the summaries read. A list loads only these.
+USER_SUMMARY_COLUMNS = (User.display_name, User.avatar_photo_id, User.deletion_requested_at)
+PROFILE_SUMMARY_COLUMNS = (
+    ProviderProfile.verified,
+    ProviderProfile.rating_avg,
+    ProviderProfile.rating_count,
+)
+
 
 class UserSummary(Schema):
     id: UUID
@@ -44,7 +52,7 @@ def summarize_customer(user: User) -> UserSummary:
 
 def summarize_provider(user: User, profile: ProviderProfile | None) -> ProviderSummary:
     """`profile` is None after erasure, so join it with an outer join."""
-    summary = ProviderSummary.model_validate(summarize_user(user))
+    summary = ProviderSummary(**dict(summarize_user(user)))
     if profile and not user.deletion_requested_at:
         summary.verified = profile.verified
         summary.rating_avg = float(profile.rating_avg) if profile.rating_avg else None

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import Select, exists
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
-from civar.access.loading import load_row
 from civar.access.providers import select_visible_provider
+from civar.core.errors import NotFoundError
 from civar.core.geometry import calculate_distance_km
 from civar.core.parameters import PROVIDER_ID, VIEWER_ID
 from civar.models.provider import Favorite, ProviderProfile
@@ -21,7 +21,7 @@ from civar.providers.summaries import collect_shared_fields
 def select_profile() -> Select[*tuple[Any, ...]]:
     return (
         select_visible_provider(VIEWER_ID, PROVIDER_ID)
-        .options(selectinload(ProviderProfile.services))
+        .options(joinedload(ProviderProfile.services))
         .add_columns(
             exists().where(Favorite.customer_id == VIEWER_ID, Favorite.provider_id == PROVIDER_ID)
         )
@@ -32,9 +32,12 @@ async def get_public_profile(
     session: AsyncSession, *, viewer: User, provider_id: UUID, lat: float | None, lng: float | None
 ) -> PublicProviderProfile:
     """Return the profile as customers see it, even to its owner."""
-    profile, is_favorite = await load_row(
-        session, select_profile(), {"viewer_id": viewer.id, "provider_id": provider_id}
-    )
+    parameters = {"viewer_id": viewer.id, "provider_id": provider_id}
+    # The join repeats the profile for each of its services.
+    row = (await session.execute(select_profile(), parameters)).unique().one_or_none()
+    if row is None:
+        raise NotFoundError
+    profile, is_favorite = row
 
     distance_km = None
     if lat is not None and lng is not None:

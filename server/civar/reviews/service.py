@@ -7,6 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from civar.access.loading import load_one, lock_one
 from civar.access.providers import select_visible_provider
+from civar.accounts.summaries import USER_SUMMARY_COLUMNS
 from civar.core.clock import get_now
 from civar.core.pagination import Page, PagedQuery
 from civar.core.parameters import PROVIDER_ID, VIEWER_ID
@@ -83,7 +84,7 @@ def build_list_query() -> PagedQuery:
     return PagedQuery(
         select(Review)
         .where(Review.provider_id == PROVIDER_ID, ~Review.hidden)
-        .options(joinedload(Review.customer, innerjoin=True)),
+        .options(joinedload(Review.customer, innerjoin=True).load_only(*USER_SUMMARY_COLUMNS)),
         sort_keys=[Review.created_at, Review.id],
     )
 

@@ -1,8 +1,9 @@
 """Jobs that a customer starts without a quote."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.loading import load_one
@@ -11,6 +12,7 @@ from civar.access.rate_limits import HOUR, RateLimit, consume_rate_limit
 from civar.access.users import lock_counterpart
 from civar.core.errors import InvalidFieldsError
 from civar.core.localization import LocalizedText
+from civar.core.parameters import PROVIDER_ID, VIEWER_ID
 from civar.hiring.jobs.errors import DirectJobActiveError, ProviderMessageRequiredError
 from civar.hiring.jobs.notifications import notify_counterpart
 from civar.hiring.jobs.queries import get_job
@@ -30,23 +32,29 @@ SERVICE_NOT_OFFERED = LocalizedText(
 )
 
 
+@cache
+def select_last_direct_job() -> Select[UUID, bool, bool]:
+    has_later_message = exists().where(
+        Conversation.customer_id == VIEWER_ID,
+        Conversation.provider_id == PROVIDER_ID,
+        Message.conversation_id == Conversation.id,
+        Message.sender_id == PROVIDER_ID,
+        Message.sent_at > Job.created_at,
+    )
+    return (
+        select(Job.id, Job.is_active, has_later_message.label("has_later_message"))
+        .where(Job.customer_id == VIEWER_ID, Job.provider_id == PROVIDER_ID, Job.is_direct)
+        .order_by(Job.is_active.desc(), Job.created_at.desc())
+        .limit(1)
+    )
+
+
 async def get_direct_hire_status(
     session: AsyncSession, *, customer: User, provider_id: UUID
 ) -> DirectHireStatus:
     """A further direct job needs a message from the provider, which stops repeated reviews."""
-    has_later_message = exists().where(
-        Conversation.customer_id == customer.id,
-        Conversation.provider_id == provider_id,
-        Message.conversation_id == Conversation.id,
-        Message.sender_id == provider_id,
-        Message.sent_at > Job.created_at,
-    )
-    result = await session.execute(
-        select(Job.id, Job.is_active, has_later_message.label("has_later_message"))
-        .where(Job.customer_id == customer.id, Job.provider_id == provider_id, Job.is_direct)
-        .order_by(Job.is_active.desc(), Job.created_at.desc())
-        .limit(1)
-    )
+    parameters = {"viewer_id": customer.id, "provider_id": provider_id}
+    result = await session.execute(select_last_direct_job(), parameters)
     last_job = result.one_or_none()
     return DirectHireStatus(
         active_job_id=last_job.id if last_job and last_job.is_active else None,

@@ -1,10 +1,10 @@
 """The quotes of a request, as its customer reads them."""
 
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Double,
     Subquery,
@@ -18,12 +18,16 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import lazyload
+from sqlalchemy.orm import lazyload, load_only
 
 from civar.access.loading import load_one, lock_one
 from civar.access.quote_requests import select_own_quote_request
 from civar.access.users import is_unblocked
-from civar.accounts.summaries import summarize_provider
+from civar.accounts.summaries import (
+    PROFILE_SUMMARY_COLUMNS,
+    USER_SUMMARY_COLUMNS,
+    summarize_provider,
+)
 from civar.core.clock import get_now
 from civar.core.geometry import build_distance_km_expression
 from civar.core.lifecycle import Actor
@@ -46,46 +50,53 @@ MISSING_SCORE = 1e9
 OWN_QUOTE_REQUEST = select_own_quote_request(VIEWER_ID, REQUEST_ID)
 
 
-def is_best(score: ColumnElement[Any]) -> ColumnElement[bool]:
-    """Match the sent quotes with the lowest `score`, provided that another has a higher one."""
-    sent_score = case((Quote.state == QuoteState.SENT, score))
+def select_offers() -> CTE:
+    """Select the offered quotes, with a column for each `QuoteSort` in which lower is better."""
+    lat, lng = bindparam("lat", type_=Double), bindparam("lng", type_=Double)
+    distance_km = build_distance_km_expression(
+        lat, lng, ProviderProfile.public_lat, ProviderProfile.public_lng
+    )
+    is_offered = and_(
+        Quote.state != QuoteState.WITHDRAWN, is_unblocked(Quote.provider_id, VIEWER_ID)
+    )
+    return (
+        select(
+            Quote.id,
+            Quote.state,
+            cast(Quote.price_try, Double).label(QuoteSort.PRICE),
+            (-cast(ProviderProfile.rating_avg, Double)).label(QuoteSort.RATING),
+            (func.round(distance_km * 10, type_=Double) / 10).label(QuoteSort.DISTANCE),
+        )
+        .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
+        .where(Quote.request_id == REQUEST_ID, or_(Quote.state == QuoteState.ACCEPTED, is_offered))
+        .cte("offers")
+        # Inlined, the distance would be calculated again at each use.
+        .prefix_with("MATERIALIZED")
+    )
+
+
+def is_best(offers: CTE, sort: QuoteSort) -> ColumnElement[bool]:
+    """Match the sent quotes with the lowest score, provided that another has a higher one."""
+    sent_score = case((offers.c.state == QuoteState.SENT, offers.c[sort]))
     return and_(sent_score == func.min(sent_score).over(), sent_score < func.max(sent_score).over())
 
 
 def rank_quotes(sort: QuoteSort) -> Subquery:
     """Select the sort keys and labels of all offered quotes, so that labels hold across pages."""
-    distance_km = build_distance_km_expression(
-        bindparam("lat", type_=Double),
-        bindparam("lng", type_=Double),
-        ProviderProfile.public_lat,
-        ProviderProfile.public_lng,
-    )
-    rounded_distance_km = func.round(distance_km * 10, type_=Double) / 10
-    scores: dict[QuoteSort, ColumnElement[Any]] = {
-        QuoteSort.PRICE: cast(Quote.price_try, Double),
-        QuoteSort.RATING: -cast(ProviderProfile.rating_avg, Double),
-        QuoteSort.DISTANCE: rounded_distance_km,
-    }
+    offers = select_offers()
     state_rank = case(
-        (Quote.state == QuoteState.ACCEPTED, 0), (Quote.state == QuoteState.SENT, 1), else_=2
-    )
-    is_offered = and_(
-        Quote.state != QuoteState.WITHDRAWN,
-        is_unblocked(Quote.provider_id, VIEWER_ID),
+        (offers.c.state == QuoteState.ACCEPTED, 0), (offers.c.state == QuoteState.SENT, 1), else_=2
     )
     return (
         select(
-            Quote.id,
+            offers.c.id,
             cast(state_rank, Double).label("state_rank"),
-            func.coalesce(scores[sort], MISSING_SCORE, type_=Double).label("score"),
-            rounded_distance_km.label("distance_km"),
-            *(is_best(scores[each]).label(label.name) for each, label in LABELS_BY_SORT.items()),
+            func.coalesce(offers.c[sort], MISSING_SCORE, type_=Double).label("score"),
+            offers.c[QuoteSort.DISTANCE].label("distance_km"),
+            *(is_best(offers, each).label(label.name) for each, label in LABELS_BY_SORT.items()),
         )
-        .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
-        .where(Quote.request_id == REQUEST_ID)
-        .where(or_(Quote.state == QuoteState.ACCEPTED, is_offered))
         # Sorting here lets PostgreSQL join only one page of providers.
-        .order_by("state_rank", "score", Quote.id)
+        .order_by("state_rank", "score", offers.c.id)
         .subquery()
     )
 
@@ -99,7 +110,15 @@ def build_list_query(sort: QuoteSort) -> PagedQuery:
         .join_from(ranks, Quote, Quote.id == ranks.c.id)
         .join(User, User.id == Quote.provider_id)
         .outerjoin(ProviderProfile, ProviderProfile.user_id == Quote.provider_id)
-        .options(lazyload(ProviderProfile.user))
+        .options(
+            load_only(*USER_SUMMARY_COLUMNS),
+            load_only(
+                *PROFILE_SUMMARY_COLUMNS,
+                ProviderProfile.completed_job_count,
+                ProviderProfile.price_adherence_rate,
+            ),
+            lazyload(ProviderProfile.user),
+        )
     )
     return PagedQuery(
         statement, sort_keys=[ranks.c.state_rank, ranks.c.score, ranks.c.id], is_descending=False
