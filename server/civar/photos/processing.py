@@ -5,6 +5,7 @@ import math
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from tempfile import TemporaryFile
 from typing import IO
 
 from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
@@ -108,6 +109,9 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 def _encode_jpeg(image: Image.Image) -> bytes:
     image.info.clear()
-    output = BytesIO()
-    image.save(output, "JPEG", quality=_JPEG_QUALITY, optimize=True)
-    return output.getvalue()
+    # Pillow releases the GIL only when it encodes to a file descriptor. Encoding to a BytesIO
+    # would block the event loop for tens of milliseconds.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=_JPEG_QUALITY, optimize=True)
+        output.seek(0)
+        return output.read()
