@@ -4,27 +4,36 @@ import asyncio
 import tempfile
 import zipfile
 from contextlib import suppress
+from functools import cache
 from pathlib import Path
 from typing import IO
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Text, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Text, cast, func, select
 
 from civar.access.rate_limits import EXPORT_LIMIT, consume_rate_limit
 from civar.access.sessions import load_session_user
+from civar.core.parameters import VIEWER_ID
 from civar.core.runtime import Runtime
 from civar.models.photo import Photo
 from civar.photos.storage import PhotoSize, get_photo_path
 from civar.privacy.export_sections import Section, build_sections
 
 
-async def fetch_section_json(session: AsyncSession, section: Section) -> str:
+def build_json_expression(section: Section) -> ColumnElement[str]:
     """PostgreSQL serializes the rows, so a long history does not block the event loop."""
     columns = (column.label(to_camel(column.name)) for column in section.selected_columns)
     rows = section.with_only_columns(*columns).subquery()
-    return await session.scalar(select(cast(func.json_agg(rows.table_valued()), Text))) or "[]"
+    rows_json = select(cast(func.json_agg(rows.table_valued()), Text)).scalar_subquery()
+    return func.coalesce(rows_json, "[]")
+
+
+@cache
+def select_sections() -> Section:
+    """One statement reads one snapshot, so the sections agree with each other."""
+    sections = build_sections(VIEWER_ID)
+    return select(*(build_json_expression(each).label(name) for name, each in sections.items()))
 
 
 def write_archive(json_by_section: dict[str, str], photo_paths: dict[UUID, Path]) -> IO[bytes]:
@@ -46,13 +55,10 @@ async def export_account(runtime: Runtime, *, auth_session_id: UUID) -> IO[bytes
     async with runtime.database.begin() as session:
         user = await load_session_user(session, auth_session_id)
         await consume_rate_limit(session, EXPORT_LIMIT, user.id)
-        json_by_section = {
-            name: await fetch_section_json(session, section)
-            for name, section in build_sections(user.id).items()
-        }
+        sections = (await session.execute(select_sections(), {"viewer_id": user.id})).one()
         photo_ids = await session.scalars(select(Photo.id).where(Photo.owner_id == user.id))
     photo_paths = {
         photo_id: get_photo_path(runtime.settings.photo_directory, photo_id, PhotoSize.FULL)
         for photo_id in photo_ids
     }
-    return await asyncio.to_thread(write_archive, json_by_section, photo_paths)
+    return await asyncio.to_thread(write_archive, sections._asdict(), photo_paths)

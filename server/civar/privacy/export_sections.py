@@ -1,12 +1,12 @@
 """What the data download contains. It shows nothing about another user that the API hides."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, inspect, or_, select
 
 from civar.access.conversations import is_conversation_member
 from civar.access.jobs import is_job_party
+from civar.access.users import UserId
 from civar.models.base import Model
 from civar.models.conversation import Conversation, Message
 from civar.models.job import Job, PriceChange
@@ -32,7 +32,7 @@ def select_rows(
     return select(*columns).where(*conditions)
 
 
-def build_sections(user_id: UUID) -> dict[str, Section]:
+def build_sections(user_id: UserId) -> dict[str, Section]:
     conversation_ids = select(Conversation.id).where(is_conversation_member(user_id))
     job_ids = select(Job.id).where(is_job_party(user_id))
     return {
