@@ -16,7 +16,7 @@ def select_own_conversation(user_id: UUID, conversation_id: UUID) -> Select[Conv
     )
 
 
-def can_see_message(user_id: UUID) -> ColumnElement[bool]:
+def can_see_message(user_id: UserId) -> ColumnElement[bool]:
     is_member = (
         exists()
         .where(Conversation.id == Message.conversation_id, is_conversation_member(user_id))

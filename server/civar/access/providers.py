@@ -23,7 +23,7 @@ def is_portfolio_item_published() -> ColumnElement[bool]:
     )
 
 
-def can_see_portfolio_item(viewer_id: UUID) -> ColumnElement[bool]:
+def can_see_portfolio_item(viewer_id: UserId) -> ColumnElement[bool]:
     return or_(
         PortfolioItem.provider_id == viewer_id,
         and_(is_portfolio_item_published(), is_reachable(PortfolioItem.provider_id, viewer_id)),

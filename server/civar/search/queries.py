@@ -38,6 +38,7 @@ from civar.core.geometry import (
     convert_distance_to_chord_km,
     convert_to_point,
 )
+from civar.core.parameters import VIEWER_ID
 from civar.models.provider import ProviderProfile, ProviderService
 from civar.search.listings import PROFILE_COLUMNS, select_listings
 from civar.search.schemas import SearchFilters
@@ -45,7 +46,6 @@ from civar.search.schemas import SearchFilters
 CENTER = func.cube(bindparam("center", type_=ARRAY(Double)))
 CHORD_KM = ProviderProfile.search_position.op("<->", return_type=Double)(CENTER).label("chord_km")
 MAX_CHORD_KM = bindparam("max_chord_km", type_=Double)
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 
 class StatementShape(NamedTuple):
