@@ -68,6 +68,20 @@ test('setup stays on a step until its required answer is given', async ({ openAp
   await expect(page.getByText('Use your location or type a district.')).toBeVisible();
 });
 
+test('setup continues at the same step with its typed text after a restart', async ({
+  openApp,
+  location,
+}) => {
+  const { page } = await openSetup(openApp, location);
+  await chooseLeakRepair(page);
+  await getButton(page, 'Continue').click();
+  await page.getByLabel('Price hint for Leak repair').fill('From ₺750');
+
+  await page.reload();
+
+  await expect(page.getByLabel('Price hint for Leak repair')).toHaveValue('From ₺750');
+});
+
 test('a provider leaves setup by switching to the customer role', async ({ openApp }) => {
   const page = await openApp({ user: await createUser({ roles: ['provider'] }) });
 

@@ -9,54 +9,81 @@ import { useAuth } from '../../context/AuthContext';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useSearchCenter } from '../../context/SearchCenterContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useDraftAutosave, useLoadedDraft } from '../../hooks/useFormDraft';
 import { spacing } from '../../theme/tokens';
 import { buildInitialValues, profileFieldNames, profileSchema } from './profileForm';
 import { sections } from './sections';
 import { SetupExitMenu } from './SetupExitMenu';
 import { useSubmitProfile } from './useSubmitProfile';
 
-// Each step is named after its first section.
-const STEPS = [['serviceChoice'], ['services'], ['area'], ['hours'], ['about', 'contact']];
+const DRAFT_STORAGE_NAME = 'providerSetupDraft';
 
-const listValueNames = (step) => step.flatMap((name) => sections[name].valueNames);
+const SECTION_NAMES_BY_STEP = {
+  serviceChoice: ['serviceChoice'],
+  services: ['services'],
+  area: ['area'],
+  hours: ['hours'],
+  about: ['about', 'contact'],
+};
+const STEPS = Object.keys(SECTION_NAMES_BY_STEP);
+
+function listValueNames(step) {
+  return SECTION_NAMES_BY_STEP[step].flatMap((name) => sections[name].valueNames);
+}
 
 export function ProviderSetupScreen() {
-  const { t } = useTranslation('providerSetup');
   const { account } = useAuth();
   const { searchCenter } = useSearchCenter();
+  const [draft] = useLoadedDraft(DRAFT_STORAGE_NAME);
+  if (draft === undefined) return <Screen />;
+
+  // A draft's avatar is not restored, because the server deletes an upload that stays unattached.
+  const values = draft?.values ?? buildInitialValues(searchCenter);
+  return (
+    <SetupForm
+      initialStep={draft?.step ?? STEPS[0]}
+      initialValues={{ ...values, avatarUrl: account.avatarUrl }}
+    />
+  );
+}
+
+function SetupForm({ initialStep, initialValues }) {
+  const { t } = useTranslation('providerSetup');
   const showSnackbar = useSnackbar();
   const submitProfile = useSubmitProfile();
-  const [stepIndex, setStepIndex] = useState(0);
-  const step = STEPS[stepIndex];
+  const [step, setStep] = useState(initialStep);
+  const stepIndex = STEPS.indexOf(step);
   const isLastStep = stepIndex === STEPS.length - 1;
 
   const form = useApiForm({
     schema: profileSchema,
-    defaultValues: buildInitialValues({ account, searchCenter }),
+    defaultValues: initialValues,
     fieldNames: profileFieldNames,
     // An error from "Continue" then clears as soon as the field is corrected.
     mode: 'onChange',
     onSubmit: async (values) => {
       await submitProfile(values);
+      await closeDraft();
       showSnackbar(t('setup.published'));
     },
   });
+  const closeDraft = useDraftAutosave(DRAFT_STORAGE_NAME, { form, step });
   const serviceCount = useWatch({ control: form.control, name: 'serviceIds' }).length;
 
-  const openPreviousStep = () => setStepIndex(stepIndex - 1);
+  const openPreviousStep = () => setStep(STEPS[stepIndex - 1]);
   useAndroidBack(stepIndex > 0 ? openPreviousStep : null);
 
   async function openNextStep() {
     const isValid = await form.trigger(listValueNames(step), { shouldFocus: true });
-    if (isValid) setStepIndex(stepIndex + 1);
+    if (isValid) setStep(STEPS[stepIndex + 1]);
   }
 
   async function publishProfile() {
     await form.submit();
-    const invalidStepIndex = STEPS.findIndex((each) =>
+    const invalidStep = STEPS.find((each) =>
       listValueNames(each).some((name) => form.getFieldState(name).invalid),
     );
-    if (invalidStepIndex >= 0) setStepIndex(invalidStepIndex);
+    if (invalidStep) setStep(invalidStep);
   }
 
   const header = (
@@ -65,13 +92,13 @@ export function ProviderSetupScreen() {
         title={t('setup.title')}
         hasBackButton={stepIndex > 0}
         onBack={openPreviousStep}
-        actions={<SetupExitMenu hasUnsavedChanges={form.hasUnsavedChanges} />}
+        actions={<SetupExitMenu />}
       />
       <View style={styles.progress}>
         <StepProgress
           step={stepIndex + 1}
           stepCount={STEPS.length}
-          label={t(`setup.${step[0]}.label`)}
+          label={t(`setup.${step}.label`)}
         />
       </View>
     </>
@@ -94,11 +121,11 @@ export function ProviderSetupScreen() {
 
   // The key starts each step scrolled to the top.
   return (
-    <Screen key={stepIndex} header={header} footer={footer}>
+    <Screen key={step} header={header} footer={footer}>
       <Text variant="title" role="heading">
-        {t(`setup.${step[0]}.title`)}
+        {t(`setup.${step}.title`)}
       </Text>
-      {step.map((name) => {
+      {SECTION_NAMES_BY_STEP[step].map((name) => {
         const { Fields } = sections[name];
         return <Fields key={name} form={form} />;
       })}

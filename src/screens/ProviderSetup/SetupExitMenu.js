@@ -2,23 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { OverflowMenu } from '../../components/Common';
-import { useConfirmDiscard } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useRunAction } from '../../hooks/useRunAction';
 import { Routes } from '../../navigation/routeNames';
 
-/** Setup replaces the tabs, so it carries the ways out that Settings otherwise offers. */
-export function SetupExitMenu({ hasUnsavedChanges }) {
+/** Setup replaces the tabs, so this menu has the account actions of Settings. */
+export function SetupExitMenu() {
   const { t } = useTranslation('providerSetup');
   const navigation = useNavigation();
   const { switchRole, confirmSignOut } = useAuth();
-  const confirmDiscard = useConfirmDiscard();
   const runAction = useRunAction();
 
-  async function switchToCustomer() {
-    if (hasUnsavedChanges && !(await confirmDiscard())) return;
-    await runAction(() => switchRole('customer'));
-  }
+  const switchToCustomer = () => runAction(() => switchRole('customer'));
 
   const items = [
     { label: t('setup.switchToCustomer'), icon: 'swap-horizontal', onPress: switchToCustomer },

@@ -32,14 +32,14 @@ export const profileFieldNames = {
   district: 'location.district',
 };
 
-export function buildInitialValues({ account, searchCenter }) {
+export function buildInitialValues(searchCenter) {
   return {
     serviceIds: [],
     priceHints: {},
     location: { ...EMPTY_LOCATION, ...searchCenter },
     radiusKm: '10',
     hours: toHoursValue({}),
-    avatarUrl: account.avatarUrl,
+    avatarUrl: null,
     bio: '',
     experienceYears: '',
     phone: '',

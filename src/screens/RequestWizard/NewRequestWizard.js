@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../../context/AuthContext';
@@ -9,7 +8,7 @@ import { useCreateQuoteRequest } from '../../hooks/useQuoteRequests';
 import { Routes } from '../../navigation/routeNames';
 import { hasEnteredDetails } from './formValues';
 import { useBackInterception } from './useBackInterception';
-import { useDraftWriter } from './useRequestDraft';
+import { useRequestAutosave } from './useRequestDraft';
 import { useWizardForm } from './useWizardForm';
 import { WizardLayout } from './WizardLayout';
 import { STEPS } from './wizardSteps';
@@ -22,7 +21,6 @@ export function NewRequestWizard({ draft }) {
   const showSnackbar = useSnackbar();
   const createQuoteRequest = useCreateQuoteRequest();
   const { removePhotoCopies, renewPhotoUrls } = useDraftPhotos();
-  const { saveDraft, closeDraft } = useDraftWriter();
 
   // The provider role has no Requests tab, and reaches the wizard through a customer chat or a link.
   function openPostedRequest(requestId) {
@@ -67,13 +65,7 @@ export function NewRequestWizard({ draft }) {
     onSubmit: postRequest,
   });
   const { step, openStep } = wizard;
-  const { getValues, subscribe } = wizard.form;
-
-  useEffect(() => {
-    const saveValues = () => saveDraft({ step, values: getValues() });
-    saveValues();
-    return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [getValues, saveDraft, step, subscribe]);
+  const closeDraft = useRequestAutosave(wizard);
 
   const previousStep = STEPS[STEPS.indexOf(step) - 1];
   const openPreviousStep = previousStep && (() => openStep(previousStep));
@@ -81,7 +73,7 @@ export function NewRequestWizard({ draft }) {
   useBackInterception(wizard.form, {
     onBack: openPreviousStep,
     canLeave() {
-      if (hasEnteredDetails(getValues())) showSnackbar(t('draft.saved'));
+      if (hasEnteredDetails(wizard.form.getValues())) showSnackbar(t('draft.saved'));
       return true;
     },
   });

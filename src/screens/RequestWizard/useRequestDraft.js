@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccountStorage } from '../../context/SessionContext';
+import { useDraftAutosave, useLoadedDraft } from '../../hooks/useFormDraft';
 import { useDraftPhotos } from '../../hooks/usePhotos';
 import { hasEnteredDetails } from './formValues';
 
@@ -10,12 +11,8 @@ const STORAGE_NAME = 'requestDraft';
 export function useStoredDraft() {
   const storage = useAccountStorage();
   const { removePhotoCopies, renewPhotoUrls } = useDraftPhotos();
-  const [draft, setDraft] = useState(undefined);
+  const [draft, setDraft] = useLoadedDraft(STORAGE_NAME);
   const [status, setStatus] = useState('stored');
-
-  useEffect(() => {
-    storage.getItem(STORAGE_NAME).then(setDraft, () => setDraft(null));
-  }, [storage]);
 
   async function discardDraft() {
     await storage.removeItem(STORAGE_NAME);
@@ -38,24 +35,7 @@ export function useStoredDraft() {
   return { draft, status, discardDraft, resumeDraft };
 }
 
-/** After `closeDraft()`, which deletes the draft, `saveDraft(draft)` does nothing. */
-export function useDraftWriter() {
-  const storage = useAccountStorage();
-  const isClosedRef = useRef(false);
-
-  const saveDraft = useCallback(
-    (draft) => {
-      if (isClosedRef.current) return;
-      if (hasEnteredDetails(draft.values)) storage.setItem(STORAGE_NAME, draft);
-      else storage.removeItem(STORAGE_NAME);
-    },
-    [storage],
-  );
-
-  function closeDraft() {
-    isClosedRef.current = true;
-    return storage.removeItem(STORAGE_NAME);
-  }
-
-  return { saveDraft, closeDraft };
+/** Stores the wizard's `form` and `step` once details are entered. Returns `closeDraft()`. */
+export function useRequestAutosave({ form, step }) {
+  return useDraftAutosave(STORAGE_NAME, { form, step, shouldStore: hasEnteredDetails });
 }
