@@ -2,7 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
-import { checkPhotoExists, getPhotoId, isUploadedPhoto, uploadPhoto } from '../services/api/photos';
+import {
+  checkPhotoExists,
+  copyPhoto,
+  getPhotoId,
+  isUploadedPhoto,
+  uploadPhoto,
+} from '../services/api/photos';
 
 /**
  * Uploads the local file at `uri` while the calling component is mounted, then calls
@@ -70,4 +76,11 @@ async function renewPhotoUrl(photos, url) {
   const photo = await uploadPhoto(await photos.createUploadPart(uri));
   await photos.saveCopy(photo.id, uri);
   return photo.url;
+}
+
+/** Returns `urls` with each of `attachedUrls` replaced by an unattached copy on the server. */
+export function copyAttachedPhotos(urls, attachedUrls) {
+  return Promise.all(
+    urls.map(async (url) => (attachedUrls.includes(url) ? (await copyPhoto(url)).url : url)),
+  );
 }

@@ -37,6 +37,14 @@ async def upload_photo(
     return await service.upload_photo(runtime, auth_session_id=auth_session_id, file=file.file)
 
 
+@router.post("/{photo_id}/copy", status_code=201)
+async def copy_photo(
+    photo_id: UUID, auth_session_id: AuthSessionId, runtime: CurrentRuntime
+) -> UploadedPhoto:
+    """Store one of the caller's photos as a new upload, which can be attached to another item."""
+    return await service.copy_photo(runtime, auth_session_id=auth_session_id, photo_id=photo_id)
+
+
 @router.get("/{photo_id}", response_class=Response, responses=JPEG_RESPONSES)
 async def get_photo(request: Request, photo: VisiblePhoto) -> Response:
     return await build_photo_response(request, photo, PhotoSize.FULL)

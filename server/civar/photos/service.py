@@ -5,14 +5,16 @@ from uuid import UUID
 import structlog
 from sqlalchemy import ColumnElement, delete, select
 
+from civar.access.loading import load_one
 from civar.access.rate_limits import PHOTO_LIMIT, consume_rate_limit
 from civar.access.sessions import load_session_user
+from civar.core.errors import NotFoundError
 from civar.core.runtime import Runtime
 from civar.models.photo import Photo
 from civar.photos.errors import PhotoStorageError
-from civar.photos.processing import process_photo
+from civar.photos.processing import ProcessedPhoto, process_photo
 from civar.photos.schemas import UploadedPhoto
-from civar.photos.storage import delete_photo_files, write_photo_files
+from civar.photos.storage import delete_photo_files, read_photo_files, write_photo_files
 from civar.photos.urls import build_photo_url
 
 DELETION_BATCH_SIZE = 500
@@ -27,12 +29,26 @@ async def upload_photo(
     async with runtime.database.begin() as session:
         user = await load_session_user(session, auth_session_id, is_write=True)
         await consume_rate_limit(session, PHOTO_LIMIT, user.id)
-    photo_id = await create_photo(runtime, owner_id=user.id, file=file)
-    return UploadedPhoto(id=photo_id, url=build_photo_url(photo_id))
+    return await store_photo(runtime, owner_id=user.id, processed_photo=await process_photo(file))
 
 
-async def create_photo(runtime: Runtime, *, owner_id: UUID, file: IO[bytes]) -> UUID:
-    processed_photo = await process_photo(file)
+async def copy_photo(runtime: Runtime, *, auth_session_id: UUID, photo_id: UUID) -> UploadedPhoto:
+    async with runtime.database.begin() as session:
+        user = await load_session_user(session, auth_session_id, is_write=True)
+        original = await load_one(session, select(Photo).filter_by(id=photo_id, owner_id=user.id))
+        await consume_rate_limit(session, PHOTO_LIMIT, user.id)
+    try:
+        processed_photo = await asyncio.to_thread(
+            read_photo_files, runtime.settings.photo_directory, original
+        )
+    except FileNotFoundError as exception:
+        raise NotFoundError from exception
+    return await store_photo(runtime, owner_id=user.id, processed_photo=processed_photo)
+
+
+async def store_photo(
+    runtime: Runtime, *, owner_id: UUID, processed_photo: ProcessedPhoto
+) -> UploadedPhoto:
     photo = Photo(owner_id=owner_id, width=processed_photo.width, height=processed_photo.height)
     # The row comes first: after a crash or failed write, the scheduled task finds it unattached
     # and deletes its files. A file without a row would stay forever.
@@ -44,7 +60,7 @@ async def create_photo(runtime: Runtime, *, owner_id: UUID, file: IO[bytes]) -> 
     except OSError as exception:
         logger.exception("photo_write_failed", photo_id=str(photo.id))
         raise PhotoStorageError from exception
-    return photo.id
+    return UploadedPhoto(id=photo.id, url=build_photo_url(photo.id))
 
 
 async def delete_photos(runtime: Runtime, *, condition: ColumnElement[bool]) -> None:

@@ -6,6 +6,7 @@ from enum import StrEnum
 from pathlib import Path
 from uuid import UUID
 
+from civar.models.photo import Photo
 from civar.photos.processing import ProcessedPhoto
 
 PARTIAL_SUFFIX = ".partial"
@@ -19,6 +20,15 @@ class PhotoSize(StrEnum):
 def get_photo_path(photo_directory: Path, photo_id: UUID, size: PhotoSize) -> Path:
     # The 256 subdirectories keep each directory listing small.
     return photo_directory / photo_id.hex[:2] / f"{photo_id}.{size}.jpg"
+
+
+def read_photo_files(photo_directory: Path, photo: Photo) -> ProcessedPhoto:
+    return ProcessedPhoto(
+        full=get_photo_path(photo_directory, photo.id, PhotoSize.FULL).read_bytes(),
+        thumbnail=get_photo_path(photo_directory, photo.id, PhotoSize.THUMBNAIL).read_bytes(),
+        width=photo.width,
+        height=photo.height,
+    )
 
 
 def write_photo_files(photo_directory: Path, photo_id: UUID, photo: ProcessedPhoto) -> None:

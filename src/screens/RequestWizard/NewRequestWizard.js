@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../../context/AuthContext';
 import { useConfirm, useSnackbar } from '../../context/FeedbackContext';
-import { useDraftPhotos } from '../../hooks/usePhotos';
+import { copyAttachedPhotos, useDraftPhotos } from '../../hooks/usePhotos';
 import { useCreateQuoteRequest } from '../../hooks/useQuoteRequests';
 import { Routes } from '../../navigation/routeNames';
 import { hasEnteredDetails } from './formValues';
@@ -33,8 +33,10 @@ export function NewRequestWizard({ draft }) {
   }
 
   async function postRequest(content, { getValues, setValue }) {
-    const { clientId, serviceId, providerId } = getValues();
-    const photoUrls = await renewPhotoUrls(content.photoUrls);
+    const { clientId, serviceId, providerId, attachedPhotoUrls = [] } = getValues();
+    const renewedUrls = await renewPhotoUrls(content.photoUrls);
+    const photoUrls = await copyAttachedPhotos(renewedUrls, attachedPhotoUrls);
+    // A retry then sends the same photos.
     setValue('photoUrls', photoUrls);
     const { quoteRequest, hasUnappliedChanges } = await createQuoteRequest.mutateAsync({
       ...content,

@@ -40,12 +40,12 @@ export function buildEditValues(quoteRequest) {
   };
 }
 
-/** A photo belongs to one request, so a repost starts without photos. */
+/** `attachedPhotoUrls` stay with the earlier request, so sending the repost copies them. */
 export function buildRepostValues(quoteRequest) {
   return {
     ...buildEditValues(quoteRequest),
     clientId: randomUUID(),
-    photoUrls: [],
+    attachedPhotoUrls: quoteRequest.photoUrls,
     dates: getRemainingDates(quoteRequest),
   };
 }

@@ -26,6 +26,11 @@ export function uploadPhoto(part, { onProgress, signal } = {}) {
   });
 }
 
+/** @returns {Promise<import('./schema').components['schemas']['UploadedPhoto']>} */
+export function copyPhoto(url) {
+  return api.post(`${url}/copy`);
+}
+
 /** @returns {Promise<boolean>} */
 export async function checkPhotoExists(url) {
   try {

@@ -208,6 +208,39 @@ test('a request whose chosen provider is unavailable can be sent without them', 
   expect(getRequestBodies('post', '/requests')).toMatchObject([{ providerId: null }]);
 });
 
+describe('a repost with a photo of the earlier request and a new photo', () => {
+  const expectedUrls = ['/photos/copy', '/photos/new'];
+  const storedRequest = buildQuoteRequest({ photoUrls: expectedUrls });
+
+  beforeEach(() => {
+    mockApi.onGet(/thumbnail$/).reply(200);
+    mockApi.onPost('/photos/earlier/copy').reply(201, { id: 'copy', url: '/photos/copy' });
+    return resumeDraft('review', {
+      photoUrls: ['/photos/earlier', '/photos/new'],
+      attachedPhotoUrls: ['/photos/earlier'],
+    });
+  });
+
+  test('is sent with a copy of the earlier photo', async () => {
+    mockApi.onPost('/requests').reply(201, storedRequest);
+
+    await pressButton('Send request');
+
+    await waitUntilClosed();
+    expect(getRequestBodies('post', '/requests')).toMatchObject([{ photoUrls: expectedUrls }]);
+  });
+
+  test('makes no second copy on a retry', async () => {
+    mockApi.onPost('/requests').timeoutOnce().onPost('/requests').reply(201, storedRequest);
+
+    await pressButton('Send request');
+    await pressButton('Try again');
+
+    await waitUntilClosed();
+    expect(mockApi.history.post.filter(({ url }) => url.endsWith('/copy'))).toHaveLength(1);
+  });
+});
+
 describe('editing', () => {
   beforeEach(() => {
     mockApi.onGet('/requests/request-1').reply(200, buildQuoteRequest());
