@@ -70,7 +70,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
       },
     ],
     [

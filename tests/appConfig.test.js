@@ -23,12 +23,16 @@ function listAndroidPermissions({ isBlocked }) {
     .sort();
 }
 
-test('Info.plist explains exactly the camera, location and photo permissions', () => {
+test("Info.plist has exactly the app's own permission texts", () => {
   // The development client adds the local network text and strips it from release builds.
   const { NSLocalNetworkUsageDescription, ...infoPlist } = config.ios.infoPlist;
   const texts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   expect(Object.fromEntries(texts)).toEqual(en);
+});
+
+test('Info.plist has the motion text that App Store Connect requires', () => {
+  expect(config.ios.infoPlist.NSMotionUsageDescription).toContain('does not read');
 });
 
 test('every permission text exists in Turkish', () => {
