@@ -8,6 +8,7 @@ import { useTheme } from '../context/ThemeContext';
 
 // As in the rest of the app, a week starts on Monday and the clock has 24 hours.
 const PICKER_LOCALES = { tr: 'tr-TR', en: 'en-GB' };
+const ANDROID_MONDAY = 1;
 
 /**
  * The system's date or time picker. It is open while it is mounted.
@@ -31,8 +32,10 @@ function AndroidDialog({ mode, value, minimumDate, onConfirm, onDismiss }) {
       value,
       minimumDate,
       is24Hour: true,
+      firstDayOfWeek: ANDROID_MONDAY,
       onValueChange: (_event, date) => onConfirm(date),
       onDismiss,
+      onError: onDismiss,
     });
   });
 

@@ -34,6 +34,19 @@ async function waitForDismissal() {
   }
 }
 
+/** Resolves to null if the user refuses a permission. */
+async function launchCamera(options) {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return null;
+  try {
+    return await ImagePicker.launchCameraAsync(options);
+  } catch (error) {
+    // Before Android 10, the launch also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+    throw error;
+  }
+}
+
 /**
  * Opens the camera or the system photo picker, which needs no permission.
  * @param {{source: 'camera' | 'library', limit?: number, isSquare?: boolean}} options
@@ -41,23 +54,24 @@ async function waitForDismissal() {
  *   1,600 px, or small PNGs.
  */
 export async function pickPhotos({ source, limit = 1, isSquare = false }) {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { isDenied: true, uris: [] };
-  }
-  const launchPicker =
-    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const { assets } = await launchPicker({
+  const options = {
     mediaTypes: ['images'],
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
+    orderedSelection: true,
     allowsEditing: isSquare,
     aspect: [1, 1],
-  });
+  };
+  const result =
+    source === 'camera'
+      ? await launchCamera(options)
+      : await ImagePicker.launchImageLibraryAsync(options);
+  if (result === null) return { isDenied: true, uris: [] };
   const dismissal = waitForDismissal();
 
   // One at a time, because a decoded camera photo takes 50 MB or more.
   const uris = [];
-  for (const asset of (assets ?? []).slice(0, limit)) {
+  for (const asset of (result.assets ?? []).slice(0, limit)) {
     uris.push(isSmallPng(asset) ? asset.uri : await convertToJpeg(asset.uri));
   }
   await dismissal;

@@ -1,11 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Text } from 'react-native';
 
 import { MARKER_DRAW_DURATION_MS } from '../../src/adapters/MapMarker';
-import { MAP_LOAD_TIMEOUT_MS, MapView } from '../../src/adapters/MapView';
+import { MapView } from '../../src/adapters/MapView';
+import { MAP_LOAD_TIMEOUT_MS } from '../../src/adapters/useMapLoading';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 // react-native-maps ships no mock.
 jest.mock('react-native-maps', () => ({
@@ -38,6 +44,7 @@ function isMarkerTracked() {
 beforeEach(() => {
   jest.useFakeTimers();
   focusManager.setFocused(true);
+  useIsFocused.mockReturnValue(true);
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
 });
 
@@ -73,6 +80,15 @@ test('time in the background does not count toward the timeout', () => {
   render(<TestMap />);
 
   act(() => focusManager.setFocused(false));
+  advanceTime(MAP_LOAD_TIMEOUT_MS);
+
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
+test('time below another screen does not count toward the timeout', () => {
+  useIsFocused.mockReturnValue(false);
+  render(<TestMap />);
+
   advanceTime(MAP_LOAD_TIMEOUT_MS);
 
   expect(onFailure).not.toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location, POSITION_TIMEOUT_MS } from '../../src/adapters/location';
 
@@ -7,6 +8,7 @@ jest.mock('expo-location');
 beforeEach(() => {
   jest.useFakeTimers();
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.enableNetworkProviderAsync.mockResolvedValue();
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 41, longitude: 29 } });
 });
 
@@ -46,6 +48,32 @@ test('time spent in the permission prompt does not count toward the timeout', as
   await jest.advanceTimersByTimeAsync(2 * POSITION_TIMEOUT_MS);
 
   expect((await result).status).toBe('found');
+});
+
+test("time spent in Android's prompt to turn location on does not count either", async () => {
+  const prompt = new Promise((resolve) => setTimeout(resolve, 2 * POSITION_TIMEOUT_MS));
+  Location.enableNetworkProviderAsync.mockReturnValue(prompt);
+  Location.getCurrentPositionAsync.mockReturnValue(prompt.then(() => ({ coords: {} })));
+
+  const result = location.getCurrentPosition();
+  await jest.advanceTimersByTimeAsync(2 * POSITION_TIMEOUT_MS);
+
+  expect((await result).status).toBe('found');
+});
+
+test("refusing Android's network location still gives a GPS position", async () => {
+  Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied device settings'));
+
+  expect((await location.getCurrentPosition()).status).toBe('found');
+});
+
+test('the requested accuracy is one that the platform reaches indoors', async () => {
+  const { Balanced, High } = Location.Accuracy;
+
+  await location.getCurrentPosition();
+
+  const [{ accuracy }] = Location.getCurrentPositionAsync.mock.lastCall;
+  expect(accuracy).toBe(Platform.select({ ios: Balanced, android: High }));
 });
 
 test('disabled location services give unavailable', async () => {

@@ -24,7 +24,6 @@ function mockDecodedImage(size) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   mockDecodedImage({ width: 800, height: 600 });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a' }, { uri: 'b' }] });
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'camera' }] });
@@ -51,6 +50,12 @@ test('the library opens without a permission request', async () => {
   await pickPhotos({ source: 'library' });
 
   expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the library returns photos in the order in which they were chosen', async () => {
+  await pickPhotos({ source: 'library', limit: 2 });
+
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0].orderedSelection).toBe(true);
 });
 
 test('photos beyond the limit are dropped', async () => {
@@ -92,3 +97,10 @@ test.each([true, false])(
     expect(await pickPhotos({ source: 'camera' })).toEqual({ isDenied: true, uris: [] });
   },
 );
+
+test('a refused storage permission, which the camera needs on Android 9, is reported as denied', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await pickPhotos({ source: 'camera' })).toEqual({ isDenied: true, uris: [] });
+});
