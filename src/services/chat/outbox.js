@@ -41,7 +41,7 @@ export function createOutbox({ storage, photos, transport }) {
     return store.getEntries().find((entry) => entry.clientId === clientId);
   }
 
-  function discard(clientId) {
+  function removeEntry(clientId) {
     if (findEntry(clientId)?.text === null) {
       // Sign-out removes a copy that is left behind.
       photos.removeCopy(clientId).catch(() => {});
@@ -56,11 +56,13 @@ export function createOutbox({ storage, photos, transport }) {
       store.dispatch({ type: 'conversationOpened', clientId, conversationId: id });
     } else if (text === null && photoUrl === null) {
       const uri = await photos.getCopyUri(clientId);
+      // The upload would fail as a network error, and hold the conversation with endless retries.
+      if (uri === null) throw new Error(`The photo copy of message ${clientId} is missing.`);
       const { url } = await transport.uploadPhoto(await photos.createUploadPart(uri));
       store.dispatch({ type: 'photoUrlChanged', clientId, photoUrl: url });
     } else {
       await transport.sendMessage({ conversationId, clientId, text, photoUrl });
-      discard(clientId);
+      removeEntry(clientId);
     }
   }
 
@@ -142,7 +144,7 @@ export function createOutbox({ storage, photos, transport }) {
     },
 
     discard(clientId) {
-      discard(clientId);
+      removeEntry(clientId);
       return flush();
     },
   };

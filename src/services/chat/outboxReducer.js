@@ -18,7 +18,7 @@
  * @property {?string} refusalMessage
  */
 
-const UNTRIED = { status: 'pending', failureCount: 0, refusalMessage: null };
+const INITIAL_DELIVERY_STATE = { status: 'pending', failureCount: 0, refusalMessage: null };
 
 /** Identifies a conversation by its two members, which are known before its id is. */
 export function getPairKey({ customerId, providerId }) {
@@ -44,7 +44,7 @@ function getChanges(entry, action) {
     case 'refused':
       return { status: 'refused', refusalMessage: action.message };
     case 'retried':
-      return UNTRIED;
+      return INITIAL_DELIVERY_STATE;
     default:
       throw new Error(`Unknown outbox action type: ${action.type}`);
   }
@@ -56,7 +56,7 @@ export function reduceOutbox(entries, action) {
     case 'restored':
       return action.entries;
     case 'queued':
-      return [...entries, { ...action.entry, photoUrl: null, ...UNTRIED }];
+      return [...entries, { ...action.entry, photoUrl: null, ...INITIAL_DELIVERY_STATE }];
     case 'removed':
       return entries.filter((entry) => entry.clientId !== action.clientId);
     default:

@@ -34,6 +34,7 @@ export function maintainConnection(socket, { onUnauthenticated }) {
     if (reason?.data?.code === 'unauthenticated') {
       onUnauthenticated();
     } else if (!socket.active && reason !== 'io client disconnect') {
+      clearTimeout(reconnectTimer);
       reconnectTimer = setTimeout(updateConnection, RECONNECT_DELAY_MS);
     }
   }
