@@ -4,7 +4,7 @@ import { acceptQuote, createQuote } from './quotes';
 import { createQuoteRequest } from './requests';
 
 /** Creates an active job from a request at `location` and its accepted quote. */
-export async function createJob(customer, provider, { priceTry = 1500, ...requestOptions }) {
+async function createJob(customer, provider, { priceTry = 1500, ...requestOptions }) {
   const quoteRequest = await createQuoteRequest(customer, requestOptions);
   return acceptQuote(customer, await createQuote(provider, quoteRequest, { priceTry }));
 }

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import { act } from '@testing-library/react-native';
 
-/** Stands in for a Socket.IO client. It stays disconnected until `connectSocket()`. */
+/** A mock of the Socket.IO client. It stays disconnected until `connectSocket()`. */
 class MockSocket extends EventEmitter {
   connected = false;
   emitWithAck = jest.fn();
