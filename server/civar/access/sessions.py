@@ -12,6 +12,7 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from civar.access.users import STATUS_CHANGE_LOCK
 from civar.core.clock import get_now
 from civar.core.errors import ForbiddenError, UnauthenticatedError
 from civar.core.localization import LocalizedText
@@ -115,7 +116,11 @@ def require_user(role: Role | None = None) -> Callable[..., Awaitable[User]]:
     async def get_user(
         request: Request, auth_session_id: AuthSessionId, session: DatabaseSession
     ) -> User:
-        user = await load_session_user(session, auth_session_id, is_write=request.method != "GET")
+        is_write = request.method != "GET"
+        if is_write and role is Role.MODERATOR:
+            # A decision may change a status, so this lock must precede the moderator's row lock.
+            await session.execute(STATUS_CHANGE_LOCK)
+        user = await load_session_user(session, auth_session_id, is_write=is_write)
         if role and role not in user.roles:
             raise RoleRequiredError(role=role)
         if role is Role.MODERATOR:

@@ -21,6 +21,10 @@ UserId = UUID | SQLColumnExpression[UUID]
 
 OtherUser = aliased(User, name="other_users")
 
+# Serializes status changes, because each goes on to lock rows that two users share. It is first in
+# the lock order: its holder waits for user rows.
+STATUS_CHANGE_LOCK = select(func.pg_advisory_xact_lock(func.hashtext("account_status")))
+
 
 class OwnAccountError(ForbiddenError):
     code = "own_account"
@@ -87,9 +91,6 @@ async def lock_counterpart(session: AsyncSession, *, user: User, counterpart_id:
 
 
 async def lock_account(session: AsyncSession, user_id: UUID) -> User | None:
-    """Wait for the writes by and to `user_id`, and hold off new ones, before a status change.
-
-    Status changes run one at a time, because each goes on to lock rows that two users share.
-    """
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("account_status"))))
+    """Wait for the writes by and to `user_id`, and block new ones, before a status change."""
+    await session.execute(STATUS_CHANGE_LOCK)
     return await session.get(User, user_id, with_for_update=True, populate_existing=True)

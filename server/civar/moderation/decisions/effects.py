@@ -35,7 +35,7 @@ OUTCOME_NOTIFICATION_TYPES = {
 
 
 async def lock_subject(session: AsyncSession, subject_id: UUID, action: DecisionAction) -> User:
-    """Serialize the decisions about one user. A suspension also holds off the user's writes."""
+    """Serialize the decisions about one user. A suspension also blocks the user's writes."""
     if action is DecisionAction.SUSPEND:
         await lock_account(session, subject_id)
     return await lock_one(session, select(User).where(User.id == subject_id))
