@@ -25,6 +25,7 @@ from civar.realtime.server import (
     register_connection_handler,
     run_socket_server,
 )
+from civar.realtime.session_checks import run_session_checks
 from civar.routes import CLIENT_EVENTS, ROUTERS, SERVER_EVENTS
 
 API_DESCRIPTION = """\
@@ -53,7 +54,7 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         scheduler = create_scheduler(runtime, tasks)
-        async with run_socket_server(socket_server):
+        async with run_socket_server(socket_server), run_session_checks(socket_server, runtime):
             scheduler.start()
             yield
             scheduler.shutdown()

@@ -38,7 +38,9 @@ def settings(database_url, tmp_path_factory):
     )
     # A busy test machine must not turn into a 503.
     timeouts = {"database_pool_timeout_seconds": 60, "database_statement_timeout_seconds": 60}
-    return dev_settings.model_copy(update=timeouts)
+    # A session check would add a statement to those that a test counts.
+    intervals = {"session_check_interval_seconds": 24 * 60 * 60}
+    return dev_settings.model_copy(update=timeouts | intervals)
 
 
 @pytest.fixture(scope="session")

@@ -24,6 +24,7 @@ class Settings(DatabaseSettings):
     operator_name: str
     support_email: EmailStr
     redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
+    session_check_interval_seconds: float = Field(default=5, gt=0)
     cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_commas)] = []
 
 

@@ -58,17 +58,17 @@ class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[mi
 
     async def publish_pending_messages(self) -> None:
         while True:
-            messages = [await self.pending_messages.get(), *self.take_pending_messages()]
+            messages = [await self.pending_messages.get(), *self.drain_pending_messages()]
             is_published = await self.publish_batch(messages, follows_gap=False)
             self.pending_messages.task_done()
             while not is_published:
                 logger.warning("redis_publishing_failed")
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
                 is_published = await self.publish_batch(
-                    self.take_pending_messages(), follows_gap=True
+                    self.drain_pending_messages(), follows_gap=True
                 )
 
-    def take_pending_messages(self) -> list[dict[str, Any]]:
+    def drain_pending_messages(self) -> list[dict[str, Any]]:
         messages = []
         while not self.pending_messages.empty():
             messages.append(self.pending_messages.get_nowait())

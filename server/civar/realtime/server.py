@@ -1,10 +1,9 @@
-"""The Socket.IO server. Each socket is in its user's room and its sign-in session's room."""
+"""The Socket.IO server."""
 
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
-from uuid import UUID
 
 import socketio
 import structlog
@@ -18,6 +17,7 @@ from civar.core.middleware import MAX_JSON_BYTES
 from civar.core.runtime import Runtime
 from civar.core.settings import Settings
 from civar.realtime.managers import LocalManager, RedisManager
+from civar.realtime.rooms import get_session_room, get_user_room
 
 # A larger packet closes the transport without an acknowledgement. The margin lets the event
 # handler refuse a payload above MAX_JSON_BYTES with an error instead.
@@ -26,21 +26,13 @@ MAX_PACKET_BYTES = 4 * MAX_JSON_BYTES
 logger = structlog.get_logger()
 
 
-def get_user_room(user_id: UUID) -> str:
-    return f"user:{user_id}"
-
-
-def get_session_room(auth_session_id: UUID) -> str:
-    return f"session:{auth_session_id}"
-
-
 def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         client_manager=RedisManager(settings.redis_url) if settings.redis_url else LocalManager(),
         async_mode="asgi",
         # Polling would need sticky sessions.
         transports=["websocket"],
-        # A socket proves itself with a token, never a cookie, so its origin grants nothing.
+        # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_PACKET_BYTES,
         # The default loggers add their own handlers, which print exception messages.
@@ -61,7 +53,9 @@ async def run_socket_server(socket_server: socketio.AsyncServer) -> AsyncIterato
 
 
 def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Runtime) -> None:
-    async def authenticate(socket_id: str, _environ: dict[str, Any], auth: Any = None) -> None:
+    async def authenticate_socket(
+        socket_id: str, _environ: dict[str, Any], auth: Any = None
+    ) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             auth_session_id = decode_token(runtime.settings, str(token))
@@ -82,7 +76,7 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
                 body.code, body.model_dump(mode="json")
             ) from exception
 
-    socket_server.on("connect", authenticate)
+    socket_server.on("connect", authenticate_socket)
 
 
 class SocketEventPublisher:
@@ -92,11 +86,11 @@ class SocketEventPublisher:
     async def publish(self, events: list[Event]) -> None:
         try:
             for event in events:
-                await self.publish_one(event)
+                await self.publish_event(event)
         except Exception:
             logger.exception("event_publishing_failed")
 
-    async def publish_one(self, event: Event) -> None:
+    async def publish_event(self, event: Event) -> None:
         match event:
             case UserEvent(user_ids, name, payload):
                 rooms = [get_user_room(user_id) for user_id in user_ids]

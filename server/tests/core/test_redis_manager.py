@@ -12,4 +12,4 @@ def test_emit_returns_without_contacting_redis():
 
     asyncio.run(socket_server.emit("message:new", {}, room="user:1"))
 
-    assert [message["event"] for message in manager.take_pending_messages()] == ["message:new"]
+    assert [message["event"] for message in manager.drain_pending_messages()] == ["message:new"]

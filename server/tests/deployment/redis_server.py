@@ -34,7 +34,7 @@ class RedisServer:
             return None
 
     @contextmanager
-    def go_down(self):
+    def simulate_crash(self):
         self.kill()
         try:
             yield
@@ -42,7 +42,7 @@ class RedisServer:
             self.start()
 
     @contextmanager
-    def hang(self):
+    def simulate_hang(self):
         self.process.send_signal(SIGSTOP)
         try:
             yield

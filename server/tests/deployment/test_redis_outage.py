@@ -12,7 +12,9 @@ from tests.processes import LiveSocket
 pytestmark = pytest.mark.deployment
 
 
-@pytest.fixture(params=[RedisServer.go_down, RedisServer.hang], ids=["down", "hanging"])
+@pytest.fixture(
+    params=[RedisServer.simulate_crash, RedisServer.simulate_hang], ids=["crash", "hang"]
+)
 def outage(request, redis_server):
     return request.param(redis_server)
 
@@ -46,7 +48,7 @@ def test_client_that_missed_a_message_is_disconnected_so_that_it_fetches_it(
 def test_delivery_resumes_after_redis_restarts(
     servers, redis_server, customer, provider, conversation
 ):
-    with redis_server.go_down():
+    with redis_server.simulate_crash():
         wait_for_log_records(servers[1], "redis_subscription_failed")
     for server in servers:
         wait_for_log_records(server, "redis_subscribed", count=2)
@@ -55,3 +57,12 @@ def test_delivery_resumes_after_redis_restarts(
         sender.send_message(build_message(conversation, "Merhaba"))
 
         assert recipient.wait_for_texts() == ["Merhaba"]
+
+
+def test_sign_out_during_an_outage_disconnects_a_socket_on_the_other_process(
+    servers, provider, outage
+):
+    with LiveSocket(provider) as socket, outage:
+        replace(provider, server=servers[0]).post("/auth/sign-out").raise_for_status()
+
+        assert socket.wait_until_disconnected()
