@@ -12,7 +12,7 @@ from civar.auth.codes import CodeService
 from civar.core.database import Database
 from civar.core.error_handling import add_error_handlers
 from civar.core.mail import Mailer
-from civar.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from civar.core.middleware import BodyLimitMiddleware, CacheControlMiddleware, RequestLogMiddleware
 from civar.core.runtime import Runtime
 from civar.core.scheduling import ScheduledTask, create_scheduler
 from civar.core.schemas import ErrorBody
@@ -81,6 +81,7 @@ def create_app(settings: Settings, adapters: Adapters, tasks: list[ScheduledTask
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

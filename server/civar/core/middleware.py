@@ -1,3 +1,4 @@
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -35,8 +36,23 @@ class BodyLimitMiddleware:
             await response(scope, receive, send)
 
 
+class CacheControlMiddleware:
+    """Defaults to `no-store`. A phone's HTTP cache is on disk, and a sign-out does not clear it."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control if scope["type"] == "http" else send)
+
+
 class RequestLogMiddleware:
-    """Logs each request without its URL, which may hold private data. Answers any exception."""
+    """Logs each request without its URL, which may be private. Converts exceptions to errors."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

@@ -21,7 +21,6 @@ TEMPLATE = Environment(loader=PackageLoader("civar.privacy"), autoescape=True).g
     "deletion.html"
 )
 HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; "
     "form-action 'self'; frame-ancestors 'none'",
 }

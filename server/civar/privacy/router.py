@@ -44,8 +44,5 @@ async def download_account_data(
     return StreamingResponse(
         read_chunks(archive),
         media_type="application/zip",
-        headers={
-            "Content-Disposition": 'attachment; filename="civar-data.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="civar-data.zip"'},
     )
