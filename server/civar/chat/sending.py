@@ -4,7 +4,8 @@ This is the server's most frequent write, and a round trip is its main cost. Its
 therefore the common table expressions of two statements, which are built once.
 """
 
-from uuid import UUID, uuid4
+from typing import Any
+from uuid import uuid4
 
 from sqlalchemy import (
     Text,
@@ -48,24 +49,28 @@ IS_TARGET = Conversation.id == bindparam("conversation")
 IS_FROM_CUSTOMER = Conversation.customer_id == SENDER_ID
 IS_DUPLICATE = and_(Message.sender_id == SENDER_ID, Message.client_id == CLIENT_ID)
 RECIPIENT_ID = case((IS_FROM_CUSTOMER, Conversation.provider_id), else_=Conversation.customer_id)
+DUPLICATE_MESSAGE = select(Message).where(IS_DUPLICATE)
 
+# ADMIT_MESSAGE has no row for a non-member. For a duplicate or an unreachable recipient, it does
+# not increment the sender's rate counter, and the counter's columns are null.
 # Each expression acts only if the previous one has a row, which also orders their locks.
 TARGET = (
-    select(RECIPIENT_ID.label("recipient_id"), Message.id.label("duplicate_id"))
+    select(RECIPIENT_ID.label("recipient_id"), Message.id.is_not(None).label("is_duplicate"))
     .outerjoin_from(Conversation, Message, IS_DUPLICATE)
     .where(IS_TARGET, is_conversation_member(SENDER_ID))
     .cte("target")
 )
 LOCKED_RECIPIENT = (
     select_locked_counterpart(TARGET.c.recipient_id, SENDER_ID)
-    .where(TARGET.c.duplicate_id.is_(None))
+    .where(~TARGET.c.is_duplicate)
     .with_only_columns(User.id)
     .cte("locked_recipient")
 )
 COUNTER = build_counter_increment(LOCKED_RECIPIENT.select().exists()).cte("counter")
-ADMIT_MESSAGE = select(TARGET.c.duplicate_id, COUNTER).outerjoin_from(TARGET, COUNTER, true())
+ADMIT_MESSAGE = select(TARGET.c.is_duplicate, COUNTER).outerjoin_from(TARGET, COUNTER, true())
 
-# The row lock lasts until the commit, so messages become visible in the order of their sequence.
+# STORE_MESSAGE inserts the message with the next sequence number, and has no row for a duplicate.
+# The conversation's row lock lasts until the commit, so messages become visible in sequence order.
 ADVANCED_CONVERSATION = (
     update(Conversation)
     .where(IS_TARGET, ~exists().where(IS_DUPLICATE))
@@ -101,11 +106,9 @@ STORE_MESSAGE = (
 )
 
 
-async def load_duplicate(
-    session: AsyncSession, *, message_id: UUID, conversation_id: UUID
-) -> ChatMessage:
-    duplicate = await load_one(session, select(Message).where(Message.id == message_id))
-    if duplicate.conversation_id != conversation_id:
+async def load_duplicate(session: AsyncSession, keys: dict[str, Any]) -> ChatMessage:
+    duplicate = await load_one(session, DUPLICATE_MESSAGE, keys)
+    if duplicate.conversation_id != keys["conversation"]:
         raise ClientIdReusedError
     return summarize_message(duplicate)
 
@@ -122,28 +125,26 @@ async def check_unanswered_limit(session: AsyncSession, conversation: Conversati
 async def send_message(session: AsyncSession, *, user: User, payload: MessageSend) -> ChatMessage:
     """Store the message, or return the one that `user` already sent with this `client_id`."""
     keys = {"conversation": payload.conversation_id, "sender": user.id, "client": payload.client_id}
-    duplicate_id, use_count, resets_at = await load_row(
+    is_duplicate, use_count, resets_at = await load_row(
         session, ADMIT_MESSAGE, keys | build_counter_parameters(MESSAGE_LIMIT, user.id)
     )
-    if duplicate_id:
-        return await load_duplicate(
-            session, message_id=duplicate_id, conversation_id=payload.conversation_id
-        )
+    if is_duplicate:
+        return await load_duplicate(session, keys)
     if use_count is None:
         raise CounterpartUnavailableError
     check_use_count(MESSAGE_LIMIT, use_count, resets_at)
 
-    # The counter's row lock serializes a sender's messages, so this separate statement sees a
-    # duplicate that was still uncommitted above.
     values = {
         "message": uuid4(),
         "message_text": payload.text,
         "photo": payload.photo_url,
         "now": get_now(),
     }
+    # The counter's row lock serializes a sender's messages. This second statement takes a new
+    # snapshot, so it sees a duplicate that committed while ADMIT_MESSAGE waited for that lock.
     stored_row = (await session.execute(STORE_MESSAGE, keys | values)).one_or_none()
     if stored_row is None:
-        return await send_message(session, user=user, payload=payload)
+        return await load_duplicate(session, keys)
     conversation, message = stored_row
     await check_unanswered_limit(session, conversation)
     await attach_photos(

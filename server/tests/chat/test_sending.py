@@ -1,8 +1,12 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
 
+from civar.core.clock import get_now
 from civar.models.auth import RateLimitCounter
+from civar.models.user import User
+from dev.waiting import wait_until
 from tests.builders.chat import (
     build_message,
     create_conversation,
@@ -17,6 +21,7 @@ from tests.builders.providers import create_provider
 from tests.builders.sockets import connect_socket
 from tests.chat.state import set_status_time
 from tests.harness import run_simultaneously
+from tests.processes import count_blocked_statements, pause_at_insert
 
 
 def get_error_code(user, payload):
@@ -57,6 +62,19 @@ def test_simultaneous_duplicates_use_one_sequence(customer, conversation):
 
     assert [each.get("sequence") for each in acknowledgements] == [1] * 5
     assert get_history(customer, conversation)["lastSequence"] == 1
+
+
+def test_duplicate_of_an_uncommitted_message_returns_that_message(settings, customer, conversation):
+    emit = partial(emit_message, customer, build_message(conversation))
+
+    with (
+        ThreadPoolExecutor() as executor,
+        pause_at_insert(settings.database_url, "messages", emit) as original,
+    ):
+        duplicate = executor.submit(emit)
+        wait_until(lambda: count_blocked_statements(settings.database_url, "WITH target%"))
+
+    assert duplicate.result()["id"] == original.result()["id"]
 
 
 def test_simultaneous_messages_get_consecutive_sequences(customer, provider, conversation):
@@ -115,6 +133,17 @@ def test_inactive_recipient_gets_no_message(customer, provider, conversation, co
     set_status_time(provider, column_name)
 
     assert get_error_code(customer, build_message(conversation)) == "counterpart_unavailable"
+
+
+def test_message_that_waits_for_the_recipients_suspension_is_refused(
+    server, settings, customer, provider, conversation
+):
+    with ThreadPoolExecutor() as executor, server.open_session() as session:
+        session.get(User, provider.id, with_for_update=True).suspended_at = get_now()
+        error_code = executor.submit(get_error_code, customer, build_message(conversation))
+        wait_until(lambda: count_blocked_statements(settings.database_url, "WITH target%"))
+
+    assert error_code.result() == "counterpart_unavailable"
 
 
 @pytest.mark.parametrize(
