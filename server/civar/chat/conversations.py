@@ -4,16 +4,15 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from civar.access.conversations import is_conversation_member
 from civar.access.loading import load_row
 from civar.access.quote_requests import can_see_lead, select_own_quote_request
 from civar.access.sessions import RoleRequiredError
 from civar.access.users import is_unblocked, lock_counterpart
-from civar.chat.queries import MEMBERSHIPS, SUMMARIES, count_unread_messages
+from civar.chat.queries import OWN_SUMMARIES, OWN_SUMMARY, count_unread_messages
 from civar.chat.schemas import ConversationOpen, ConversationSummary, UnreadMessageCount
 from civar.chat.summaries import summarize_conversation
 from civar.core.errors import InvalidFieldsError, NotFoundError
-from civar.core.pagination import Page, fetch_page
+from civar.core.pagination import Page
 from civar.core.validation import INVALID, REQUIRED
 from civar.models.conversation import Conversation, Message
 from civar.models.job import Job
@@ -26,26 +25,16 @@ async def list_conversations(
     session: AsyncSession, *, user: User, cursor: str | None
 ) -> Page[ConversationSummary]:
     """List the conversations of both of the user's roles, except those that never had a message."""
-    statement = (
-        SUMMARIES.join(MEMBERSHIPS, MEMBERSHIPS.c.id == Conversation.id)
-        .where(MEMBERSHIPS.c.member_id == user.id, MEMBERSHIPS.c.last_message_at.is_not(None))
-        .params(viewer_id=user.id)
-    )
-    return await fetch_page(
-        session,
-        statement,
-        sort_keys=[MEMBERSHIPS.c.last_message_at, MEMBERSHIPS.c.id],
-        cursor=cursor,
-        build_item=summarize_conversation,
+    return await OWN_SUMMARIES.fetch_page(
+        session, {"viewer_id": user.id}, cursor=cursor, build_item=summarize_conversation
     )
 
 
 async def get_conversation(
     session: AsyncSession, *, user: User, conversation_id: UUID
 ) -> ConversationSummary:
-    statement = SUMMARIES.where(Conversation.id == conversation_id, is_conversation_member(user.id))
-    row = await load_row(session, statement, {"viewer_id": user.id})
-    return summarize_conversation(*row)
+    parameters = {"viewer_id": user.id, "conversation_id": conversation_id}
+    return summarize_conversation(*await load_row(session, OWN_SUMMARY, parameters))
 
 
 async def get_unread_count(session: AsyncSession, *, user: User) -> UnreadMessageCount:

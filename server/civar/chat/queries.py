@@ -6,7 +6,6 @@ from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
     Select,
-    Uuid,
     and_,
     bindparam,
     case,
@@ -17,8 +16,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased, load_only
 
+from civar.access.conversations import is_conversation_member
 from civar.access.users import is_unblocked
 from civar.core.counting import build_bounded_count
+from civar.core.pagination import PagedQuery
+from civar.core.parameters import VIEWER_ID
 from civar.models.conversation import Conversation, Message
 from civar.models.job import Job, JobState
 from civar.models.provider import ProviderProfile
@@ -57,10 +59,9 @@ def count_unread_messages(*conditions: ColumnElement[bool]) -> ScalarSelect[int]
 
 
 def select_summaries() -> Select[*tuple[Any, ...]]:
-    """Select the arguments of `summaries.summarize_conversation` for the parameter `viewer_id`."""
-    viewer_id = bindparam("viewer_id", type_=Uuid)
+    """Select the arguments of `summaries.summarize_conversation` for `VIEWER_ID`."""
     counterpart_id = case(
-        (Conversation.customer_id == viewer_id, Conversation.provider_id),
+        (Conversation.customer_id == VIEWER_ID, Conversation.provider_id),
         else_=Conversation.customer_id,
     )
     last_message = aliased(
@@ -80,12 +81,12 @@ def select_summaries() -> Select[*tuple[Any, ...]]:
             QuoteRequest,
             last_message,
             count_unread_messages(
-                Message.recipient_id == viewer_id, Message.conversation_id == Conversation.id
+                Message.recipient_id == VIEWER_ID, Message.conversation_id == Conversation.id
             ),
             ACTIVE_JOB_ID,
             exists().where(IS_JOB_OF_MEMBERS, Job.state != JobState.CANCELLED),
-            is_unblocked(User.id, viewer_id),
-            exists().where(Block.blocker_id == viewer_id, Block.blocked_id == User.id),
+            is_unblocked(User.id, VIEWER_ID),
+            exists().where(Block.blocker_id == VIEWER_ID, Block.blocked_id == User.id),
         )
         .select_from(Conversation)
         .join(User, User.id == counterpart_id)
@@ -100,4 +101,12 @@ def select_summaries() -> Select[*tuple[Any, ...]]:
     return statement
 
 
-SUMMARIES = select_summaries()
+OWN_SUMMARY = select_summaries().where(
+    Conversation.id == bindparam("conversation_id"), is_conversation_member(VIEWER_ID)
+)
+OWN_SUMMARIES = PagedQuery(
+    select_summaries()
+    .join(MEMBERSHIPS, MEMBERSHIPS.c.id == Conversation.id)
+    .where(MEMBERSHIPS.c.member_id == VIEWER_ID, MEMBERSHIPS.c.last_message_at.is_not(None)),
+    sort_keys=[MEMBERSHIPS.c.last_message_at, MEMBERSHIPS.c.id],
+)
