@@ -19,7 +19,7 @@ def create_production_app() -> FastAPI:
     configure_production_logging()
     adapters = Adapters(mailer=SmtpMailer(SmtpSettings()), code_store=PostgresCodeStore())
     app = create_app(Settings(), adapters, SCHEDULED_TASKS)
-    # The objects of start-up live as long as the process. Scanning them would stall requests.
+    # Start-up objects live as long as the process, so scanning them only adds request latency.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

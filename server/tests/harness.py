@@ -56,6 +56,15 @@ class Server:
     def run_task(self, task_function):
         self.client.portal.call(task_function, self.runtime)
 
+    def run_service(self, service_function, **arguments):
+        """Call `service_function(session, **arguments)` in a transaction of the app."""
+
+        async def run_transaction(runtime):
+            async with runtime.database.begin() as session:
+                await service_function(session, **arguments)
+
+        self.run_task(run_transaction)
+
     def list_events(self, user, name):
         """Return the payloads of the live events named `name` that were sent to `user`."""
         return [
@@ -70,15 +79,15 @@ class Server:
     def record_statements(self):
         statements = []
 
-        def record(_connection, _cursor, statement, *_arguments):
+        def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
         engine = self.runtime.database.engine.sync_engine
-        event.listen(engine, "before_cursor_execute", record)
+        event.listen(engine, "before_cursor_execute", record_statement)
         try:
             yield statements
         finally:
-            event.remove(engine, "before_cursor_execute", record)
+            event.remove(engine, "before_cursor_execute", record_statement)
 
 
 @dataclass

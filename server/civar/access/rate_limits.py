@@ -97,6 +97,6 @@ def check_use_count(limit: RateLimit, use_count: int, resets_at: datetime) -> No
 
 
 async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
-    """Count one use of `limit` by `subject`. A rollback returns the use."""
+    """Count one use of `limit` by `subject`. A rollback undoes the increment."""
     result = await session.execute(INCREMENT_COUNTER, build_counter_parameters(limit, subject))
     check_use_count(limit, *result.one())

@@ -12,7 +12,7 @@ from civar.models.auth import SignInRecord
 
 
 class SignInState(BaseModel):
-    """What is known about one e-mail address."""
+    """The code, send times and failure count of one e-mail address."""
 
     code_hash: str | None = None
     # When each unused code was sent. The last entry belongs to `code_hash`.

@@ -59,7 +59,7 @@ def record_code(state: SignInState, code_hash: str) -> None:
 
 
 def discard_code(state: SignInState) -> None:
-    """Forget the current code, so that it counts toward neither the delay nor the hourly limit."""
+    """Delete the current code, so that it counts toward neither the delay nor the hourly limit."""
     state.code_hash, state.sent_times = None, state.sent_times[:-1]
 
 

@@ -1,4 +1,4 @@
-"""Changes to stored messages. Each raises the conversation's revision, so that apps reload it."""
+"""Changes to stored messages. Each increments the conversation's revision, so apps reload it."""
 
 from uuid import UUID
 
@@ -10,7 +10,7 @@ from civar.chat.events import queue_conversation_update
 from civar.models.conversation import Conversation, Message
 
 
-async def raise_revisions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+async def increment_revisions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     conversations = await session.scalars(
         update(Conversation)
         .where(condition)
@@ -25,11 +25,11 @@ async def raise_revisions(session: AsyncSession, condition: ColumnElement[bool])
 async def set_message_hidden(session: AsyncSession, *, message_id: UUID, is_hidden: bool) -> None:
     """Hide or restore a message. An erased message is ignored."""
     conversation_id = select(Message.conversation_id).where(Message.id == message_id)
-    await raise_revisions(session, Conversation.id == conversation_id.scalar_subquery())
+    await increment_revisions(session, Conversation.id == conversation_id.scalar_subquery())
     await session.execute(update(Message).where(Message.id == message_id).values(hidden=is_hidden))
 
 
 async def erase_messages(session: AsyncSession, *, sender_id: UUID) -> None:
     """Delete the messages that `sender_id` wrote. The caller deletes their photos."""
-    await raise_revisions(session, is_conversation_member(sender_id))
+    await increment_revisions(session, is_conversation_member(sender_id))
     await session.execute(delete(Message).where(Message.sender_id == sender_id))

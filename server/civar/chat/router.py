@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, status
 
 from civar.access.sessions import CurrentUser
 from civar.chat import conversations, history, sending
@@ -65,7 +65,7 @@ async def list_messages(
     )
 
 
-@router.post("/conversations/{conversation_id}/read", status_code=204)
+@router.post("/conversations/{conversation_id}/read", status_code=status.HTTP_204_NO_CONTENT)
 async def mark_messages_read(
     conversation_id: UUID, payload: ConversationRead, user: CurrentUser, session: DatabaseSession
 ) -> None:

@@ -39,6 +39,7 @@ def convert_exception(exception: Exception) -> AppError:
         case HTTPException(status_code=405):
             return MethodNotAllowedError()
         case HTTPException(status_code=413):
+            # `BodyLimitMiddleware` replaces this response with one that names the route's limit.
             return BodyTooLargeError(limit="")
         case HTTPException() | DataError() | ClientDisconnect():
             return UnprocessableError()

@@ -22,14 +22,14 @@ class LocalizedText(BaseModel):
     def format(self, **values: object) -> "LocalizedText":
         """Fill the `{name}` placeholders. A `LocalizedText` value supplies each language."""
 
-        def format_for(locale: Locale) -> str:
+        def format_translation(locale: Locale) -> str:
             translated_values = {
                 name: value.translate(locale) if isinstance(value, LocalizedText) else value
                 for name, value in values.items()
             }
             return self.translate(locale).format(**translated_values)
 
-        return LocalizedText(tr=format_for(Locale.TR), en=format_for(Locale.EN))
+        return LocalizedText(tr=format_translation(Locale.TR), en=format_translation(Locale.EN))
 
 
 def localize_integer(number: int) -> LocalizedText:

@@ -2,15 +2,14 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from civar.core.clock import get_now
 from civar.models.base import Entity, Model, check_distinct, check_length
-from civar.models.user import User
 
 
 class Conversation(Entity):
-    """The one thread of a customer and a provider."""
+    """The one conversation of a customer and a provider."""
 
     __tablename__ = "conversations"
     __table_args__ = (
@@ -22,7 +21,7 @@ class Conversation(Entity):
 
     customer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The quote request that the thread was last opened from.
+    # The quote request that the conversation was last opened from.
     request_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("quote_requests.id", ondelete="SET NULL"), index=True
     )
@@ -31,11 +30,8 @@ class Conversation(Entity):
     has_customer_message: Mapped[bool] = mapped_column(default=False)
     customer_read_sequence: Mapped[int] = mapped_column(default=0)
     provider_read_sequence: Mapped[int] = mapped_column(default=0)
-    # Raised when stored messages are hidden, restored or erased, so that apps drop their copies.
+    # Incremented when messages are hidden, restored or erased, so that apps drop their copies.
     revision: Mapped[int] = mapped_column(default=0)
-
-    customer: Mapped[User] = relationship(foreign_keys=customer_id, lazy="raise")
-    provider: Mapped[User] = relationship(foreign_keys=provider_id, lazy="raise")
 
     def get_counterpart_id(self, member_id: UUID) -> UUID:
         return self.provider_id if member_id == self.customer_id else self.customer_id

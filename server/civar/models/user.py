@@ -31,7 +31,7 @@ class UserStatus(StrEnum):
 
 
 class User(Entity):
-    """An account. Erasure empties the row but keeps it, so that others' history stays whole."""
+    """An account. Erasure empties the row but keeps it, so that foreign keys to it stay valid."""
 
     __tablename__ = "users"
     __table_args__ = (

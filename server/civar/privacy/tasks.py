@@ -23,7 +23,7 @@ async def erase_due_accounts(runtime: Runtime) -> None:
         try:
             await erase_account(runtime, user_id)
         except Exception:
-            # One failing account must not hold up the others. The next run retries it.
+            # One failing account must not block the others. The next run retries it.
             logger.exception("erasure_failed", user_id=str(user_id))
 
 

@@ -40,7 +40,7 @@ class Scenario:
 def create_users(server):
     """Every user with a role has both roles, so that a role check never masks an access check."""
 
-    def create(display_name, position=ANKARA, **options):
+    def create_named_user(display_name, position=ANKARA, **options):
         return providers.create_provider(
             server, display_name=display_name, roles=BOTH_ROLES, position=position, **options
         )
@@ -50,10 +50,10 @@ def create_users(server):
     read_json(providers.save_profile(moderator, position=ANKARA, baseAddress=""))
     return {
         "no_role": sign_in(server),
-        "unrelated": create("Can Aksoy", baseAddress=""),
-        "customer": create(f"Ayşe {CUSTOMER_LAST_NAME}", baseAddress=""),
-        "provider": create("Mehmet Demir", PROVIDER_POSITION, phone=PROVIDER_PHONE),
-        "competitor": create("Hasan Usta", KADIKOY, baseAddress=""),
+        "unrelated": create_named_user("Can Aksoy", baseAddress=""),
+        "customer": create_named_user(f"Ayşe {CUSTOMER_LAST_NAME}", baseAddress=""),
+        "provider": create_named_user("Mehmet Demir", PROVIDER_POSITION, phone=PROVIDER_PHONE),
+        "competitor": create_named_user("Hasan Usta", KADIKOY, baseAddress=""),
         "moderator": moderator,
     }
 

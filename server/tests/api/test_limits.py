@@ -4,11 +4,13 @@ import pytest
 from PIL import Image
 from sqlalchemy import delete, update
 
+from civar.catalog.loader import get_catalog
 from civar.models.auth import RateLimitCounter
 from tests.api.calls import get_call
 from tests.api.inputs import build_input
 from tests.builders.chat import build_message, emit_message
 from tests.builders.photos import encode_image, post_photo
+from tests.builders.providers import save_profile
 from tests.builders.quote_requests import post_quote_request
 from tests.builders.quotes import post_quote
 
@@ -81,6 +83,14 @@ def test_photo_over_50_megapixels_names_the_limit(customer):
     response = post_photo(customer, encode_image(Image.new("1", (10_001, 5_000)), "PNG"))
 
     assert response.json()["fieldErrors"] == {"file": "The photo can be at most 50 megapixels."}
+
+
+def test_more_than_30_services_name_the_limit(provider):
+    services = [{"serviceId": str(service_id)} for service_id in get_catalog().services][:31]
+
+    response = save_profile(provider, services=services)
+
+    assert response.json()["fieldErrors"] == {"services": "Add at most 30."}
 
 
 for_each_price_limit = pytest.mark.parametrize(

@@ -80,7 +80,7 @@ def test_lock_ends_after_fifteen_minutes(server, advance_clock):
     assert verify_code(server, request_code(server, EMAIL)).status_code == 200
 
 
-def test_lock_leaves_existing_sessions_alone(server):
+def test_lock_does_not_revoke_existing_sessions(server):
     user = sign_in(server, EMAIL)
     submit_wrong_codes(server, request_code(server, EMAIL), 5)
 

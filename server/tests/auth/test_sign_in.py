@@ -66,7 +66,7 @@ def test_sign_out_revokes_the_session(server):
     assert read_error(user.get("/me")) == (401, "unauthenticated")
 
 
-def test_sign_out_leaves_other_sessions_alone(server):
+def test_sign_out_does_not_revoke_other_sessions(server):
     phone, tablet = sign_in(server, "ali@example.com"), sign_in(server, "ali@example.com")
     phone.post("/auth/sign-out")
 

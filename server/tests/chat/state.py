@@ -31,17 +31,9 @@ def store_customer_messages(server, conversation, message_count):
         row.last_sequence, row.last_message_at = message_count, get_now()
 
 
-def run_service(server, function, **arguments):
-    async def run(runtime):
-        async with runtime.database.begin() as session:
-            await function(session, **arguments)
-
-    server.run_task(run)
-
-
 def set_hidden(server, message, *, is_hidden):
-    run_service(server, set_message_hidden, message_id=UUID(message["id"]), is_hidden=is_hidden)
+    server.run_service(set_message_hidden, message_id=UUID(message["id"]), is_hidden=is_hidden)
 
 
 def erase_messages_of(user):
-    run_service(user.server, erase_messages, sender_id=UUID(user.id))
+    user.server.run_service(erase_messages, sender_id=UUID(user.id))

@@ -85,7 +85,7 @@ def test_reading_past_the_end_leaves_the_next_message_unread(customer, provider,
     assert get_unread_count(provider) == 1
 
 
-def test_sender_is_told_of_a_repeated_read_once(server, customer, provider, conversation):
+def test_repeated_read_publishes_one_event(server, customer, provider, conversation):
     send_message(customer, conversation)
 
     mark_read(provider, conversation, 1)

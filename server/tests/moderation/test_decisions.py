@@ -39,17 +39,20 @@ def get_rating(viewer, provider):
     return rating
 
 
-def test_hiding_reviews_recalculates_the_rating(server, customer, provider, moderator):
-    *five_star_reviews, one_star_review = [
+def test_hiding_a_review_recalculates_the_rating(server, customer, provider, moderator):
+    *_, one_star_review = [
         create_review(create_customer(server), provider, stars=stars) for stars in (5, 5, 1)
     ]
     assert get_rating(customer, provider) == (3.7, 3)
 
     decide_case(moderator, open_case(moderator, provider, "review", one_star_review["id"]), "hide")
+
     assert get_rating(customer, provider) == (5.0, 2)
 
-    for review in five_star_reviews:
-        hide_content(moderator, "review", review["id"])
+
+def test_hiding_the_only_review_clears_the_rating(customer, provider, moderator):
+    hide_content(moderator, "review", create_review(customer, provider)["id"])
+
     assert get_rating(customer, provider) == (None, 0)
 
 
@@ -94,7 +97,7 @@ def test_reports_alone_hide_nothing(server, customer, item):
 @pytest.mark.parametrize(
     ("action", "expected_type"), [("hide", "reportActioned"), ("dismiss", "reportDismissed")]
 )
-def test_every_reporter_learns_the_outcome(
+def test_every_reporter_is_notified_of_the_outcome(
     server, customer, moderator, item, case, action, expected_type
 ):
     other_reporter = create_customer(server)

@@ -15,11 +15,7 @@ from tests.builders.moderation import (
 
 
 def erase_data(user):
-    async def run_erasure(runtime):
-        async with runtime.database.begin() as session:
-            await erase_moderation_data(session, user_id=UUID(user.id))
-
-    user.server.run_task(run_erasure)
+    user.server.run_service(erase_moderation_data, user_id=UUID(user.id))
 
 
 def test_erasure_removes_the_text_about_the_subject(customer, provider, moderator, conversation):

@@ -41,7 +41,7 @@ def test_a_suspended_user_sees_the_reason(provider, moderator):
     assert get_status(provider) == ("suspended", SUSPENSION_REASON)
 
 
-def test_a_connected_user_is_told_of_the_suspension(provider, moderator):
+def test_a_suspension_is_published_to_the_users_socket(provider, moderator):
     with connect_socket(provider) as socket:
         suspend_user(moderator, provider)
 
@@ -94,6 +94,11 @@ def test_a_suspension_withdraws_sent_quotes(customer, provider, moderator):
     assert [
         quote for quote in list_quotes(customer, quote_request) if quote["state"] == "sent"
     ] == []
+
+
+def test_a_suspension_notifies_the_customer_of_a_sent_quote(customer, provider, moderator, quote):
+    suspend_user(moderator, provider)
+
     assert list_notification_types(customer)[0] == "quoteWithdrawn"
 
 
@@ -113,10 +118,15 @@ def test_the_other_party_of_an_active_job_is_notified(customer, provider, modera
     assert list_notification_types(customer)[0] == "counterpartSuspended"
 
 
-def test_a_reversal_restores_the_account_and_the_listing(customer, provider, moderator):
+def test_a_reversal_restores_the_account(provider, moderator):
     reverse_decision(moderator, suspend_user(moderator, provider))
 
     assert get_status(provider) == ("active", None)
+
+
+def test_a_reversal_restores_the_listing(customer, provider, moderator):
+    reverse_decision(moderator, suspend_user(moderator, provider))
+
     assert list_ids(search_providers(customer)) == [provider.id]
 
 

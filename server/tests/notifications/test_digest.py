@@ -28,7 +28,7 @@ def run_digest_task_without_smtp(server):
         run_digest_task(server)
 
 
-def test_unread_items_go_out_in_one_mail_without_message_text(server, provider, advance_clock):
+def test_unread_items_are_sent_in_one_mail_without_message_text(server, provider, advance_clock):
     advance_clock(minutes=10)
 
     [mail] = run_digest_task(server)
@@ -50,7 +50,7 @@ def test_items_are_sent_once(server, advance_clock):
     assert run_digest_task(server) == []
 
 
-def test_read_notification_is_left_out(server, provider, advance_clock):
+def test_read_notification_is_omitted(server, provider, advance_clock):
     provider.post("/notifications/read", json={})
     advance_clock(minutes=10)
 

@@ -56,12 +56,15 @@ def test_sent_quotes_are_withdrawn(customer, provider):
     assert list_quotes(customer, quote_request) == []
 
 
-def test_open_requests_are_cancelled_and_leave_leads(customer, provider):
-    quote_request = create_quote_request(customer)
-
+def test_open_requests_are_cancelled(customer, quote_request):
     request_deletion(customer)
 
     assert get_quote_request(customer, quote_request)["state"] == "cancelled"
+
+
+def test_open_requests_leave_leads(customer, provider, quote_request):
+    request_deletion(customer)
+
     assert list_lead_ids(provider) == []
 
 

@@ -38,7 +38,7 @@ def test_page_does_not_reveal_an_account_before_the_code(server):
     assert known_page == unknown_page
 
 
-def test_owner_of_an_address_without_an_account_is_told_so(server):
+def test_correct_code_for_an_unknown_address_shows_that_it_has_no_account(server):
     submit_email(server, "unknown@example.com")
     code = server.mail_sink.find_last_code("unknown@example.com")
 

@@ -112,9 +112,9 @@ def setup(server, advance_clock):
     return ErasureSetup(user, counterpart, conversation, photo_urls)
 
 
-def find_traces(server, setup):
+def find_personal_data(server, setup):
     """Return the tables and files that still hold the user's personal data."""
-    needles = [NAME, setup.user.email, PHONE_DIGITS, MARKER, *map(str, POSITION.values())]
+    private_values = [NAME, setup.user.email, PHONE_DIGITS, MARKER, *map(str, POSITION.values())]
     photo_ids = [url.rpartition("/")[2] for url in setup.photo_urls]
     photo_paths = server.runtime.settings.photo_directory.rglob("*")
     contents = {path.name: path.name for path in photo_paths}
@@ -125,18 +125,20 @@ def find_traces(server, setup):
     return sorted(
         name
         for name, content in contents.items()
-        if any(fold_text(needle) in content for needle in needles + photo_ids)
+        if any(fold_text(value) in content for value in private_values + photo_ids)
     )
 
 
 def test_scan_finds_the_data_before_erasure(server, setup):
-    assert {"users", "messages", "jobs", "quotes", "reports"} <= set(find_traces(server, setup))
+    assert {"users", "messages", "jobs", "quotes", "reports"} <= set(
+        find_personal_data(server, setup)
+    )
 
 
-def test_erasure_leaves_no_trace(server, setup):
+def test_erasure_leaves_no_personal_data(server, setup):
     server.run_task(erase_due_accounts)
 
-    assert find_traces(server, setup) == []
+    assert find_personal_data(server, setup) == []
 
 
 def test_interrupted_erasure_finishes_on_the_next_run(server, setup):
@@ -146,11 +148,11 @@ def test_interrupted_erasure_finishes_on_the_next_run(server, setup):
     server.run_task(erase_due_accounts)
     with server.open_session() as session:
         session.execute(text("ALTER TABLE users DROP CONSTRAINT fault"))
-    assert "users" in find_traces(server, setup)
+    assert "users" in find_personal_data(server, setup)
 
     server.run_task(erase_due_accounts)
 
-    assert find_traces(server, setup) == []
+    assert find_personal_data(server, setup) == []
 
 
 def test_review_remains_without_its_author(server, setup):
