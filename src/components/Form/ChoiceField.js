@@ -4,7 +4,8 @@ import { Chip, ChipRow, OptionCard, Stack } from '../Common';
 import { FieldFrame } from './FieldFrame';
 
 /**
- * @param {object} props Also accepts the props of FieldFrame.
+ * @param {object} props Also accepts the props of FieldFrame. With `isOptional`, pressing the
+ *   selected option clears it.
  * @param {{ value: unknown, label: string, description?: string, artwork?: string, icon?: string }[]} props.options
  * @param {'cards' | 'chips'} [props.variant]
  * @param {boolean} [props.isMultiple] The form value is then an array.
@@ -24,8 +25,9 @@ export function ChoiceField({
   const selectedValues = isMultiple ? (fieldValue ?? []) : [fieldValue];
 
   function selectValue(value) {
-    if (!isMultiple) onChange(value);
-    else if (!selectedValues.includes(value)) onChange([...selectedValues, value]);
+    const isSelected = selectedValues.includes(value);
+    if (!isMultiple) onChange(isSelected && frameProps.isOptional ? null : value);
+    else if (!isSelected) onChange([...selectedValues, value]);
     else onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
   }
 

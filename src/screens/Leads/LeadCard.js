@@ -26,10 +26,11 @@ export const LeadCard = memo(function LeadCard({ lead }) {
   const navigation = useNavigation();
   const status = lead.quote && getQuoteStatus(lead.quote);
   const priceTry = lead.quote ? lead.quote.priceTry : lead.budgetTry;
+  const openDetails = () => navigation.navigate(Routes.LeadDetail, { requestId: lead.id });
 
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate(Routes.LeadDetail, { requestId: lead.id })}>
+      <Touchable onPress={openDetails}>
         <Stack>
           <LeadHeading lead={lead} />
           <Text variant="caption" numberOfLines={2}>
@@ -54,13 +55,13 @@ export const LeadCard = memo(function LeadCard({ lead }) {
           </Text>
           <Text variant="bodyStrong">{priceTry ? formatPrice(priceTry) : t('noBudget')}</Text>
         </Stack>
-        <LeadCardActions lead={lead} />
+        <LeadCardActions lead={lead} onOpenDetails={openDetails} />
       </Row>
     </Card>
   );
 });
 
-function LeadCardActions({ lead }) {
+function LeadCardActions({ lead, onOpenDetails }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { dismissLead, restoreLead } = useLeadActions();
@@ -82,7 +83,11 @@ function LeadCardActions({ lead }) {
       />
     );
   }
-  if (!lead.allowedActions.includes('quote')) return null;
+  if (!lead.allowedActions.includes('quote')) {
+    return (
+      <Button label={t('openDetails')} variant="secondary" size="small" onPress={onOpenDetails} />
+    );
+  }
   return (
     <>
       <IconButton

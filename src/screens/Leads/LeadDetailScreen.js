@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  hasDisplayableData,
   Notice,
   OverflowMenu,
   QueryView,
@@ -10,7 +11,6 @@ import {
   ScreenHeader,
   Section,
 } from '../../components/Common';
-import { hasDisplayableData } from '../../components/Common/QueryFallback';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { RequestDetails } from '../../components/Requests/RequestDetails';
 import { useLead } from '../../hooks/useLeads';

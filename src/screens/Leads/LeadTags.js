@@ -19,7 +19,9 @@ export function LeadTags({ lead, children }) {
       ) : (
         <Tag label={formatDateRange(lead.dateFrom, lead.dateTo)} icon="calendar-outline" />
       )}
-      {lead.isInvited && <Tag label={t('tags.invited')} tone="accent" icon="account-star" />}
+      {isOpen && lead.isInvited && (
+        <Tag label={t('tags.invited')} tone="accent" icon="account-star" />
+      )}
       {photoUrls.length > 0 && (
         <Tag label={t('tags.photos', { count: photoUrls.length })} icon="image-outline" />
       )}

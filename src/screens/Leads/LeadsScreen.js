@@ -36,7 +36,9 @@ export function LeadsScreen({ navigation, route }) {
     <>
       <LargeHeader
         title={t('title')}
-        subtitle={joinDetails([profile && t('radius', { radiusKm: profile.radiusKm }), t('free')])}
+        subtitle={
+          profile ? t('subtitle', { radiusKm: profile.radiusKm }) : t('subtitleWithoutRadius')
+        }
         actions={<NotificationBell />}
       />
       <RadioChips

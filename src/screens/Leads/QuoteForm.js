@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Screen, ScreenHeader, Text } from '../../components/Common';
+import { Button, Notice, Screen, ScreenHeader, Text } from '../../components/Common';
 import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
-import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSaveQuote } from '../../hooks/useLeads';
-import { QuotePriceFields } from './QuotePriceFields';
+import { LeadSummaryCard } from './LeadSummaryCard';
+import { QuoteDurationField } from './QuoteDurationField';
+import { QuoteMessageField } from './QuoteMessageField';
+import { QuotePriceField } from './QuotePriceField';
 import { getQuoteFormValues, quoteSchema } from './quoteSchema';
-import { QuoteTextFields } from './QuoteTextFields';
+import { QuoteTermsFields } from './QuoteTermsFields';
 import { useLeadActions } from './useLeadActions';
 
 /** Sends a quote on `lead`, or edits the one that the provider has already sent. */
@@ -42,16 +44,12 @@ export function QuoteForm({ lead }) {
         <FormFooter form={form} submitLabel={t(isEditing ? 'form.saveChanges' : 'form.send')} />
       }
     >
-      <Card>
-        <LeadHeading lead={lead} />
-        <Text variant="caption" numberOfLines={3}>
-          {lead.description}
-        </Text>
-      </Card>
+      <LeadSummaryCard lead={lead} />
       {!isOnline && <Notice tone="warning" icon="wifi-off" message={t('form.offline')} />}
-      <QuotePriceFields control={form.control} lead={lead} />
-      <QuoteTextFields form={form} lastMessage={lead.lastQuoteMessage} />
-
+      <QuotePriceField control={form.control} lead={lead} />
+      <QuoteDurationField control={form.control} />
+      <QuoteTermsFields control={form.control} />
+      <QuoteMessageField control={form.control} lastMessage={lead.lastQuoteMessage} />
       <Text variant="caption" color="textSecondary" align="center">
         {t(isEditing ? 'form.editNote' : 'form.sendNote')}
       </Text>

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Screen, ScreenHeader } from '../../components/Common';
-import { hasDisplayableData } from '../../components/Common/QueryFallback';
+import {
+  Button,
+  hasDisplayableData,
+  QueryView,
+  Screen,
+  ScreenHeader,
+} from '../../components/Common';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { useLead } from '../../hooks/useLeads';
 import { OwnQuoteCard } from './OwnQuoteCard';

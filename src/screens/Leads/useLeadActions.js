@@ -6,7 +6,6 @@ import { useRunAction } from '../../hooks/useRunAction';
 /** Each action reports its result in a snackbar and resolves to whether it succeeded. */
 export function useLeadActions() {
   const { t } = useTranslation('leads');
-
   const runAction = useRunAction();
   const dismissal = useDismissLead();
   const restoration = useRestoreLead();

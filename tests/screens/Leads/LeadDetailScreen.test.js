@@ -78,3 +78,11 @@ test('an accepted quote opens its job', async () => {
 
   expect(getCurrentRoute()).toEqual({ name: Routes.JobDetail, params: { jobId: 'job-1' } });
 });
+
+test('a closed request no longer shows its invitation', async () => {
+  const lead = buildQuotedLead({ state: 'accepted', allowedActions: [] });
+
+  await openLead({ ...lead, state: 'accepted', isInvited: true });
+
+  expect(screen.queryByText('Asked for you')).toBeNull();
+});

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { QuoteFormScreen } from '../../../src/screens/Leads/QuoteFormScreen';
 import { LEAK_REPAIR } from '../../support/catalog';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressControl } from '../../support/interactions';
 import { buildLead, buildQuote, buildQuotedLead } from '../../support/leads';
 import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderWithApp';
@@ -73,4 +73,20 @@ test('a withdrawn quote shows its outcome instead of the form', async () => {
 
   expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Price')).toBeNull();
+});
+
+test('pressing a selected optional term clears it', async () => {
+  await openForm(buildQuotedLead({ priceType: 'estimate' }));
+
+  await pressControl('radio', 'Estimate');
+
+  expect(screen.getByRole('radio', { name: 'Estimate' })).not.toBeChecked();
+});
+
+test('the summary opens the whole request', async () => {
+  await openForm(buildLead());
+
+  await pressButton(/Request details/);
+
+  expect(await screen.findByText('Preferred dates')).toBeOnTheScreen();
 });
