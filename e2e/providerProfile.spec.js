@@ -1,5 +1,5 @@
 import { createUser } from './support/api';
-import { confirmDialog } from './support/controls';
+import { confirmDialog, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createProvider } from './support/providers';
 
@@ -15,15 +15,15 @@ async function openProfile(openApp, providerOptions) {
 test('a hidden phone shows no Call button and no number', async ({ openApp, location }) => {
   const page = await openProfile(openApp, { location, phone: PHONE, showPhone: false });
 
-  await expect(page.getByRole('button', { name: 'Message' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Call' })).toHaveCount(0);
+  await expect(getButton(page, 'Message')).toBeVisible();
+  await expect(getButton(page, 'Call')).toHaveCount(0);
   await expect(page.getByText(/532\D*123/)).toHaveCount(0);
 });
 
 test('Call opens the dialer when the provider allows calls', async ({ openApp, location }) => {
   const page = await openProfile(openApp, { location, phone: PHONE, showPhone: true });
 
-  await page.getByRole('button', { name: 'Call' }).click();
+  await getButton(page, 'Call').click();
 
   await expect.poll(() => page.evaluate(() => globalThis.openedLinks)).toEqual([`tel:${PHONE}`]);
 });
@@ -31,7 +31,7 @@ test('Call opens the dialer when the provider allows calls', async ({ openApp, l
 test('Request quote opens the wizard with the service', async ({ openApp, location }) => {
   const page = await openProfile(openApp, { location });
 
-  await page.getByRole('button', { name: 'Request quote' }).click();
+  await getButton(page, 'Request quote').click();
 
   await expect(page.getByRole('heading', { name: 'Leak repair' })).toBeVisible();
 });
@@ -39,15 +39,23 @@ test('Request quote opens the wizard with the service', async ({ openApp, locati
 test('Message opens a chat with the provider', async ({ openApp, location }) => {
   const page = await openProfile(openApp, { location });
 
-  await page.getByRole('button', { name: 'Message' }).click();
+  await getButton(page, 'Message').click();
 
   await expect(page.getByRole('textbox')).toBeVisible();
+});
+
+test('the bar shows the name after it scrolls out of view', async ({ openApp, location }) => {
+  const page = await openProfile(openApp, { location });
+
+  await page.getByText('The map shows an approximate location').scrollIntoViewIfNeeded();
+
+  await expect(page.getByText('Mehmet Demir').first()).toBeInViewport();
 });
 
 test('blocking a provider closes their profile', async ({ openApp, location }) => {
   const page = await openProfile(openApp, { location });
 
-  await page.getByRole('button', { name: 'More actions' }).click();
+  await getButton(page, 'More actions').click();
   await page.getByRole('button', { name: /Block$/ }).click();
   await confirmDialog(page, 'Block');
 

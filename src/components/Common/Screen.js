@@ -23,6 +23,7 @@ import { ScrollViewContext } from './useScrollIntoView';
  * @param {boolean} [props.isPadded] The page gutter and gaps between children; defaults to `scroll`.
  * @param {boolean} [props.isEdgeToEdge] Content extends under the system bars and insets itself.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
+ * @param {(event: object) => void} [props.onScroll]
  */
 export function Screen({
   header,
@@ -31,6 +32,7 @@ export function Screen({
   isPadded = scroll,
   isEdgeToEdge = false,
   onRefresh,
+  onScroll,
   children,
 }) {
   const styles = useStyles(createStyles);
@@ -64,6 +66,7 @@ export function Screen({
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={onScroll}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             <ScrollViewContext value={scrollViewRef}>{children}</ScrollViewContext>

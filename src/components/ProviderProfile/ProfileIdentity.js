@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useOpeningLabel } from '../../hooks/useOpeningLabel';
+import { radii } from '../../theme/tokens';
 import { formatDistrictName } from '../../utils/placeName';
 import { joinDetails } from '../../utils/text';
 import { Avatar, Row, Skeleton, SkeletonBlock, Stack, Tag, Text, VerifiedBadge } from '../Common';
@@ -40,7 +41,8 @@ export function ProfileIdentity({ profile }) {
 
 function StatusTag({ profile }) {
   const { t } = useTranslation('providerProfile');
-  const openingLabel = useOpeningLabel()(profile.openingStatus);
+  const formatOpeningLabel = useOpeningLabel();
+  const openingLabel = formatOpeningLabel(profile.openingStatus);
 
   if (profile.isPaused) return <Tag tone="warning" icon="pause" label={t('paused')} />;
   if (profile.isInRange === false) {
@@ -58,9 +60,9 @@ export function ProfileSkeleton() {
         <SkeletonBlock width={180} height={22} />
         <SkeletonBlock width={240} />
       </Stack>
-      <SkeletonBlock height={68} radius={16} />
-      <SkeletonBlock height={160} radius={16} />
-      <SkeletonBlock height={160} radius={16} />
+      <SkeletonBlock height={68} radius={radii.card} />
+      <SkeletonBlock height={160} radius={radii.card} />
+      <SkeletonBlock height={160} radius={radii.card} />
     </Skeleton>
   );
 }

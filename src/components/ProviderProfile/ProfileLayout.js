@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFormat } from '../../hooks/useFormat';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { spacing } from '../../theme/tokens';
 import {
@@ -19,15 +21,20 @@ import { AVATAR_SIZE, ProfileIdentity, ProfileSkeleton } from './ProfileIdentity
 
 // Horizontal, so that the fixed bar and the curve that scrolls under it form one surface.
 const GRADIENT_PROPS = { gradient: 'profile', start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+// The scroll offset at which the name under the avatar has left the screen.
+const NAME_END_OFFSET = AVATAR_SIZE + spacing.xxxl;
 
 /**
  * A provider's screen: a gradient bar, a curve with the avatar and name, and the query's states.
+ * Without a `title`, the bar shows the name after it has scrolled out of view.
  * `renderActions`, `renderFooter` and `children` are called with the profile once it is loaded.
  */
 export function ProfileLayout({ query, title, renderActions, renderFooter, children }) {
   const insets = useSafeAreaInsets();
   const refetchActiveQueries = useRefetchActiveQueries();
   const isFocused = useIsFocused();
+  const { formatDisplayName } = useFormat();
+  const [isPastName, setIsPastName] = useState(false);
   const profile = hasDisplayableData(query) ? query.data : null;
 
   const header = (
@@ -35,8 +42,8 @@ export function ProfileLayout({ query, title, renderActions, renderFooter, child
       {isFocused && <StatusBar style="light" />}
       <Row style={styles.bar}>
         <BackButton />
-        <Text variant="heading" color="onGradient" grow>
-          {title}
+        <Text variant="heading" color="onGradient" numberOfLines={1} grow>
+          {title ?? (profile && isPastName && formatDisplayName(profile))}
         </Text>
         {profile && renderActions?.(profile)}
       </Row>
@@ -50,6 +57,7 @@ export function ProfileLayout({ query, title, renderActions, renderFooter, child
       header={header}
       footer={profile && renderFooter(profile)}
       onRefresh={refetchActiveQueries}
+      onScroll={(event) => setIsPastName(event.nativeEvent.contentOffset.y > NAME_END_OFFSET)}
     >
       <View style={styles.curve}>
         <Gradient {...GRADIENT_PROPS} style={StyleSheet.absoluteFill} />

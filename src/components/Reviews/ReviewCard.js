@@ -46,6 +46,7 @@ export function ReviewCard({ review }) {
   const { formatDate, formatDisplayName, localizeText } = useFormat();
   // A copy, because a list can recycle this card for another review while the sheet is open.
   const [repliedReview, setRepliedReview] = useState(null);
+  const unbreakableDate = formatDate(review.createdAt).replaceAll(' ', '\u00A0');
 
   return (
     <Card gap="sm">
@@ -54,7 +55,7 @@ export function ReviewCard({ review }) {
         <TitleBlock
           variant="bodyStrong"
           title={formatDisplayName(review.customer)}
-          subtitle={joinDetails([localizeText(review.service.name), formatDate(review.createdAt)])}
+          subtitle={joinDetails([localizeText(review.service.name), unbreakableDate])}
         />
         <ReviewMenu review={review} />
       </Row>

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, InfoRow, Section, Text } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
 import { toCalendarDate } from '../../utils/dates';
 
-export function AboutSection({ provider: { bio, experienceYears, verified, createdAt } }) {
+export function AboutSection({ provider }) {
   const { t } = useTranslation('providerProfile');
+  const { formatPercent } = useFormat();
+  const { bio, experienceYears, verified, cancellationRate, createdAt } = provider;
   const [year] = toCalendarDate(createdAt).split('-');
 
   return (
@@ -20,6 +23,12 @@ export function AboutSection({ provider: { bio, experienceYears, verified, creat
           <InfoRow icon="medal-outline" text={t('experience', { count: experienceYears })} />
         )}
         {verified && <InfoRow icon="check-decagram-outline" text={t('verifiedExplanation')} />}
+        {cancellationRate !== null && (
+          <InfoRow
+            icon="calendar-remove-outline"
+            text={t('cancellationRate', { rate: formatPercent(cancellationRate) })}
+          />
+        )}
         <InfoRow icon="calendar-account-outline" text={t('memberSince', { year })} />
       </Card>
     </Section>

@@ -8,7 +8,6 @@ import { formatPlaceName } from '../../utils/placeName';
 
 export function AreaSection({ provider }) {
   const { t } = useTranslation('providerProfile');
-
   const [hasMapFailed, setHasMapFailed] = useState(false);
   const { lat, lng, radiusKm } = provider;
 

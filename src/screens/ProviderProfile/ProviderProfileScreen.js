@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, OverflowMenu, Section, Text } from '../../components/Common';
-import { ProviderFigures } from '../../components/Jobs/ProviderFigures';
 import { PortfolioCarousel } from '../../components/Portfolio/PortfolioCarousel';
 import { ProfileLayout } from '../../components/ProviderProfile/ProfileLayout';
 import { ProviderReviewsSection } from '../../components/Reviews/ProviderReviewsSection';
@@ -14,6 +13,7 @@ import { AboutSection } from './AboutSection';
 import { AreaSection } from './AreaSection';
 import { ContactActions } from './ContactActions';
 import { HoursSection } from './HoursSection';
+import { ProviderFigures } from './ProviderFigures';
 import { ServiceRows } from './ServiceRows';
 
 export function ProviderProfileScreen({ navigation, route }) {

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
-import { Card, IconTile, Row, Sheet, StatRow, Text } from '../Common';
+import { Card, IconTile, Row, Sheet, StatRow, Text } from '../../components/Common';
 
 const RATES = [
   { name: 'priceAdherenceRate', icon: 'cash-check', tone: 'success' },
   { name: 'cancellationRate', icon: 'calendar-remove-outline', tone: 'warning' },
 ];
 
-/** A profile's rating, job count and rates. Tapping a rate explains both. */
+/** A profile's rating, job count and first rate. Pressing the rate explains all rates. */
 export function ProviderFigures({ provider }) {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation('providerProfile');
   const navigation = useNavigation();
   const { formatNumber, formatPercent, formatRating } = useFormat();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
@@ -32,7 +32,8 @@ export function ProviderFigures({ provider }) {
     value: formatNumber(provider.completedJobCount),
     label: t('figures.jobsDone', { count: provider.completedJobCount }),
   };
-  const rateItems = rates.map(({ name }) => ({
+  // A fourth figure does not fit on a small phone.
+  const rateItems = rates.slice(0, 1).map(({ name }) => ({
     value: formatPercent(provider[name]),
     label: t(`figures.${name}.label`),
     hasInfo: true,

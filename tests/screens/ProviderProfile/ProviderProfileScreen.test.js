@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
+import { ProviderProfileScreen } from '../../../src/screens/ProviderProfile/ProviderProfileScreen';
+import { mockApi } from '../../support/mockApi';
+import { buildPublicProfile } from '../../support/providerProfiles';
+import { renderScreen } from '../../support/renderWithApp';
+
+async function openProfile(profile) {
+  mockApi.onGet(`/providers/${profile.id}`).reply(200, profile);
+  await renderScreen(ProviderProfileScreen, { params: { providerId: profile.id } });
+  await screen.findByText(profile.displayName);
+}
+
+test('the cancellation rate shows in About', async () => {
+  await openProfile(buildPublicProfile({ priceAdherenceRate: 0.9, cancellationRate: 0.03 }));
+
+  expect(screen.getByText('Cancelled 3% of their jobs')).toBeOnTheScreen();
+});
