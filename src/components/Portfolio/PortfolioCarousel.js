@@ -40,12 +40,14 @@ export function PortfolioCarousel({ items, canReport }) {
               icon="chevron-left"
               variant="plain"
               label={t('previous')}
+              isDisabled={currentIndex === 0}
               onPress={() => carouselRef.current.prev()}
             />
             <IconButton
               icon="chevron-right"
               variant="plain"
               label={t('next')}
+              isDisabled={currentIndex === items.length - 1}
               onPress={() => carouselRef.current.next()}
             />
           </Row>
@@ -85,7 +87,7 @@ function Slide({ item, isCurrent, onPress }) {
       style={styles.slide}
       onPress={onPress}
     >
-      <PortfolioCover item={item} artworkSize={72} style={styles.cover} />
+      <PortfolioCover item={item} artworkSize={56} style={styles.cover} />
       <Text variant="label" numberOfLines={1} style={styles.title}>
         {item.title}
       </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Notice, Screen, ScreenHeader } from '../../components/Common';
 import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
-import { getItemStatus, STATUS_STYLES } from '../../components/Portfolio/PortfolioStatusTag';
+import { getItemStatus, STATUS_APPEARANCES } from '../../components/Portfolio/itemStatus';
 import { useSnackbar } from '../../context/FeedbackContext';
 import {
   useCreatePortfolioItem,
@@ -16,8 +16,11 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { ItemFields } from './ItemFields';
 import { itemSchema, toFormValues } from './itemForm';
 
-/** Edits `item`, or adds one without it. `isCertification` is a new item's initial flag. */
-export function PortfolioItemForm({ item, isCertification }) {
+/**
+ * Edits `item`, or adds one without it. `isCertification` is a new item's initial flag. `notice` is
+ * shown above the fields.
+ */
+export function PortfolioItemForm({ item, isCertification, notice }) {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
   const runAction = useRunAction();
@@ -27,6 +30,7 @@ export function PortfolioItemForm({ item, isCertification }) {
   const deleteItem = useDeletePortfolioItem();
   const [clientId] = useState(randomUUID);
   const status = item && getItemStatus(item);
+  const context = item?.isCertification ? 'certification' : undefined;
 
   const form = useApiForm({
     schema: itemSchema,
@@ -44,12 +48,12 @@ export function PortfolioItemForm({ item, isCertification }) {
   async function confirmDeletion() {
     const isDeleted = await runAction(() => deleteItem.mutateAsync(item.id), {
       confirmation: {
-        title: t('deletion.title'),
+        title: t('deletion.title', { context }),
         message: t(item.certVerified ? 'deletion.verifiedMessage' : 'deletion.message'),
         confirmLabel: t('common:delete'),
         isDestructive: true,
       },
-      successMessage: t('deletion.done'),
+      successMessage: t('deletion.done', { context }),
     });
     if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
@@ -65,10 +69,16 @@ export function PortfolioItemForm({ item, isCertification }) {
   );
   return (
     <Screen
-      header={<ScreenHeader title={t(item ? 'form.editTitle' : 'add')} actions={deleteButton} />}
+      header={
+        <ScreenHeader
+          title={item ? t('form.editTitle', { context }) : t('add')}
+          actions={deleteButton}
+        />
+      }
       footer={<FormFooter form={form} submitLabel={t('common:save')} />}
     >
-      {status && <Notice message={t(`notice.${status}`)} {...STATUS_STYLES[status]} />}
+      {notice}
+      {status && <Notice message={t(`notice.${status}`)} {...STATUS_APPEARANCES[status]} />}
       <ItemFields control={form.control} />
     </Screen>
   );
