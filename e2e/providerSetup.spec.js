@@ -93,10 +93,9 @@ test('a provider leaves setup by switching to the customer role', async ({ openA
 
 test('an invalid phone number gets a field error and stays in the field', async ({
   openApp,
-  location,
+  provider,
 }) => {
-  const user = await createProvider({ location });
-  const page = await openApp({ user, path: '/my-profile/contact' });
+  const page = await openApp({ user: provider, path: '/my-profile/contact' });
 
   await page.getByLabel('Phone number').fill('0532 123');
   await getButton(page, 'Save').click();
@@ -121,8 +120,8 @@ test('the hub shows a replaced service after saving', async ({ openApp, location
   );
 });
 
-test('a paused listing says so in the preview', async ({ openApp, location }) => {
-  const page = await openApp({ user: await createProvider({ location }), path: '/my-profile' });
+test('a paused listing says so in the preview', async ({ openApp, provider }) => {
+  const page = await openApp({ user: provider, path: '/my-profile' });
 
   await page.getByRole('switch', { name: 'Pause my listing' }).click();
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();

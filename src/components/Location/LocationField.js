@@ -38,8 +38,9 @@ function usePlaceController(control, name) {
  * @param {object} props Also accepts the props of FieldFrame.
  * @param {object} [props.addressProps] Props of the street address's TextField.
  * @param {number} [props.radiusKm] Draws a service area around the position.
+ * @param {import('react').ReactNode} [props.children] Shown between the map and the street address.
  */
-export function LocationField({ control, name, addressProps, radiusKm, ...frameProps }) {
+export function LocationField({ control, name, addressProps, radiusKm, children, ...frameProps }) {
   const { t } = useTranslation('location');
   const { ref, place, error, setPlace } = usePlaceController(control, name);
   const { locate, cancel, isLocating, failure } = useLocatePlace(setPlace);
@@ -94,6 +95,7 @@ export function LocationField({ control, name, addressProps, radiusKm, ...frameP
           )}
         </Stack>
       </FieldFrame>
+      {children}
       <TextField
         control={control}
         name={`${name}.address`}

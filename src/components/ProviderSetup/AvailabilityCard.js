@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOwnProviderProfile, useProviderSwitch } from '../../hooks/useProviderProfile';
+import { radii } from '../../theme/tokens';
 import { Card, Notice, QueryView, Skeleton, SkeletonBlock, SwitchRow } from '../Common';
 
 /** The signed-in provider's "available now" switch, or the way to resume a paused listing. */
 export function AvailabilityCard() {
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={76} radius={16} />
+      <SkeletonBlock height={76} radius={radii.card} />
     </Skeleton>
   );
   return (

@@ -23,7 +23,7 @@ export function ActiveJobs() {
 
   return (
     <Section title={t('jobs.title')} action={jobs.length > 0 && seeAll}>
-      <QueryView query={query} skeleton="rows" isCompact>
+      <QueryView query={query} skeleton="cards" isCompact>
         {() =>
           jobs.length > 0 ? jobs.map((job) => <JobCard key={job.id} job={job} />) : emptyState
         }

@@ -55,7 +55,7 @@ export function NewestLeads({ query }) {
 
   return (
     <Section title={t('leads.title')} action={leads.length > 0 && seeAll}>
-      <QueryView query={query} skeleton="rows" isCompact>
+      <QueryView query={query} skeleton="cards" isCompact>
         {() => (leads.length > 0 ? leads.map(renderLead) : emptyState)}
       </QueryView>
     </Section>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { StatRow } from '../../components/Common';
+import { Skeleton, SkeletonBlock, StatRow } from '../../components/Common';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useQuoteStatistics } from '../../hooks/useLeads';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { Routes } from '../../navigation/routeNames';
+import { radii } from '../../theme/tokens';
 
 const NO_VALUE = '–';
 
@@ -15,8 +16,16 @@ export function ProviderStatistics() {
   const { formatNumber, formatPercent, formatRating } = useFormat();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const { data: profile } = useOwnProviderProfile();
+  const { data: profile, isPending } = useOwnProviderProfile();
   const { data: statistics } = useQuoteStatistics();
+
+  if (isPending) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={70} radius={radii.card} />
+      </Skeleton>
+    );
+  }
   if (!profile) return null;
 
   const hasWinRate = statistics?.decidedCount > 0;
@@ -41,6 +50,7 @@ export function ProviderStatistics() {
         {
           value: hasWinRate ? formatPercent(statistics.winRate) : NO_VALUE,
           label: t('winRate.label'),
+          hasInfo: true,
           onPress: () => showSnackbar(winRateExplanation, { tone: 'info' }),
         },
       ]}

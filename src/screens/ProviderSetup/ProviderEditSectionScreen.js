@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasDisplayableData, QueryFallback, Screen, ScreenHeader } from '../../components/Common';
+import {
+  hasDisplayableData,
+  OfflineNotice,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+} from '../../components/Common';
 import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
@@ -56,6 +62,7 @@ function SectionForm({ header, section: { Fields, valueNames }, query, onSaved }
 
   return (
     <Screen header={header} footer={<FormFooter form={form} submitLabel={t('common:save')} />}>
+      <OfflineNotice query={query} />
       <Fields form={form} />
     </Screen>
   );

@@ -22,12 +22,16 @@ export function buildHoursByDay(getHours) {
   return Object.fromEntries(WEEKDAYS.map((day) => [day, { ...getHours(day) }]));
 }
 
+export function hasUniformHours(hoursList) {
+  return hoursList.every((hours) => areHoursEqual(hours, hoursList[0]));
+}
+
 export function toHoursValue(weeklyHours) {
   const openDays = WEEKDAYS.filter((day) => weeklyHours[day]);
   const shared = weeklyHours[openDays[0]] ?? DEFAULT_DAY_HOURS;
   return {
     openDays,
-    isSameEveryDay: openDays.every((day) => areHoursEqual(weeklyHours[day], shared)),
+    isSameEveryDay: hasUniformHours(openDays.map((day) => weeklyHours[day])),
     shared,
     byDay: buildHoursByDay((day) => weeklyHours[day] ?? shared),
   };

@@ -8,12 +8,19 @@ import { hoursSchema, toHoursValue } from './hoursForm';
 
 export const limits = constraints.ProviderProfileInput;
 
+// An amount or a range without a currency, such as "750" or "900 - 1.500".
+const BARE_AMOUNT_PATTERN = /^\d[\d.,]{0,11}( ?[-–] ?\d[\d.,]{0,11})?$/;
+
+const priceHintSchema = buildTextSchema(constraints.OfferedServiceInput.priceHint).transform(
+  (hint) => (BARE_AMOUNT_PATTERN.test(hint) ? `₺${hint}` : hint),
+);
+
 export const profileSchema = z.object({
   serviceIds: buildListSchema({ maxItems: limits.services.maxItems }).min(
     limits.services.minItems,
     'providerSetup:services.required',
   ),
-  priceHints: z.record(z.string(), buildTextSchema(constraints.OfferedServiceInput.priceHint)),
+  priceHints: z.record(z.string(), priceHintSchema),
   location: buildLocationSchema(buildTextSchema(limits.baseAddress)),
   radiusKm: buildNumberSchema(limits.radiusKm, { isInteger: true }),
   hours: hoursSchema,

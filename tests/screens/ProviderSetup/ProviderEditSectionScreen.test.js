@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ProviderEditSectionScreen } from '../../../src/screens/ProviderSetup/ProviderEditSectionScreen';
+import { pressButton, pressControl } from '../../support/interactions';
 import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { buildOwnProfile } from '../../support/providerProfiles';
 import { renderScreen } from '../../support/renderWithApp';
@@ -18,7 +19,7 @@ test('saving a section keeps a change made to another section on another phone',
   mockApi.onGet(PATH).reply(200, buildOwnProfile({ radiusKm: 40 }));
   mockApi.onPut(PATH).reply(200, buildOwnProfile());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await screen.findByText('Profile updated');
   expect(getRequestBodies('put', PATH)[0]).toMatchObject({
@@ -31,7 +32,7 @@ test('an unreachable server offers a retry and keeps the input', async () => {
   await enterPhone();
   mockApi.onPut(PATH).networkError();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0532 123 45 67');
@@ -41,7 +42,7 @@ test('the weekdays preset selects Monday to Friday', async () => {
   mockApi.onGet(PATH).reply(200, buildOwnProfile({ weeklyHours: {} }));
   await renderScreen(ProviderEditSectionScreen, { params: { section: 'hours' } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Weekdays' }));
+  await pressButton('Weekdays');
 
   const checkedDays = screen.getAllByRole('checkbox', { checked: true });
   expect(checkedDays.map((day) => day.props.accessibilityLabel)).toEqual([
@@ -51,4 +52,18 @@ test('the weekdays preset selects Monday to Friday', async () => {
     'Thursday',
     'Friday',
   ]);
+});
+
+test('turning "Same hours every day" on and off keeps the hours of each day', async () => {
+  const weeklyHours = {
+    monday: { opensAt: '09:00', closesAt: '18:00' },
+    saturday: { opensAt: '10:00', closesAt: '14:00' },
+  };
+  mockApi.onGet(PATH).reply(200, buildOwnProfile({ weeklyHours }));
+  await renderScreen(ProviderEditSectionScreen, { params: { section: 'hours' } });
+
+  await pressControl('switch', 'Same hours every day');
+  await pressControl('switch', 'Same hours every day');
+
+  expect(screen.getByLabelText('Saturday, To: 14:00')).toBeOnTheScreen();
 });

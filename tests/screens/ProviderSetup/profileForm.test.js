@@ -58,3 +58,15 @@ test.each([
 
   expect(error.issues.map((issue) => issue.path[0])).toEqual([name]);
 });
+
+test.each([
+  ['750', '₺750'],
+  ['900 - 1.500', '₺900 - 1.500'],
+  ['750 TL', '750 TL'],
+  ['2 hours for ₺900', '2 hours for ₺900'],
+  ['', ''],
+])('the price hint "%s" is saved as "%s"', (hint, expectedHint) => {
+  const priceHints = profileSchema.shape.priceHints.parse({ [LEAK_REPAIR.id]: hint });
+
+  expect(priceHints).toEqual({ [LEAK_REPAIR.id]: expectedHint });
+});

@@ -14,14 +14,13 @@ export function AreaFields({ form: { control } }) {
   const { data: radiusKm } = profileSchema.shape.radiusKm.safeParse(radiusField.value);
 
   return (
-    <>
-      <LocationField
-        control={control}
-        name="location"
-        label={t('area.base')}
-        radiusKm={radiusKm}
-        addressProps={{ hint: t('area.addressHint'), isOptional: true }}
-      />
+    <LocationField
+      control={control}
+      name="location"
+      label={t('area.base')}
+      radiusKm={radiusKm}
+      addressProps={{ hint: t('area.addressHint'), isOptional: true }}
+    >
       <Stack gap="xs">
         <NumberField
           control={control}
@@ -33,7 +32,7 @@ export function AreaFields({ form: { control } }) {
           inputMode="numeric"
           {...limits.radiusKm}
         />
-        <ChipRow wrap>
+        <ChipRow isInsideGutter>
           {SUGGESTED_RADII_KM.map((suggestedKm) => (
             <Chip
               key={suggestedKm}
@@ -44,6 +43,6 @@ export function AreaFields({ form: { control } }) {
           ))}
         </ChipRow>
       </Stack>
-    </>
+    </LocationField>
   );
 }

@@ -5,24 +5,32 @@ import { Chip, ChipRow, Notice, Row, Stack, Text } from '../../../components/Com
 import { ChoiceField, SwitchField, TimeField } from '../../../components/Form';
 import { useFormat } from '../../../hooks/useFormat';
 import { getIsoWeekday, WEEKDAYS } from '../../../utils/weeklyHours';
-import { buildHoursByDay } from '../hoursForm';
+import { buildHoursByDay, hasUniformHours } from '../hoursForm';
 
-const DAY_PRESETS = { weekdays: WEEKDAYS.slice(0, 5), everyDay: WEEKDAYS };
+const DAY_PRESETS = {
+  weekdays: WEEKDAYS.slice(0, 5),
+  exceptSunday: WEEKDAYS.slice(0, 6),
+  everyDay: WEEKDAYS,
+};
 
 export function HoursFields({ form }) {
   const { t } = useTranslation('providerSetup');
   const { formatWeekday } = useFormat();
   const { control } = form;
-  const { openDays, isSameEveryDay, shared } = useWatch({ control, name: 'hours' });
+  const { openDays, isSameEveryDay, shared, byDay } = useWatch({ control, name: 'hours' });
   const dayOptions = WEEKDAYS.map((day) => ({
     value: day,
     label: formatWeekday(getIsoWeekday(day)),
   }));
 
   function setSameEveryDay(isSame) {
-    // Each day starts from the times that were on the screen.
-    const hoursByDay = buildHoursByDay(() => shared);
-    if (!isSame) form.setValue('hours.byDay', hoursByDay);
+    // Each day starts from the shared times, unless the days already have times of their own.
+    if (!isSame && hasUniformHours(Object.values(byDay))) {
+      form.setValue(
+        'hours.byDay',
+        buildHoursByDay(() => shared),
+      );
+    }
     form.setValue('hours.isSameEveryDay', isSame, { shouldDirty: true });
   }
 
