@@ -24,9 +24,14 @@ test('the screen list covers every route', () => {
 
 for (const screen of screens) {
   test(`${screen.name} has no serious accessibility violation`, async ({ openScreen }) => {
-    const { page, runSteps } = await openScreen(screen, { language: 'en' });
+    const { page, runSteps, waitUntilIdle } = await openScreen(screen, { language: 'en' });
     await runSteps();
 
-    expect(await listViolations(page)).toEqual([]);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilIdle();
+
+      expect.soft(await listViolations(page), `colorScheme=${colorScheme}`).toEqual([]);
+    }
   });
 }
