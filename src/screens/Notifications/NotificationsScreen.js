@@ -25,6 +25,7 @@ const MAX_SHOWN_COUNT = 99;
 
 function UnreadSummary({ unreadCount }) {
   const { t } = useTranslation('notifications');
+  const { account } = useAuth();
   const runAction = useRunAction();
   const { mutateAsync: markRead, isPending } = useMarkNotificationsRead();
   const shownCount = unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount;
@@ -36,14 +37,16 @@ function UnreadSummary({ unreadCount }) {
       <Text variant="label" color="textSecondary">
         {t('newCount', { shownCount })}
       </Text>
-      <Button
-        variant="text"
-        size="small"
-        icon="check-all"
-        label={t('markAllRead')}
-        isBusy={isPending}
-        onPress={markAllRead}
-      />
+      {account.status === 'active' && (
+        <Button
+          variant="text"
+          size="small"
+          icon="check-all"
+          label={t('markAllRead')}
+          isBusy={isPending}
+          onPress={markAllRead}
+        />
+      )}
     </Row>
   );
 }

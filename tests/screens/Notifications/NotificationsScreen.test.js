@@ -6,6 +6,7 @@ import { NotificationsScreen } from '../../../src/screens/Notifications/Notifica
 import { mockApi } from '../../support/mockApi';
 import { buildNotification } from '../../support/notifications';
 import { renderScreen } from '../../support/renderWithApp';
+import { buildAccount } from '../../support/session';
 
 test('a double tap on a notification opens its target once', async () => {
   const notification = buildNotification({ isRead: true });
@@ -20,4 +21,17 @@ test('a double tap on a notification opens its target once', async () => {
 
   const routeNames = navigationRef.getRootState().routes.map(({ name }) => name);
   expect(routeNames.filter((name) => name === Routes.RequestDetail)).toHaveLength(1);
+});
+
+test.each([
+  ['active', 1],
+  ['suspended', 0],
+])('an account that is %s has %i "Mark all as read" buttons', async (status, buttonCount) => {
+  mockApi.onGet('/notifications').reply(200, { items: [buildNotification()], nextCursor: null });
+  mockApi.onGet('/notifications/unread-count').reply(200, { count: 1 });
+
+  await renderScreen(NotificationsScreen, { account: buildAccount({ status }) });
+  await screen.findByText('1 new');
+
+  expect(screen.queryAllByText('Mark all as read')).toHaveLength(buttonCount);
 });
