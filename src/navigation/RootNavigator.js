@@ -3,6 +3,7 @@ import { useSearchCenter } from '../context/SearchCenterContext';
 import { SignedInProviders } from '../context/SignedInProviders';
 import { useOperator } from '../hooks/useOperator';
 import { OnboardingScreen } from '../screens/Auth/OnboardingScreen';
+import { TERMS_VERSION } from '../screens/Legal/documents';
 import { TermsUpdateScreen } from '../screens/Legal/TermsUpdateScreen';
 import { LocationScreen } from '../screens/Location/LocationScreen';
 import { ProviderSetupScreen } from '../screens/ProviderSetup/ProviderSetupScreen';
@@ -66,7 +67,9 @@ function SignedInNavigator({ launchLink }) {
 /** A suspended account is not asked, because the server would refuse its acceptance. */
 function needsTermsAcceptance(account, operator) {
   if (!operator || account.status !== 'active') return false;
-  return Number(account.termsVersion) < Number(operator.termsVersion);
+  // An outdated app lacks the text of the server's version, so it asks only after its update.
+  const requiredVersion = Math.min(Number(operator.termsVersion), Number(TERMS_VERSION));
+  return Number(account.termsVersion) < requiredVersion;
 }
 
 /** Until the active role has what it needs, the screen that asks for it replaces the tabs. */

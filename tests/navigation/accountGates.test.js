@@ -8,6 +8,11 @@ import { renderApp } from '../support/renderApp';
 import { getCurrentRoute } from '../support/renderWithApp';
 import { buildAccount } from '../support/session';
 
+jest.mock('../../src/screens/Legal/documents', () => ({
+  ...jest.requireActual('../../src/screens/Legal/documents'),
+  TERMS_VERSION: '2',
+}));
+
 const pendingAccount = buildAccount({
   status: 'deletionRequested',
   erasureAt: '2027-02-09T09:00:00Z',
@@ -26,7 +31,18 @@ test('accepting newer terms stores the acceptance and opens the tabs', async () 
   fireEvent.press(await screen.findByText('I accept'));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.Home));
-  expect(getRequestBodies('patch', '/me')).toEqual([{ acceptTerms: true }]);
+  expect(getRequestBodies('patch', '/me')).toEqual([{ acceptTerms: true, termsVersion: '2' }]);
+});
+
+test('an outdated app accepts the version that it shows and opens the tabs', async () => {
+  mockTermsVersion('3');
+  mockApi.onPatch('/me').reply(200, buildAccount({ termsVersion: '2' }));
+  await renderApp();
+
+  fireEvent.press(await screen.findByText('I accept'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.Home));
+  expect(getRequestBodies('patch', '/me')).toEqual([{ acceptTerms: true, termsVersion: '2' }]);
 });
 
 test('a suspended account with outdated terms can still request deletion', async () => {

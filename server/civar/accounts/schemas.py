@@ -62,6 +62,11 @@ class AccountUpdate(InputSchema):
     roles: list[Literal["customer", "provider"]] | None = Field(None, min_length=1, max_length=2)
     locale: Locale | None = None
     accept_terms: bool = False
+    terms_version: str | None = Field(
+        None,
+        pattern=r"^[1-9][0-9]{0,3}$",
+        description="The version that `acceptTerms` accepts. Defaults to the server's.",
+    )
     avatar_url: PhotoUrl | None = None
     push_token: str | None = Field(None, min_length=1, max_length=512)
     banners_enabled: bool | None = None

@@ -52,7 +52,9 @@ async def update_account(session: AsyncSession, *, user: User, update: AccountUp
     ).items():
         setattr(user, name, value)
     if update.accept_terms:
-        user.terms_version, user.terms_accepted_at = TERMS_VERSION, get_now()
+        # The app contains the text, so its version may be older or newer than the server's.
+        user.terms_version = update.terms_version or TERMS_VERSION
+        user.terms_accepted_at = get_now()
     if update.roles:
         check_onboarding(user)
         add_roles(user, [Role(role) for role in update.roles])
@@ -64,7 +66,7 @@ async def update_account(session: AsyncSession, *, user: User, update: AccountUp
 
 
 def check_onboarding(user: User) -> None:
-    """Every action needs a role, so this check puts a name and the terms before all of them."""
+    """Require a display name and accepted terms before `user` gets a role."""
     if user.display_name is None:
         raise InvalidFieldsError({"displayName": REQUIRED})
     if user.terms_version is None:

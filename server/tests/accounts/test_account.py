@@ -26,6 +26,27 @@ def test_onboarding_without_the_terms_stores_nothing(server):
     assert read_json(user.get("/me"))["displayName"] is None
 
 
+@pytest.mark.parametrize("shown_version", ["1", "3"])
+def test_acceptance_stores_the_version_that_the_app_showed(server, monkeypatch, shown_version):
+    monkeypatch.setattr("civar.accounts.service.TERMS_VERSION", "2")
+    body = {"acceptTerms": True, "termsVersion": shown_version}
+
+    assert read_json(sign_in(server).patch("/me", json=body))["termsVersion"] == shown_version
+
+
+def test_terms_version_without_acceptance_is_not_stored(server):
+    body = {"acceptTerms": False, "termsVersion": "1"}
+
+    assert read_json(sign_in(server).patch("/me", json=body))["termsVersion"] is None
+
+
+@pytest.mark.parametrize("terms_version", ["", "0", "1.5", "latest"])
+def test_terms_version_must_be_a_positive_integer(server, terms_version):
+    body = {"acceptTerms": True, "termsVersion": terms_version}
+
+    assert list(sign_in(server).patch("/me", json=body).json()["fieldErrors"]) == ["termsVersion"]
+
+
 def test_second_role_is_added_to_the_first(server):
     account = read_json(create_customer(server).patch("/me", json={"roles": ["provider"]}))
 

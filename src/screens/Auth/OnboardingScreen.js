@@ -6,6 +6,7 @@ import { Button, Logo, OptionCard, Row, Screen, Stack, Text } from '../../compon
 import { FormFooter, useApiForm } from '../../components/Form';
 import { useAuth } from '../../context/AuthContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
+import { TERMS_VERSION } from '../Legal/documents';
 import { LegalLink } from './LegalLink';
 import { onboardingSchema } from './schemas';
 
@@ -28,6 +29,7 @@ export function OnboardingScreen() {
         roles: [role],
         locale: i18n.language,
         acceptTerms: true,
+        termsVersion: TERMS_VERSION,
       }),
   });
 

@@ -4,7 +4,7 @@ import { Button, Notice, OverflowMenu, Screen, ScreenHeader } from '../../compon
 import { useAuth } from '../../context/AuthContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
 import { Routes } from '../../navigation/routeNames';
-import { DOCUMENT_ICONS } from './documents';
+import { DOCUMENT_ICONS, TERMS_VERSION } from './documents';
 import { DocumentSections } from './DocumentSections';
 import { OperatorCard } from './OperatorCard';
 
@@ -44,7 +44,7 @@ export function TermsUpdateScreen({ navigation }) {
           <Button
             label={t('update.accept')}
             isBusy={isPending}
-            onPress={() => updateAccount({ acceptTerms: true })}
+            onPress={() => updateAccount({ acceptTerms: true, termsVersion: TERMS_VERSION })}
           />
         </>
       }

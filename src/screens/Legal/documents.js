@@ -4,3 +4,6 @@ export const DOCUMENT_ICONS = {
   privacy: 'shield-lock-outline',
   credits: 'hand-heart-outline',
 };
+
+/** The version of `terms` in `legal.json`. Increment it when that text changes. */
+export const TERMS_VERSION = '1';

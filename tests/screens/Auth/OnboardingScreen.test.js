@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OnboardingScreen } from '../../../src/screens/Auth/OnboardingScreen';
+import { TERMS_VERSION } from '../../../src/screens/Legal/documents';
 import { getRequestBodies, mockApi } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderWithApp';
 import { buildAccount } from '../../support/session';
@@ -24,7 +25,13 @@ test('the role, the name and the accepted terms are sent together', async () => 
 
   await waitFor(() =>
     expect(getRequestBodies('patch', '/me')).toEqual([
-      { displayName: 'Mehmet Demir', roles: ['provider'], locale: 'en', acceptTerms: true },
+      {
+        displayName: 'Mehmet Demir',
+        roles: ['provider'],
+        locale: 'en',
+        acceptTerms: true,
+        termsVersion: TERMS_VERSION,
+      },
     ]),
   );
 });
