@@ -40,7 +40,7 @@ test('provider on the map: a base 3 km away appears at about 3 km within 5 km', 
   await selectRadius(page, 5);
   await getPin(page, 'Mehmet Demir').click();
 
-  await expect(page.getByTestId('provider-card')).toContainText(/· (2\.9|3|3\.1) km/);
+  await expect(page.getByTestId('provider-card')).toContainText(/·(2\.9|3|3\.1) km/);
 });
 
 test('availability filter: a provider who turns "available now" off is not shown', async ({

@@ -13,6 +13,26 @@ const SIZES = {
   regular: { avatarSize: 44, avatarShape: 'round', nameVariant: 'bodyStrong', align: 'center' },
   large: { avatarSize: 60, avatarShape: 'square', nameVariant: 'heading', align: 'start' },
 };
+const SEPARATOR_WIDTH = spacing.md;
+
+/** The dot lies in the gap before `detail`, so it is clipped when `detail` wraps to a new line. */
+function RatingLine({ provider: { ratingAvg, ratingCount }, detail }) {
+  return (
+    <View style={styles.ratingLine}>
+      <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />
+      {Boolean(detail) && (
+        <Row gap="none">
+          <Text variant="caption" color="textSecondary" align="center" style={styles.separator}>
+            ·
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
 
 /**
  * Avatar, name, verified badge and rating. A user without `ratingAvg`, such as a customer, has no
@@ -53,14 +73,7 @@ export function ProviderIdentity({
               {subtitle}
             </Text>
           )}
-          {hasRating && (
-            <Row gap="xs" wrap>
-              <RatingLabel ratingAvg={provider.ratingAvg} ratingCount={provider.ratingCount} />
-              {Boolean(detail) && (
-                <Text variant="caption" color="textSecondary">{`· ${detail}`}</Text>
-              )}
-            </Row>
-          )}
+          {hasRating && <RatingLine provider={provider} detail={detail} />}
         </View>
       </Container>
       {trailing && <Row style={size === 'large' && styles.corner}>{trailing}</Row>}
@@ -73,4 +86,12 @@ const styles = StyleSheet.create({
   // Aligns the icon of a plain IconButton with the name and the card's padding.
   corner: { marginTop: -10, marginHorizontal: -10 },
   lines: { flex: 1, gap: 2 },
+  ratingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SEPARATOR_WIDTH,
+    overflow: 'hidden',
+  },
+  separator: { position: 'absolute', left: -SEPARATOR_WIDTH, width: SEPARATOR_WIDTH },
 });
