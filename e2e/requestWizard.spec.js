@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { createUser } from './support/api';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -10,6 +12,22 @@ async function openWizard(openApp, customer, params = {}) {
   const { id: serviceId } = await fetchService('leak-repair');
   const query = new URLSearchParams({ serviceId, ...params });
   return openApp({ user: customer, path: `/request-wizard?${query}` });
+}
+
+async function repostRequest(page) {
+  await getButton(page, 'Post again').click();
+  for (const step of [3, 4, 5]) {
+    await page.getByText(`Step ${step} of 6`).waitFor();
+    await getButton(page, 'Continue').click();
+  }
+  await getButton(page, 'Send request').click();
+  await page.getByText('Your request is live').waitFor();
+}
+
+async function uploadPhoto(user) {
+  const body = new FormData();
+  body.append('file', new Blob([await readFile('assets/icon.png')]), 'photo.png');
+  return (await user.api.post('/photos', body)).url;
 }
 
 async function listRequests(customer) {
@@ -112,16 +130,28 @@ test('a cancelled request can be posted again, prefilled', async ({ openApp, loc
   await customer.api.post(`/requests/${id}/cancel`);
   const page = await openApp({ user: customer, path: `/requests/${id}` });
 
-  await getButton(page, 'Post again').click();
-  for (const step of [3, 4, 5]) {
-    await expect(page.getByText(`Step ${step} of 6`)).toBeVisible();
-    await getButton(page, 'Continue').click();
-  }
-  await getButton(page, 'Send request').click();
+  await repostRequest(page);
 
-  await expect(page.getByText('Your request is live')).toBeVisible();
   expect(await listRequests(customer)).toMatchObject([
     { state: 'open', description: REQUEST_DESCRIPTION, budgetTry: 1200 },
     { state: 'cancelled' },
   ]);
+});
+
+test('a provider sees the photo of a reposted request', async ({
+  openApp,
+  customer,
+  provider,
+  location,
+}) => {
+  const photoUrls = [await uploadPhoto(customer)];
+  const { id } = await createQuoteRequest(customer, { location, photoUrls });
+  await customer.api.post(`/requests/${id}/cancel`);
+
+  await repostRequest(await openApp({ user: customer, path: `/requests/${id}` }));
+
+  const [repost] = await listRequests(customer);
+  const providerPage = await openApp({ user: provider, path: `/leads/${repost.id}` });
+  const thumbnail = getButton(providerPage, 'View photo 1').locator('img').first();
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 480);
 });

@@ -9,7 +9,7 @@ import { RADIUS_OPTIONS_KM } from './searchFilters';
 export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
   const { t } = useTranslation('search');
   const navigation = useNavigation();
-  const { radiusKm, serviceId } = filters;
+  const { radiusKm, categoryId, serviceId } = filters;
   const widerRadiusKm = RADIUS_OPTIONS_KM.find((optionKm) => optionKm > radiusKm);
 
   const title = t('empty.title');
@@ -20,7 +20,7 @@ export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
   };
   const postRequest = {
     label: t('empty.postRequest'),
-    onPress: () => navigation.navigate(Routes.RequestWizard, { serviceId }),
+    onPress: () => navigation.navigate(Routes.RequestWizard, { categoryId, serviceId }),
   };
   const [action, secondaryAction] = widerRadiusKm ? [widen, postRequest] : [postRequest];
 

@@ -4,7 +4,8 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { Routes } from '../../../src/navigation/routeNames';
 import { RequestWizardScreen } from '../../../src/screens/RequestWizard/RequestWizardScreen';
 import { createAccountStorage } from '../../../src/services/storage/storage';
-import { LEAK_REPAIR } from '../../support/catalog';
+import { addCalendarDays, getToday, toLocalDate } from '../../../src/utils/dates';
+import { LEAK_REPAIR, mockCatalog } from '../../support/catalog';
 import { pressButton } from '../../support/interactions';
 import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
 import { buildFormValues, buildQuoteRequest, DESCRIPTION } from '../../support/quoteRequests';
@@ -36,6 +37,14 @@ test('coverage beyond the counting limit shows as 50+', async () => {
   await startRequest();
 
   expect(await screen.findByText('50+ pros serve your area')).toBeOnTheScreen();
+});
+
+test('a request started from a category lists its services', async () => {
+  mockCatalog();
+
+  await renderScreen(RequestWizardScreen, { params: { categoryId: 'plumbing' } });
+
+  expect(await screen.findByText('Blocked drain')).toBeOnTheScreen();
 });
 
 test('an unanswered choice question stops the step', async () => {
@@ -96,6 +105,27 @@ test('a resumed draft whose dates have passed opens at the dates', async () => {
 
   expect(await screen.findByText('Step 4 of 6 · Place and dates')).toBeOnTheScreen();
 });
+
+test.each([
+  ['an empty latest day', null, 5],
+  ['an earlier latest day', 2, 5],
+  ['a later latest day', 9, 9],
+])(
+  'picking the earliest day with %s gives a valid range',
+  async (_name, offset, expectedOffset) => {
+    const getDate = (dayCount) => addCalendarDays(getToday(), dayCount);
+    const dates = { isUrgent: false, dateFrom: null, dateTo: offset && getDate(offset) };
+    await resumeDraft('schedule', { dates });
+
+    await pressButton(/^Earliest/);
+    await act(async () =>
+      fireEvent(screen.getByTestId('date-picker'), 'confirm', toLocalDate(getDate(5))),
+    );
+
+    const { values } = await storage.getItem('requestDraft');
+    expect(values.dates).toMatchObject({ dateFrom: getDate(5), dateTo: getDate(expectedOffset) });
+  },
+);
 
 test('an urgent water request offers to call 112', async () => {
   const { adapters } = await resumeDraft('schedule', { dates: { isUrgent: true } });

@@ -12,7 +12,7 @@ export function BudgetStep({ form, service }) {
     control: form.control,
     name: ['budgetTry', 'location.province'],
   });
-  const budgetTry = parsePrice(String(budgetText).trim()).value;
+  const budgetTry = parsePrice(String(budgetText)).value;
 
   return (
     <>

@@ -15,7 +15,7 @@ export function DescriptionStep({ form, isEditing }) {
         label={t('description.label')}
         labelVariant="title"
         placeholder={t('description.placeholder')}
-        hint={t('description.hint')}
+        hint={t('description.hint', { minLength: limits.description.minLength })}
         maxLength={limits.description.maxLength}
         multiline
       />

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,14 @@ const PRESET_OFFSETS = { tomorrow: [1, 1], week: [0, 7], month: [0, 30] };
 function DateRangeFields({ form: { control, setValue, trigger }, dates }) {
   const { t } = useTranslation('wizard');
   const today = getToday();
+
+  // One pick is then enough for a single day.
+  const extendRangeToStart = useEffectEvent((dateFrom) => {
+    if (dateFrom && (!dates.dateTo || dates.dateTo < dateFrom)) {
+      setValue('dates.dateTo', dateFrom, { shouldValidate: true });
+    }
+  });
+  useEffect(() => extendRangeToStart(dates.dateFrom), [dates.dateFrom]);
 
   function renderPreset([name, offsets]) {
     const [dateFrom, dateTo] = offsets.map((dayCount) => addCalendarDays(today, dayCount));

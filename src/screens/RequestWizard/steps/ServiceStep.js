@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceList } from '../../../components/Catalog/ServiceList';
@@ -18,6 +19,7 @@ function OfferedServices({ providerId, ...listProps }) {
 
 export function ServiceStep({ form, onSelect }) {
   const { t } = useTranslation('wizard');
+  const categoryId = useRoute().params?.categoryId;
   const { providerId, serviceId } = form.getValues();
   const listProps = { selectedIds: serviceId ? [serviceId] : [], onSelect };
 
@@ -27,7 +29,7 @@ export function ServiceStep({ form, onSelect }) {
         {t('service.title')}
       </Text>
       {providerId && <OfferedServices providerId={providerId} {...listProps} />}
-      <ServicePicker {...listProps} />
+      <ServicePicker initialCategoryId={categoryId} {...listProps} />
     </>
   );
 }
