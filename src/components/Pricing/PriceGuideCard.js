@@ -21,7 +21,9 @@ export function PriceGuideCard({ prices = [], ...guideParams }) {
   return (
     <Card gap="sm" accessible>
       <Row justify="between" gap="xs" wrap>
-        <Text variant="label">{t('title', { province: guide.province })}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('title', { province: guide.province })}
+        </Text>
         <Text variant="label">{bounds.map(formatPrice).join(' – ')}</Text>
       </Row>
       <PriceScale guide={guide} prices={prices} />

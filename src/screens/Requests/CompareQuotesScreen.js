@@ -17,6 +17,7 @@ import { useReceivedQuotes, useViewedQuotesReport } from '../../hooks/useReceive
 import { Routes } from '../../navigation/routeNames';
 import { joinDetails } from '../../utils/text';
 import { ComparisonActions } from './ComparisonActions';
+import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { ComparisonTable } from './ComparisonTable';
 import { useQuoteDecisions } from './useQuoteDecisions';
 
@@ -66,7 +67,10 @@ export function CompareQuotesScreen({ navigation, route }) {
   });
 
   const openQuotes = query.items.filter((quote) => quote.allowedActions.includes('accept'));
-  const selectedIds = chosenIds ?? openQuotes.slice(0, MAX_COMPARED_COUNT).map(({ id }) => id);
+  const openIds = openQuotes.map(({ id }) => id);
+  // A chosen quote can be withdrawn, and then no longer counts toward the limit.
+  const selectedIds =
+    chosenIds?.filter((id) => openIds.includes(id)) ?? openIds.slice(0, MAX_COMPARED_COUNT);
   const comparedQuotes = openQuotes.filter(({ id }) => selectedIds.includes(id));
   const canCompare = comparedQuotes.length >= MIN_COMPARED_COUNT;
   useViewedQuotesReport(requestId, canCompare ? comparedQuotes : []);
@@ -107,7 +111,9 @@ export function CompareQuotesScreen({ navigation, route }) {
       footer={canCompare && <ComparisonActions quotes={comparedQuotes} decisions={decisions} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{renderContent}</QueryView>
+      <QueryView query={query} skeleton={<ComparisonSkeleton columnCount={MAX_COMPARED_COUNT} />}>
+        {renderContent}
+      </QueryView>
     </Screen>
   );
 }

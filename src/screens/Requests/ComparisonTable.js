@@ -17,12 +17,15 @@ import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
 import { QuoteLabels } from './QuoteLabels';
 
+const MESSAGE_LINE_COUNT = 10;
+
 function ProviderCell({ provider }) {
   const navigation = useNavigation();
   const { formatDisplayName } = useFormat();
   const styles = useStyles(createStyles);
   return (
     <Touchable
+      style={styles.fullWidth}
       onPress={() => navigation.navigate(Routes.ProviderProfile, { providerId: provider.id })}
     >
       <Stack gap="xs" align="center">
@@ -34,7 +37,7 @@ function ProviderCell({ provider }) {
             </View>
           )}
         </View>
-        <Text variant="label" align="center" numberOfLines={2}>
+        <Text variant="label" align="center" numberOfLines={2} style={styles.fullWidth}>
           {formatDisplayName(provider)}
         </Text>
       </Stack>
@@ -42,7 +45,10 @@ function ProviderCell({ provider }) {
   );
 }
 
-const Value = (props) => <Text variant="label" align="center" {...props} />;
+function Value(props) {
+  const styles = useStyles(createStyles);
+  return <Text variant="label" align="center" style={styles.fullWidth} {...props} />;
+}
 
 /** Returns the rows by name. A row renders one quote's cell, or a falsy value if it has none. */
 function useComparisonRows() {
@@ -54,7 +60,9 @@ function useComparisonRows() {
   return {
     price: (quote) => (
       <>
-        <Value variant="heading">{formatPrice(quote.priceTry)}</Value>
+        <Value variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPrice(quote.priceTry)}
+        </Value>
         {quote.priceType && (
           <Value variant="tiny" color="textSecondary">
             {t(`pricing:priceTypes.${quote.priceType}`)}
@@ -89,7 +97,12 @@ function useComparisonRows() {
     jobs: ({ completedJobCount }) => <Value>{formatNumber(completedJobCount)}</Value>,
     priceAdherence: ({ priceAdherenceRate }) =>
       priceAdherenceRate !== null && <Value>{formatPercent(priceAdherenceRate)}</Value>,
-    message: ({ message }) => message && <Value variant="tiny">{message}</Value>,
+    message: ({ message }) =>
+      message && (
+        <Value variant="tiny" numberOfLines={MESSAGE_LINE_COUNT}>
+          {message}
+        </Value>
+      ),
   };
 }
 
@@ -134,6 +147,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  fullWidth: { alignSelf: 'stretch' },
   rowTitle: { paddingVertical: spacing.xs, backgroundColor: colors.muted },
   cell: {
     flex: 1,

@@ -17,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useUserSafetyActions } from '../../hooks/useSafetyActions';
 import { Routes } from '../../navigation/routeNames';
 import { QuoteLabels } from './QuoteLabels';
+import { QuoteMessage } from './QuoteMessage';
 
 function QuoteTags({ quote: { state, version, durationText, includesMaterials, labels } }) {
   const { t } = useTranslation('requests');
@@ -43,6 +44,7 @@ export function QuoteCard({ quote, decisions }) {
   const safetyItems = useUserSafetyActions(provider);
   const isDeclined = quote.state === 'declined';
   const isDeleted = provider.displayName === null;
+  const textColor = isDeclined ? 'textSecondary' : 'text';
 
   const openProfile = () =>
     navigation.navigate(Routes.ProviderProfile, { providerId: provider.id });
@@ -50,7 +52,7 @@ export function QuoteCard({ quote, decisions }) {
 
   const price = (
     <Stack gap="none" align="end">
-      <Text variant="title" color={isDeclined ? 'textSecondary' : 'text'}>
+      <Text variant="title" color={textColor}>
         {formatPrice(quote.priceTry)}
       </Text>
       {priceType && (
@@ -70,9 +72,7 @@ export function QuoteCard({ quote, decisions }) {
         trailing={price}
       />
       {Boolean(quote.message) && (
-        <Text variant="caption" color={isDeclined ? 'textSecondary' : 'text'}>
-          {quote.message}
-        </Text>
+        <QuoteMessage key={id} message={quote.message} color={textColor} />
       )}
       <Row>
         <QuoteTags quote={quote} />
