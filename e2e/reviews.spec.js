@@ -18,17 +18,21 @@ async function sendQuote(page) {
   await page.getByRole('radio', { name: 'Quoted · 1' }).waitFor();
 }
 
-test('an active job cannot be reviewed, and after completion 4 stars update the rating', async ({
+test('an active job cannot be reviewed', async ({ openApp, customer, job }) => {
+  const page = await openApp({ user: customer, path: `/jobs/${job.id}/review` });
+
+  await expect(page.getByText('You can review a job only after it is completed.')).toBeVisible();
+  await expect(getButton(page, 'Submit review')).toBeHidden();
+});
+
+test('a 4-star review of a completed job updates the rating', async ({
   openApp,
   customer,
   provider,
   job,
 }) => {
-  const page = await openApp({ user: customer, path: `/jobs/${job.id}/review` });
-  await expect(page.getByText('You can review a job only after it is completed.')).toBeVisible();
-  await expect(getButton(page, 'Submit review')).toBeHidden();
+  const page = await openApp({ user: customer, path: `/jobs/${job.id}` });
 
-  await getButton(page, 'View job').click();
   await markCompleted(page);
   await submitReview(page, { stars: 4 });
 

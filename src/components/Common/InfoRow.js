@@ -4,7 +4,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** An accent icon beside a line of text, with an optional small label above it. */
-export function InfoRow({ icon, text, label, trailing }) {
+export function InfoRow({ icon, text, label, trailing, isSelectable = false }) {
   return (
     <Row gap="md">
       <Icon name={icon} color="accent" />
@@ -14,7 +14,7 @@ export function InfoRow({ icon, text, label, trailing }) {
             {label}
           </Text>
         )}
-        <Text>{text}</Text>
+        <Text selectable={isSelectable}>{text}</Text>
       </Stack>
       {trailing}
     </Row>

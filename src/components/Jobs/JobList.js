@@ -14,44 +14,43 @@ const EMPTY_ROUTES = { customer: Routes.RequestWizard, provider: Routes.Leads };
 const renderJob = ({ item }) => <JobCard job={item} />;
 
 /** The user's jobs in `role`. Put it in `<Screen scroll={false}>`. */
-export function JobList({ role, header }) {
+export function JobList({ role }) {
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const [filter, setFilter] = useState('all');
-  const query = useJobs(role, { state: filter === 'all' ? undefined : filter });
+  const isFiltered = filter !== 'all';
+  const query = useJobs(role, { state: isFiltered ? filter : undefined });
 
-  const emptyProps =
-    filter === 'all'
-      ? {
-          title: t('list.empty.title'),
-          message: t(`list.empty.${role}.message`),
-          action: {
-            label: t(`list.empty.${role}.action`),
-            onPress: () => navigation.navigate(EMPTY_ROUTES[role]),
-          },
-        }
-      : {
-          title: t(`list.emptyFilter.${filter}`),
-          action: { label: t('list.showAll'), onPress: () => setFilter('all') },
-        };
+  const filterChips = (
+    <RadioChips
+      isInsideGutter
+      label={t('list.filterLabel')}
+      options={FILTERS.map((value) => ({ value, label: t(`list.filter.${value}`) }))}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
+
+  const emptyProps = isFiltered
+    ? {
+        title: t(`list.emptyFilter.${filter}`),
+        action: { label: t('list.showAll'), onPress: () => setFilter('all') },
+      }
+    : {
+        title: t('list.empty.title'),
+        message: t(`list.empty.${role}.message`),
+        action: {
+          label: t(`list.empty.${role}.action`),
+          onPress: () => navigation.navigate(EMPTY_ROUTES[role]),
+        },
+      };
 
   return (
     <PagedList
       query={query}
-      renderItem={renderJob}
+      header={(isFiltered || query.items.length > 0 || query.isPending) && filterChips}
       empty={<EmptyState artwork={EMPTY_ARTWORK} {...emptyProps} />}
-      header={
-        <>
-          {header}
-          <RadioChips
-            isInsideGutter
-            label={t('list.filterLabel')}
-            options={FILTERS.map((value) => ({ value, label: t(`list.filter.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
-      }
+      renderItem={renderJob}
     />
   );
 }

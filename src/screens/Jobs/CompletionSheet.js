@@ -28,9 +28,11 @@ export function CompletionSheet({ job, onClose }) {
     onSubmit: async (values) => {
       const completedJob = await saveCompletion(values);
       onClose();
-      if (completedJob.allowedActions.includes('review'))
+      if (completedJob.allowedActions.includes('review')) {
         navigation.navigate(Routes.Review, { jobId: job.id });
-      else showSnackbar(t('completion.done'));
+      } else {
+        showSnackbar(t('completion.done'));
+      }
     },
   });
 

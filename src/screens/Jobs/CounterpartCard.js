@@ -84,7 +84,9 @@ export function CounterpartCard({ job, onEditAppointment }) {
           }
         />
       )}
-      {locationText !== '' && <InfoRow icon="map-marker-outline" text={locationText} />}
+      {locationText !== '' && (
+        <InfoRow icon="map-marker-outline" text={locationText} isSelectable />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components/Common';
 import { Routes } from '../../navigation/routeNames';
+import { getPriceContext } from './getPriceContext';
 
 const REQUEST_ROUTES = { customer: Routes.RequestDetail, provider: Routes.LeadDetail };
 
@@ -16,7 +17,10 @@ export function JobActionList({ job, onOpenSheet }) {
     job.allowedActions.includes(action) && { onPress: () => onOpenSheet(action), ...rowProps };
 
   const rows = [
-    buildSheetRow('requestPriceChange', { title: t('priceChange.open'), icon: 'cash-edit' }),
+    buildSheetRow('requestPriceChange', {
+      title: t('priceChange.open', { context: getPriceContext(job) }),
+      icon: 'cash-edit',
+    }),
     buildSheetRow('setPaidPrice', {
       title: t(job.paidPriceTry === null ? 'paidPrice.add' : 'paidPrice.edit'),
       icon: 'cash-check',

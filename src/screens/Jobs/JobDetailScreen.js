@@ -36,14 +36,14 @@ const SHEETS_BY_ACTION = {
   cancel: CancellationSheet,
 };
 
-function listMainActions(job, { navigate, openSheet }) {
+function listMainActions(job, { navigate, onOpenSheet }) {
   const hireParams = { providerId: job.provider.id, serviceId: job.service.id };
   const repostParams = job.requestId
     ? { repostRequestId: job.requestId }
     : { serviceId: job.service.id };
 
   return [
-    { name: 'complete', icon: 'check', onPress: () => openSheet('complete') },
+    { name: 'complete', icon: 'check', onPress: () => onOpenSheet('complete') },
     { name: 'review', icon: 'star', onPress: () => navigate(Routes.Review, { jobId: job.id }) },
     { name: 'hireAgain', icon: 'repeat', onPress: () => navigate(Routes.DirectHire, hireParams) },
     {
@@ -79,10 +79,12 @@ export function JobDetailScreen({ navigation, route }) {
   const { t } = useTranslation('jobs');
   const query = useJob(route.params.jobId);
   const job = hasDisplayableData(query) ? query.data : null;
-  const [sheetAction, openSheet] = useState(null);
+  const [sheetAction, setSheetAction] = useState(null);
   const safetyItems = useUserSafetyActions(job && getCounterpart(job));
   const JobSheet = SHEETS_BY_ACTION[sheetAction];
-  const mainActions = job ? listMainActions(job, { navigate: navigation.navigate, openSheet }) : [];
+  const mainActions = job
+    ? listMainActions(job, { navigate: navigation.navigate, onOpenSheet: setSheetAction })
+    : [];
 
   return (
     <Screen
@@ -103,8 +105,10 @@ export function JobDetailScreen({ navigation, route }) {
         ))
       }
     >
-      <QueryView query={query}>{() => <JobContent job={job} onOpenSheet={openSheet} />}</QueryView>
-      {job && JobSheet && <JobSheet job={job} onClose={() => openSheet(null)} />}
+      <QueryView query={query}>
+        {() => <JobContent job={job} onOpenSheet={setSheetAction} />}
+      </QueryView>
+      {job && JobSheet && <JobSheet job={job} onClose={() => setSheetAction(null)} />}
     </Screen>
   );
 }

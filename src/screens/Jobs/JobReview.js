@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Section } from '../../components/Common';
+import { getReviewStatus } from '../../components/Jobs/getReviewStatus';
 import { ReviewCard } from '../../components/Reviews/ReviewCard';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -19,7 +20,7 @@ export function JobReview({ job }) {
   if (job.isReviewHidden) return <Notice tone="neutral" message={t('review.hidden')} />;
 
   const date = formatLongDate(job.reviewDeadline);
-  if (new Date(job.reviewDeadline) < new Date()) {
+  if (getReviewStatus(job) === 'periodOver') {
     return <Notice tone="neutral" message={t('review.periodOver', { date })} />;
   }
   if (job.role === 'customer' && !job.allowedActions.includes('review')) return null;

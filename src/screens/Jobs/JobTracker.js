@@ -2,23 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Row, Text } from '../../components/Common';
+import { getReviewStatus } from '../../components/Jobs/getReviewStatus';
 import { useStyles } from '../../context/ThemeContext';
 
 const MARKER_SIZE = 32;
 const STEP_ICONS = { inProgress: 'wrench', review: 'star' };
 
-/** Returns the index of the step that is under way, or the step count once all are done. */
-function getCurrentIndex(job) {
-  if (job.state === 'active') return 1;
-  return job.review || job.isReviewHidden ? 3 : 2;
-}
+/** By review status. The steps before `currentIndex` are done; `stage` is for screen readers. */
+const PROGRESS = {
+  notCompleted: { steps: ['hired', 'inProgress', 'review'], currentIndex: 1, stage: 'inProgress' },
+  awaited: { steps: ['hired', 'completed', 'review'], currentIndex: 2, stage: 'review' },
+  reviewed: { steps: ['hired', 'completed', 'review'], currentIndex: 3, stage: 'reviewed' },
+  periodOver: { steps: ['hired', 'completed'], currentIndex: 2, stage: 'completed' },
+};
 
 export function JobTracker({ job }) {
   const { t } = useTranslation('jobs');
   const styles = useStyles(createStyles);
-  const steps = ['hired', job.state === 'active' ? 'inProgress' : 'completed', 'review'];
-  const currentIndex = getCurrentIndex(job);
-  const currentStep = steps[currentIndex] ?? 'reviewed';
+  const { steps, currentIndex, stage } = PROGRESS[getReviewStatus(job)];
 
   return (
     <Row
@@ -26,7 +27,7 @@ export function JobTracker({ job }) {
       align="start"
       accessible
       role="img"
-      aria-label={t('tracker.label', { step: t(`tracker.${currentStep}`) })}
+      aria-label={t('tracker.label', { step: t(`tracker.${stage}`) })}
     >
       {steps.map((step, index) => {
         const isReached = index <= currentIndex;

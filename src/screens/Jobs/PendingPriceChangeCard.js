@@ -4,6 +4,7 @@ import { Button, Card, Row, Stack, Text } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { useDecidePriceChange } from '../../hooks/useJobs';
 import { useRunAction } from '../../hooks/useRunAction';
+import { getPriceContext } from './getPriceContext';
 
 function DecisionButtons({ priceChange }) {
   const { t } = useTranslation('jobs');
@@ -59,7 +60,10 @@ export function PendingPriceChangeCard({ job, priceChange }) {
       <Stack gap="xs">
         <Row align="start">
           <Text variant="bodyStrong" grow>
-            {t(`priceChange.pending.${job.role}`, { name: formatDisplayName(job.provider) })}
+            {t(`priceChange.pending.${job.role}`, {
+              name: formatDisplayName(job.provider),
+              context: getPriceContext(job),
+            })}
           </Text>
           {previousPriceTry !== null && (
             <Text variant="bodyStrong">{formatPriceDifference(priceTry - previousPriceTry)}</Text>

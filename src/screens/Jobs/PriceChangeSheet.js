@@ -8,6 +8,7 @@ import { useRequestPriceChange } from '../../hooks/useJobs';
 import constraints from '../../services/api/constraints.json';
 import { parsePrice } from '../../utils/parseNumbers';
 import { joinDetails } from '../../utils/text';
+import { getPriceContext } from './getPriceContext';
 import { priceChangeSchema } from './schemas';
 
 /** Shows the difference as it is typed, so that an extra charge is not mistaken for the total. */
@@ -38,7 +39,7 @@ export function PriceChangeSheet({ job, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={t('priceChange.title')}
+      title={t('priceChange.title', { context: getPriceContext(job) })}
       submitLabel={t('priceChange.submit')}
       onClose={onClose}
     >

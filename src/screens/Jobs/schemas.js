@@ -5,7 +5,10 @@ import constraints from '../../services/api/constraints.json';
 
 const OPTIONAL = { isOptional: true };
 
-export const appointmentSchema = z.object({ date: buildChoiceSchema(), time: buildChoiceSchema() });
+export const appointmentSchema = z.object({
+  date: buildChoiceSchema({ error: 'jobs:appointment.dateRequired' }),
+  time: buildChoiceSchema({ error: 'jobs:appointment.timeRequired' }),
+});
 
 export const completionSchema = z.object({
   paidPriceTry: buildPriceSchema(constraints.JobCompletionInput.paidPriceTry, OPTIONAL),

@@ -8,6 +8,8 @@ import {
   QueryView,
   Screen,
   ScreenHeader,
+  Skeleton,
+  SkeletonBlock,
   Stack,
   Text,
 } from '../../components/Common';
@@ -18,14 +20,18 @@ import {
   useApiForm,
   useDiscardGuard,
 } from '../../components/Form';
+import { getReviewStatus } from '../../components/Jobs/getReviewStatus';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useFormat } from '../../hooks/useFormat';
 import { useJob } from '../../hooks/useJobs';
 import { useCreateReview } from '../../hooks/useReviews';
 import { Routes } from '../../navigation/routeNames';
 import constraints from '../../services/api/constraints.json';
+import { radii } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { StarsField } from './StarsField';
+
+const AVATAR_SIZE = 88;
 
 const { stars: starConstraints, text: textConstraints } = constraints.ReviewInput;
 const reviewSchema = z.object({
@@ -35,9 +41,22 @@ const reviewSchema = z.object({
 
 function getRefusalReason(job) {
   if (job.role !== 'customer') return 'notCustomer';
-  if (job.state !== 'completed') return 'notCompleted';
-  if (job.review || job.isReviewHidden) return 'alreadyReviewed';
-  return new Date(job.reviewDeadline) < new Date() ? 'periodOver' : 'providerDeleted';
+  const reviewStatus = getReviewStatus(job);
+  return reviewStatus === 'awaited' ? 'providerDeleted' : reviewStatus;
+}
+
+function ReviewSkeleton() {
+  return (
+    <Skeleton>
+      <Stack align="center">
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+        <SkeletonBlock width="75%" height={20} />
+        <SkeletonBlock width="40%" />
+      </Stack>
+      <SkeletonBlock height={100} radius={radii.card} />
+      <SkeletonBlock height={150} radius={radii.card} />
+    </Skeleton>
+  );
 }
 
 function ReviewFields({ job, control }) {
@@ -47,7 +66,7 @@ function ReviewFields({ job, control }) {
   return (
     <>
       <Stack gap="sm" align="center">
-        <Avatar user={job.provider} size={88} />
+        <Avatar user={job.provider} size={AVATAR_SIZE} />
         <Text variant="title" role="heading" align="center">
           {t('form.question', { name: formatDisplayName(job.provider) })}
         </Text>
@@ -96,7 +115,7 @@ export function ReviewScreen({ navigation, route }) {
       header={<ScreenHeader title={t('form.title')} />}
       footer={hasForm && <FormFooter form={form} submitLabel={t('form.submit')} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ReviewSkeleton />}>
         {(job) =>
           hasForm ? (
             <ReviewFields job={job} control={form.control} />

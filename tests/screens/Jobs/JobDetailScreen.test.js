@@ -44,7 +44,7 @@ test('a job with a deleted provider opens without contact buttons', async () => 
   expect(screen.queryByRole('button', { name: 'Chat' })).toBeNull();
 });
 
-test('completing sends the amount paid and leads to the review', async () => {
+test('completing sends the amount paid', async () => {
   await openJob(buildJob());
   mockApi.onPost('/jobs/job-1/complete').reply(200, buildCompletedJob());
 
@@ -52,10 +52,20 @@ test('completing sends the amount paid and leads to the review', async () => {
   await pressButton('As agreed: ₺1,500');
   await pressButton("Yes, it's done");
 
+  await waitFor(() => expect(screen.queryByText('Is the job done?')).toBeNull());
+  expect(getRequestBodies('post', '/jobs/job-1/complete')).toEqual([{ paidPriceTry: 1500 }]);
+});
+
+test('completing leads the customer to the review', async () => {
+  await openJob(buildJob());
+  mockApi.onPost('/jobs/job-1/complete').reply(200, buildCompletedJob());
+
+  await pressButton('Mark completed');
+  await pressButton("Yes, it's done");
+
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'Review', params: { jobId: 'job-1' } }),
   );
-  expect(getRequestBodies('post', '/jobs/job-1/complete')).toEqual([{ paidPriceTry: 1500 }]);
 });
 
 test('completing warns that a pending price change will not count', async () => {
@@ -80,4 +90,34 @@ test('a completed job shows its review deadline', async () => {
   await openJob(buildCompletedJob());
 
   expect(screen.getByText('You can review this job until 1 May 2099.')).toBeOnTheScreen();
+});
+
+test('after the review deadline the tracker ends at completion', async () => {
+  await openJob(
+    buildCompletedJob({ reviewDeadline: '2020-05-01T09:00:00Z', allowedActions: ['hireAgain'] }),
+  );
+
+  expect(screen.getByLabelText('Job stage: Completed')).toBeOnTheScreen();
+});
+
+test('a job without a price lets its provider propose one', async () => {
+  await openJob(
+    buildJob({
+      role: 'provider',
+      initialPriceTry: null,
+      agreedPriceTry: null,
+      allowedActions: ['requestPriceChange'],
+    }),
+  );
+
+  expect(screen.getByText('Propose a price')).toBeOnTheScreen();
+});
+
+test('an appointment without a time asks for one', async () => {
+  await openJob(buildJob());
+
+  await pressButton('Set an appointment');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose a time.')).toBeOnTheScreen();
 });
