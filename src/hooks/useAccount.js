@@ -8,15 +8,16 @@ import {
   requestDeletion,
   updateAccount,
 } from '../services/api/account';
+import { replaceQueryData } from '../services/query/queryClient';
 import { queryRoots } from './queryRoots';
 
-const accountKey = [queryRoots.me];
+export const ACCOUNT_KEY = [queryRoots.me];
 
 /** Keeps the signed-in account current, in memory and in the stored session. */
 export function useSessionAccount() {
   const { session } = useSession();
   const { data: account = null } = useQuery({
-    queryKey: accountKey,
+    queryKey: ACCOUNT_KEY,
     queryFn: fetchAccount,
     enabled: session !== null,
     initialData: session?.account,
@@ -40,11 +41,7 @@ function useAccountMutation(mutationFn, invalidates) {
     meta: { invalidates },
     // Each response is the whole account, so the requests run one at a time.
     scope: { id: queryRoots.me },
-    onSuccess: async (account) => {
-      // A read that started before the update would overwrite it.
-      await queryClient.cancelQueries({ queryKey: accountKey, exact: true });
-      queryClient.setQueryData(accountKey, account);
-    },
+    onSuccess: (account) => replaceQueryData(queryClient, ACCOUNT_KEY, account),
   });
 }
 

@@ -7,10 +7,12 @@ import {
   saveProviderProfile,
   updateProviderStatus,
 } from '../services/api/providers';
+import { replaceQueryData } from '../services/query/queryClient';
 import { queryRoots } from './queryRoots';
+import { ACCOUNT_KEY } from './useAccount';
 import { useErrorSnackbar } from './useErrorSnackbar';
 
-const ownProfileKey = [queryRoots.providerProfile];
+const OWN_PROFILE_KEY = [queryRoots.providerProfile];
 
 /** A profile as customers see it, with its distance from the search center. Idle without an id. */
 export function useProvider(providerId) {
@@ -25,16 +27,14 @@ export function useProvider(providerId) {
 }
 
 export function useOwnProviderProfile() {
-  return useQuery({ queryKey: ownProfileKey, queryFn: fetchOwnProviderProfile });
+  return useQuery({ queryKey: OWN_PROFILE_KEY, queryFn: fetchOwnProviderProfile });
 }
 
 function useStoreOwnProfile() {
   const queryClient = useQueryClient();
   return async (profile) => {
-    // A read that started before the update would overwrite it.
-    await queryClient.cancelQueries({ queryKey: ownProfileKey, exact: true });
-    queryClient.setQueryData(ownProfileKey, profile);
-    queryClient.setQueryData([queryRoots.me], (account) => ({
+    await replaceQueryData(queryClient, OWN_PROFILE_KEY, profile);
+    await replaceQueryData(queryClient, ACCOUNT_KEY, (account) => ({
       ...account,
       hasProviderProfile: true,
     }));

@@ -16,7 +16,7 @@ export function createQueryClient() {
   function invalidateRoots(_data, error, _variables, _context, mutation) {
     if (!error || error.status === HTTP_CONFLICT) {
       for (const root of mutation.meta?.invalidates ?? []) {
-        queryClient.invalidateQueries({ queryKey: [root] });
+        refetchQueries(queryClient, [root]);
       }
     }
   }
@@ -43,4 +43,10 @@ export function createQueryClient() {
 export async function refetchQueries(queryClient, queryKey) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Stores the result of a write. A read that started before the write would overwrite it. */
+export async function replaceQueryData(queryClient, queryKey, updater) {
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData(queryKey, updater);
 }

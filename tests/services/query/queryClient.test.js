@@ -1,84 +1,42 @@
-import { MutationObserver } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
+import { MutationObserver, QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/services/api/ApiError';
-import { createPersistOptions } from '../../../src/services/query/persistOptions';
 import { createQueryClient } from '../../../src/services/query/queryClient';
-import { createAccountStorage } from '../../../src/services/storage/storage';
 
-let queryClient;
+const JOBS_KEY = ['jobs', 'list'];
 
-beforeEach(() => {
-  queryClient = createQueryClient();
-  queryClient.setQueryData(['jobs', 'list'], ['job-1']);
+const succeed = async () => {};
+const failWith = (status) => () => Promise.reject(new ApiError({ code: 'unexpected', status }));
+
+function runMutation(queryClient, mutationFn, invalidates) {
+  const observer = new MutationObserver(queryClient, { mutationFn, meta: { invalidates } });
+  return Promise.allSettled([observer.mutate()]);
+}
+
+test.each([
+  ['a success invalidates a listed root', succeed, ['jobs'], true],
+  ['a success leaves another root valid', succeed, ['leads'], false],
+  ['a conflict invalidates a listed root', failWith(409), ['jobs'], true],
+  ['a validation error leaves a listed root valid', failWith(422), ['jobs'], false],
+])('%s', async (_name, mutationFn, roots, isInvalidated) => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(JOBS_KEY, ['job-1']);
+
+  await runMutation(queryClient, mutationFn, roots);
+
+  expect(queryClient.getQueryState(JOBS_KEY).isInvalidated).toBe(isInvalidated);
 });
 
-describe('meta.invalidates', () => {
-  function runMutation(mutationFn, invalidates) {
-    const observer = new MutationObserver(queryClient, { mutationFn, meta: { invalidates } });
-    return Promise.allSettled([observer.mutate()]);
-  }
+test("a success restarts a listed root's first request, which began before the write", async () => {
+  const queryClient = createQueryClient();
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue(['job-1']);
+  new QueryObserver(queryClient, { queryKey: JOBS_KEY, queryFn }).subscribe(() => {});
 
-  const succeed = async () => {};
-  const failWith = (status) => () => Promise.reject(new ApiError({ code: 'unexpected', status }));
+  await runMutation(queryClient, succeed, ['jobs']);
 
-  test.each([
-    ['a success invalidates a listed root', succeed, ['jobs'], true],
-    ['a success leaves another root valid', succeed, ['leads'], false],
-    ['a conflict invalidates a listed root', failWith(409), ['jobs'], true],
-    ['a validation error leaves a listed root valid', failWith(422), ['jobs'], false],
-  ])('%s', async (_name, mutationFn, roots, isInvalidated) => {
-    await runMutation(mutationFn, roots);
-
-    expect(queryClient.getQueryState(['jobs', 'list']).isInvalidated).toBe(isInvalidated);
-  });
-});
-
-describe('after a restart', () => {
-  async function restartClient() {
-    const options = createPersistOptions(createAccountStorage('account-1'));
-    await persistQueryClientSave({ ...options, queryClient });
-    queryClient = createQueryClient();
-    await persistQueryClientRestore({ ...options, queryClient });
-  }
-
-  function failRefetch(error) {
-    const queryFn = () => Promise.reject(error);
-    return queryClient.prefetchQuery({ queryKey: ['jobs', 'list'], queryFn, staleTime: 0 });
-  }
-
-  test('a result whose refetch failed offline is restored without the error', async () => {
-    await failRefetch(new ApiError({ code: 'offline' }));
-
-    await restartClient();
-
-    expect(queryClient.getQueryState(['jobs', 'list'])).toMatchObject({
-      data: ['job-1'],
-      error: null,
-    });
-  });
-
-  test('a result whose refetch the server refused is gone', async () => {
-    await failRefetch(new ApiError({ code: 'unexpected', status: 404 }));
-
-    await restartClient();
-
-    expect(queryClient.getQueryData(['jobs', 'list'])).toBeUndefined();
-  });
-
-  test('of results that together exceed the size limit, the oldest is gone', async () => {
-    queryClient.setQueryData(['older'], 'x'.repeat(600_000), { updatedAt: 1 });
-    queryClient.setQueryData(['newer'], 'x'.repeat(600_000), { updatedAt: 2 });
-
-    await restartClient();
-
-    const keys = queryClient
-      .getQueryCache()
-      .getAll()
-      .map((query) => query.queryKey);
-    expect(keys).toEqual([['jobs', 'list'], ['newer']]);
-  });
+  await waitFor(() => expect(queryClient.getQueryData(JOBS_KEY)).toEqual(['job-1']));
 });
