@@ -81,7 +81,7 @@ function hasStringOutsideText({ type, children }) {
   return type !== 'Text' && children.some((child) => typeof child === 'string' && child !== '');
 }
 
-test.each(SCREEN_NAMES)('%s renders its content below the status bar', async (name) => {
+test.each(SCREEN_NAMES)('%s renders without an error, below the status bar', async (name) => {
   await openScreen(name);
 
   const views = listVisibleViews();

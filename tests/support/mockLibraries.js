@@ -27,31 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
-// FlashList updates its state from timers, outside the test's own act() calls.
-jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
-  const { useMemo } = require('react');
-  const { act } = require('@testing-library/react-native/pure');
-  const library = jest.requireActual(
-    '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
-  );
-  const wrapInAct = (useScheduler, name) => () => {
-    const schedule = useScheduler()[name];
-    return useMemo(
-      () => ({
-        [name]: (callback, ...rest) => schedule((time) => act(() => callback(time)), ...rest),
-      }),
-      [schedule],
-    );
-  };
-  return {
-    useUnmountAwareTimeout: wrapInAct(library.useUnmountAwareTimeout, 'setTimeout'),
-    useUnmountAwareAnimationFrame: wrapInAct(
-      library.useUnmountAwareAnimationFrame,
-      'requestAnimationFrame',
-    ),
-  };
-});
-
 // The app loads the icon font before its first screen, so an icon never loads it itself.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 

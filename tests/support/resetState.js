@@ -1,15 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { i18n } from '../../src/i18n';
 import { setApiBaseUrl, setSessionToken } from '../../src/services/api/client';
-import './failOnConsoleOutput';
+import { failOnConsoleOutput } from './failOnConsoleOutput';
 import { mockApi } from './mockApi';
 
 configure({ asyncUtilTimeout: 10_000 });
-// React Query notifies its hooks from a timer, outside the test's own act() calls.
-notifyManager.setNotifyFunction(act);
 // The garbage collection timer of an unused query must not keep Jest's process running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -26,3 +24,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
 });
+
+// Testing Library's own clean-up first yields to the event loop, where a timer such as a screen
+// transition's would update the tree outside act(). Importing `pure` lets this hook run before it.
+afterEach(cleanupAsync);
+failOnConsoleOutput();
