@@ -3,7 +3,6 @@ import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } f
 import { useTranslation } from 'react-i18next';
 
 import { storeConversation, storeMessage } from '../hooks/chatCache';
-import { useChatEvents } from '../hooks/useChatEvents';
 import { openConversation } from '../services/api/conversations';
 import { uploadPhoto } from '../services/api/photos';
 import { createOutbox } from '../services/chat/outbox';
@@ -36,7 +35,7 @@ export function OutboxProvider({ children }) {
     () => createOutbox({ storage, photos, transport: createTransport(socket, queryClient) }),
     [photos, queryClient, socket, storage],
   );
-  const count = useSyncExternalStore(outbox.subscribe, () => outbox.getEntries().length);
+  const unsentCount = useSyncExternalStore(outbox.subscribe, () => outbox.getEntries().length);
 
   useEffect(() => {
     outbox.start();
@@ -44,9 +43,8 @@ export function OutboxProvider({ children }) {
   }, [outbox]);
 
   useSocketEvent('connect', outbox.flush);
-  useChatEvents();
   useSignOutParticipant({
-    warning: count > 0 ? t('signOutWarning', { count }) : null,
+    warning: unsentCount > 0 ? t('signOutWarning', { count: unsentCount }) : null,
     cleanUp: outbox.stop,
   });
 

@@ -39,7 +39,7 @@ export function SessionProvider({ children }) {
       async closeSession({ keepsUnsentData }) {
         await Promise.allSettled([
           deleteSession(tokenStore, session, { keepsUnsentData }),
-          keepsUnsentData || photos.removeAllCopies(),
+          keepsUnsentData ? null : photos.removeAllCopies(),
           fileSharing.removeDownloads(),
           Image.clearMemoryCache(),
           Image.clearDiskCache(),

@@ -1,8 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const subscribe = (listener) => onlineManager.subscribe(listener);
-
 export function useIsOnline() {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
