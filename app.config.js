@@ -16,6 +16,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   locales: {
     tr: { ios: permissionTexts.tr },
     en: { ios: permissionTexts.en },
