@@ -45,9 +45,9 @@ async def list_leads(
 
 
 @cache
-def select_counts() -> Select[int, int]:
+def select_counts(max_count: int) -> Select[int, int]:
     new_count, quoted_count = (
-        build_bounded_count(build_lead_query(status).statement, MAX_LEAD_COUNT)
+        build_bounded_count(build_lead_query(status).statement, max_count)
         for status in (LeadStatus.NEW, LeadStatus.QUOTED)
     )
     return select(new_count, quoted_count)
@@ -55,7 +55,9 @@ def select_counts() -> Select[int, int]:
 
 async def count_leads(session: AsyncSession, *, provider: User) -> LeadCounts:
     area = await load_service_area(session, provider.id)
-    new_count, quoted_count = await load_row(session, select_counts(), build_area_parameters(area))
+    new_count, quoted_count = await load_row(
+        session, select_counts(MAX_LEAD_COUNT), build_area_parameters(area)
+    )
     return LeadCounts(new=new_count, quoted=quoted_count, max_count=MAX_LEAD_COUNT)
 
 
