@@ -28,8 +28,12 @@ async def load_row(
     return row
 
 
-async def lock_one(session: AsyncSession, statement: Select[Row]) -> Row:
-    """Load the selected entity with its latest committed values, and lock it until the commit."""
+def add_row_lock(statement: Select[Row]) -> Select[Row]:
+    """Make `statement` load its entity's latest committed values, and lock it until the commit."""
     entity: Any = statement.column_descriptions[0]["entity"]
     locking_statement = statement.with_for_update(key_share=True, of=entity)
-    return await load_one(session, locking_statement.execution_options(populate_existing=True))
+    return locking_statement.execution_options(populate_existing=True)
+
+
+async def lock_one(session: AsyncSession, statement: Select[Row]) -> Row:
+    return await load_one(session, add_row_lock(statement))

@@ -1,24 +1,27 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from civar.access.loading import load_one
+from civar.core.parameters import QUOTE_ID, VIEWER_ID
 from civar.models.quote import Quote
 from civar.models.quote_request import QuoteRequest
 
-
-def select_quote_with_request(quote_id: UUID) -> Select[Quote]:
-    return (
-        select(Quote)
-        .join(Quote.quote_request)
-        .options(contains_eager(Quote.quote_request))
-        .where(Quote.id == quote_id)
-    )
-
-
-def select_own_quote(provider_id: UUID, quote_id: UUID) -> Select[Quote]:
-    return select_quote_with_request(quote_id).where(Quote.provider_id == provider_id)
+QUOTE_WITH_REQUEST = (
+    select(Quote)
+    .join(Quote.quote_request)
+    .options(contains_eager(Quote.quote_request))
+    .where(Quote.id == QUOTE_ID)
+)
+OWN_QUOTE = QUOTE_WITH_REQUEST.where(Quote.provider_id == VIEWER_ID)
+RECEIVED_QUOTE = QUOTE_WITH_REQUEST.where(QuoteRequest.customer_id == VIEWER_ID)
 
 
-def select_received_quote(customer_id: UUID, quote_id: UUID) -> Select[Quote]:
-    return select_quote_with_request(quote_id).where(QuoteRequest.customer_id == customer_id)
+async def load_own_quote(session: AsyncSession, *, provider_id: UUID, quote_id: UUID) -> Quote:
+    return await load_one(session, OWN_QUOTE, {"viewer_id": provider_id, "quote_id": quote_id})
+
+
+async def load_received_quote(session: AsyncSession, *, customer_id: UUID, quote_id: UUID) -> Quote:
+    return await load_one(session, RECEIVED_QUOTE, {"viewer_id": customer_id, "quote_id": quote_id})

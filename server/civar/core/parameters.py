@@ -12,3 +12,5 @@ NOW = bindparam("execution_time", callable_=get_now, type_=DateTime(timezone=Tru
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 PROVIDER_ID = bindparam("provider_id", type_=Uuid)
 REQUEST_ID = bindparam("request_id", type_=Uuid)
+QUOTE_ID = bindparam("quote_id", type_=Uuid)
+JOB_ID = bindparam("job_id", type_=Uuid)

@@ -2,15 +2,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Uuid,
-    bindparam,
-    case,
-    exists,
-    select,
-)
+from sqlalchemy import ColumnElement, Select, case, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, lazyload
 
@@ -18,7 +10,7 @@ from civar.access.jobs import is_job_party
 from civar.access.loading import load_row
 from civar.access.users import UserId, is_reachable
 from civar.core.pagination import Page, PagedQuery
-from civar.core.parameters import VIEWER_ID
+from civar.core.parameters import JOB_ID, VIEWER_ID
 from civar.hiring.jobs.schemas import JobDetail, JobRole, JobSummary
 from civar.hiring.jobs.summaries import JobRow, describe_job, summarize_job
 from civar.models.job import Job, JobState, PriceChange, PriceChangeState
@@ -26,7 +18,6 @@ from civar.models.provider import ProviderProfile
 from civar.models.review import Review
 from civar.models.user import User
 
-JOB_ID = bindparam("job_id", type_=Uuid)
 PRICE_CHANGES = select(PriceChange).where(PriceChange.job_id == JOB_ID).order_by(PriceChange.number)
 
 

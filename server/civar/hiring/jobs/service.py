@@ -18,7 +18,7 @@ from civar.hiring.jobs.lifecycle import (
     apply_action,
     is_review_period_over,
 )
-from civar.hiring.jobs.locking import lock_job
+from civar.hiring.jobs.locking import lock_job, lock_job_with_request
 from civar.hiring.jobs.notifications import notify_counterpart
 from civar.hiring.jobs.queries import get_job
 from civar.hiring.jobs.schemas import JobDetail
@@ -55,20 +55,20 @@ async def set_appointment(
 async def complete_job(
     session: AsyncSession, *, user: User, job_id: UUID, paid_price_try: int | None = None
 ) -> JobDetail:
-    job, _ = await lock_job(session, user=user, job_id=job_id)
+    job, quote_request = await lock_job_with_request(session, user=user, job_id=job_id)
     if paid_price_try and user.id != job.customer_id:
         raise InvalidFieldsError({"paidPriceTry": CUSTOMER_ENTERS_PAID_PRICE})
     apply_action(job, JobAction.COMPLETE, user.id)
     job.completed_at = get_now()
     job.paid_price_try = paid_price_try
-    await propagate_closing(session, job, user)
+    await propagate_closing(session, job, quote_request, user)
     await recalculate_job_figures(session, provider_id=job.provider_id)
     return await get_job(session, user=user, job_id=job_id)
 
 
 async def cancel_job(session: AsyncSession, *, user: User, job_id: UUID, reason: str) -> JobDetail:
-    job, _ = await lock_job(session, user=user, job_id=job_id)
-    await cancel_locked_job(session, job, user, reason)
+    job, quote_request = await lock_job_with_request(session, user=user, job_id=job_id)
+    await cancel_locked_job(session, job, quote_request, user, reason)
     return await get_job(session, user=user, job_id=job_id)
 
 
@@ -78,27 +78,34 @@ async def cancel_active_jobs(session: AsyncSession, *, user: User) -> None:
         select(Job.id).where(is_job_party(user.id), Job.is_active).order_by(Job.id)
     )
     # Cancelling locks the provider profile, which comes after every job in the lock order.
-    locked_jobs = [await lock_job(session, user=user, job_id=job_id) for job_id in job_ids.all()]
-    for job, _ in locked_jobs:
+    locked_jobs = [
+        await lock_job_with_request(session, user=user, job_id=job_id) for job_id in job_ids.all()
+    ]
+    for job, quote_request in locked_jobs:
         if job.state is JobState.ACTIVE:
-            await cancel_locked_job(session, job, user, reason=None)
+            await cancel_locked_job(session, job, quote_request, user, reason=None)
 
 
 async def cancel_locked_job(
-    session: AsyncSession, job: Job, user: User, reason: str | None
+    session: AsyncSession,
+    job: Job,
+    quote_request: QuoteRequest | None,
+    user: User,
+    reason: str | None,
 ) -> None:
     apply_action(job, JobAction.CANCEL, user.id)
     job.cancelled_by_id = user.id
     job.cancellation_reason = reason
-    await propagate_closing(session, job, user)
+    await propagate_closing(session, job, quote_request, user)
     if user.id == job.provider_id:
         await recalculate_job_figures(session, provider_id=job.provider_id)
 
 
-async def propagate_closing(session: AsyncSession, job: Job, user: User) -> None:
+async def propagate_closing(
+    session: AsyncSession, job: Job, quote_request: QuoteRequest | None, user: User
+) -> None:
     request_action, notification_type = CLOSING_EFFECTS[job.state]
-    if job.request_id:
-        quote_request = await session.get_one(QuoteRequest, job.request_id, populate_existing=True)
+    if quote_request:
         await apply_transition(
             session, quote_request=quote_request, action=request_action, actor=Actor.SYSTEM
         )

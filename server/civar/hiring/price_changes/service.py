@@ -8,6 +8,7 @@ from civar.access.users import lock_counterpart
 from civar.core.errors import InvalidFieldsError
 from civar.core.lifecycle import Actor
 from civar.core.localization import LocalizedText
+from civar.core.parameters import JOB_ID
 from civar.hiring.jobs.lifecycle import JobAction, apply_action, get_actor
 from civar.hiring.jobs.locking import lock_job
 from civar.hiring.jobs.notifications import notify_counterpart
@@ -25,6 +26,12 @@ from civar.models.notification import NotificationType
 from civar.models.user import User
 
 MAX_PRICE_CHANGE_COUNT = 20
+LAST_PRICE_CHANGE = (
+    select(PriceChange)
+    .where(PriceChange.job_id == JOB_ID)
+    .order_by(PriceChange.number.desc())
+    .limit(1)
+)
 
 PRICE_UNCHANGED = LocalizedText(
     tr="Bu, anlaşılan fiyatla aynı. Yeni toplam tutarı yaz.",
@@ -50,17 +57,15 @@ async def request_price_change(
     if body.price_try == job.agreed_price_try:
         raise InvalidFieldsError({"priceTry": PRICE_UNCHANGED})
 
-    last_change = await session.scalar(
-        select(PriceChange)
-        .where(PriceChange.job_id == job_id)
-        .order_by(PriceChange.number.desc())
-        .limit(1)
-    )
+    last_change = await session.scalar(LAST_PRICE_CHANGE, {"job_id": job_id})
     if not is_retry(body, last_change):
         number = last_change.number + 1 if last_change else 1
         if number > MAX_PRICE_CHANGE_COUNT:
             raise TooManyPriceChangesError(max_count=MAX_PRICE_CHANGE_COUNT)
-        await close_pending_price_change(session, job_id, PriceChangeAction.REPLACE, Actor.PROVIDER)
+        if last_change:
+            await close_pending_price_change(
+                session, job_id, PriceChangeAction.REPLACE, Actor.PROVIDER
+            )
         session.add(
             PriceChange(
                 job_id=job_id,

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.access.loading import load_one
-from civar.access.quotes import select_received_quote
+from civar.access.quotes import load_received_quote
 from civar.access.users import lock_counterpart
 from civar.core.lifecycle import Actor
 from civar.hiring.jobs.queries import get_job
@@ -26,7 +26,7 @@ from civar.notifications.delivery import notify_users
 
 
 async def decline_quote(session: AsyncSession, *, customer: User, quote_id: UUID) -> QuoteDetail:
-    quote = await load_one(session, select_received_quote(customer.id, quote_id))
+    quote = await load_received_quote(session, customer_id=customer.id, quote_id=quote_id)
     quote_request = await lock_quote(session, quote)
     apply_action(quote, quote_request, QuoteAction.DECLINE, Actor.CUSTOMER)
     quote.decline_reason = DeclineReason.DECLINED
@@ -45,7 +45,7 @@ async def accept_quote(
     session: AsyncSession, *, customer: User, quote_id: UUID, version: int | None
 ) -> JobDetail:
     """Accept the quote and create its job. Accepting it again returns the same job."""
-    quote = await load_one(session, select_received_quote(customer.id, quote_id))
+    quote = await load_received_quote(session, customer_id=customer.id, quote_id=quote_id)
     if quote.state is QuoteState.SENT:
         await lock_counterpart(session, user=customer, counterpart_id=quote.provider_id)
     quote_request = await lock_quote(session, quote)
