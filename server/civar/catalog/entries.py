@@ -2,7 +2,7 @@
 
 from enum import StrEnum
 from functools import cached_property
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID, uuid5
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -12,6 +12,8 @@ from civar.core.localization import LocalizedText
 # Ids derive from slugs, so they are the same in every database.
 ID_NAMESPACE = UUID("6f1d0c0e-52b7-4c53-9a3e-7b1c2f0d8a41")
 NOT_SURE_OPTION_ID = "not_sure"
+# The index `ix_provider_profiles_search` has one signature bit for each number.
+CatalogNumber = Annotated[int, Field(ge=0, lt=384)]
 
 
 class QuestionType(StrEnum):
@@ -78,7 +80,7 @@ class GroupEntry(NamedEntry):
 
 class ServiceEntry(NamedEntry):
     # Stands for the service in the search index.
-    number: int
+    number: CatalogNumber
     category_slug: str
     emergency: EmergencyType | None = None
     synonyms: Synonyms
@@ -95,7 +97,7 @@ class ServiceEntry(NamedEntry):
 
 class CategoryEntry(NamedEntry):
     # Stands for the category in the search index, and orders the categories.
-    number: int
+    number: CatalogNumber
     group: str
     synonyms: Synonyms
     services: list[ServiceEntry]

@@ -5,10 +5,8 @@ from functools import cache
 
 from civar.catalog.entries import CategoryEntry, ServiceEntry
 from civar.catalog.loader import get_catalog
+from civar.catalog.words import list_completions, normalize_word, split_search_words
 from civar.core.text import split_folded_words
-
-# A typed word may extend a catalog word of this length with a suffix, as in "tesisatçısı".
-MIN_STEM_LENGTH = 4
 
 Phrase = tuple[str, ...]
 
@@ -21,36 +19,31 @@ class SearchableService:
     words: frozenset[str]
 
 
-def list_phrases(entry: ServiceEntry | CategoryEntry) -> list[Phrase]:
-    texts = [entry.name.tr, entry.name.en, *entry.synonyms.tr, *entry.synonyms.en]
-    return [tuple(split_folded_words(text)) for text in texts]
+def list_texts(entry: ServiceEntry | CategoryEntry) -> list[str]:
+    return [entry.name.tr, entry.name.en, *entry.synonyms.tr, *entry.synonyms.en]
+
+
+def collect_words(entry: ServiceEntry | CategoryEntry) -> frozenset[str]:
+    return frozenset(split_folded_words(" ".join(list_texts(entry))))
 
 
 @cache
 def list_searchable_services() -> list[SearchableService]:
-    searchable_services = []
-    for category in get_catalog().categories.values():
-        category_phrases = list_phrases(category)
-        for service in category.services:
-            own_phrases = list_phrases(service)
-            words = frozenset(word for phrase in own_phrases + category_phrases for word in phrase)
-            searchable_services.append(
-                SearchableService(service, own_phrases, category_phrases, words)
-            )
-    return searchable_services
+    return [
+        SearchableService(
+            service=service,
+            own_phrases=[split_search_words(text) for text in list_texts(service)],
+            category_phrases=[split_search_words(text) for text in list_texts(category)],
+            words=collect_words(service) | collect_words(category),
+        )
+        for category in get_catalog().categories.values()
+        for service in category.services
+    ]
 
 
 @cache
 def get_vocabulary() -> frozenset[str]:
     return frozenset().union(*(searchable.words for searchable in list_searchable_services()))
-
-
-def find_catalog_words(typed_word: str) -> set[str]:
-    """Return the catalog words that `typed_word` begins, or else those that are its stem."""
-    vocabulary = get_vocabulary()
-    completions = {word for word in vocabulary if word.startswith(typed_word)}
-    stems = {typed_word[:length] for length in range(MIN_STEM_LENGTH, len(typed_word))}
-    return completions or stems & vocabulary
 
 
 def score_phrases(phrases: list[Phrase], typed_words: Phrase, matches: list[set[str]]) -> int:
@@ -61,8 +54,9 @@ def score_phrases(phrases: list[Phrase], typed_words: Phrase, matches: list[set[
 
 def match_services(query: str) -> list[ServiceEntry]:
     """Return the services that match the most words of `query`, best first."""
-    typed_words = tuple(split_folded_words(query))
-    matches = [find_catalog_words(word) for word in typed_words]
+    vocabulary = get_vocabulary()
+    typed_words = tuple(normalize_word(word, vocabulary) for word in split_search_words(query))
+    matches = [list_completions(word, vocabulary) for word in typed_words]
 
     def count_matched_words(searchable: SearchableService) -> int:
         return sum(not match.isdisjoint(searchable.words) for match in matches)
@@ -70,7 +64,7 @@ def match_services(query: str) -> list[ServiceEntry]:
     def calculate_rank(searchable: SearchableService) -> tuple[int, int]:
         own_score = score_phrases(searchable.own_phrases, typed_words, matches)
         category_score = score_phrases(searchable.category_phrases, typed_words, matches)
-        return max(own_score, category_score), own_score
+        return max(own_score, category_score), own_score + category_score
 
     searchable_services = list_searchable_services()
     best_count = max(map(count_matched_words, searchable_services))

@@ -4,7 +4,7 @@ from pathlib import Path
 import pytest
 
 from civar.catalog.entries import NOT_SURE_OPTION_ID, QuestionType
-from civar.catalog.loader import DATA_DIRECTORY, get_catalog, read_category
+from civar.catalog.loader import DATA_DIRECTORY, check_categories, get_catalog, read_category
 
 ARTWORK_DIRECTORY = Path(__file__).parents[3] / "assets" / "artwork"
 SEARCH_SIGNATURE_BIT_COUNT = 384
@@ -36,6 +36,16 @@ def test_each_entry_has_its_own_bit_in_the_search_index():
     bits = [entry.number % SEARCH_SIGNATURE_BIT_COUNT for entry in CATEGORIES + SERVICES]
 
     assert not has_duplicates(bits)
+
+
+@pytest.mark.parametrize("field_name", ["slug", "number"])
+def test_repeated_slug_or_number_is_refused_by_name(field_name):
+    category = CATEGORIES[0].model_copy(deep=True)
+    repeated_value = getattr(category.services[0], field_name)
+    setattr(category.services[1], field_name, repeated_value)
+
+    with pytest.raises(ValueError, match=f"share a {field_name}: .*{repeated_value}"):
+        check_categories([category])
 
 
 def test_every_artwork_is_in_the_app():

@@ -12,8 +12,8 @@ services:
     name: { tr: Ev temizliği, en: Home cleaning }
     artwork: cleaning
     synonyms:
-      tr: [gündelikçi, eve temizlikçi, günlük temizlik, dip köşe temizlik, bahar temizliği, bayram temizliği]
-      en: [house cleaning, maid, housekeeper, deep clean]
+      tr: [gündelikçi, eve temizlikçi, evimi temizletmek, günlük temizlik, dip köşe temizlik, bahar temizliği, bayram temizliği]
+      en: [house cleaning, house cleaners, maid, housekeeper, deep clean]
     questions:
       - &home_size
         id: home_size

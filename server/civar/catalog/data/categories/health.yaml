@@ -119,7 +119,7 @@ services:
         type: choice
         text: { tr: "Ne sıklıkla gelsin?", en: "How often should the nurse come?" }
         options:
-          - { id: once, tr: Tek sefer, en: Just once }
+          - { id: once, tr: Tek seferlik, en: Just once }
           - { id: few_times_week, tr: Haftada birkaç kez, en: A few times a week }
           - { id: daily, tr: Her gün, en: Daily }
           - { id: more_than_once_day, tr: Günde birden fazla, en: More than once a day }

@@ -101,7 +101,7 @@ services:
           - { id: warehouse_or_factory, tr: Depo veya fabrika, en: Warehouse or factory }
       - id: floor_area
         type: number
-        text: { tr: "Alan yaklaşık kaç m²?", en: "About how large is the area?" }
+        text: { tr: "Alan yaklaşık kaç metrekare?", en: "About how large is the area?" }
         unit: { tr: m², en: m² }
       - id: equipment
         type: choice

@@ -12,8 +12,8 @@ services:
     name: { tr: Evden eve nakliyat, en: Home moving }
     artwork: moving
     synonyms:
-      tr: [ev taşıma, taşınıyorum, şehir içi nakliyat, şehirler arası nakliyat, asansörlü nakliyat]
-      en: [house move, moving company, relocation, long-distance move]
+      tr: [ev taşıma, ev nakliyesi, taşınıyorum, taşınacağım, şehir içi nakliyat, şehirler arası nakliyat, asansörlü nakliyat]
+      en: [house move, house movers, moving company, relocation, long-distance move]
     questions:
       - id: home_size
         type: choice

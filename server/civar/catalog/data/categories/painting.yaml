@@ -12,7 +12,7 @@ services:
     name: { tr: İç cephe boyama, en: Interior painting }
     artwork: painting
     synonyms:
-      tr: [ev boyama, daire boyama, oda boyama, ofis boyama, duvar boyama, tavan boyama, boyacı]
+      tr: [ev boyama, evimi boyatmak, daire boyama, oda boyama, ofis boyama, duvar boyama, tavan boyama, boyacı]
       en: [house painting, room painting, wall painting, office painting, painter]
     questions:
       - id: room_count

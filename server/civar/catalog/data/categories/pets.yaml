@@ -48,7 +48,7 @@ services:
     name: { tr: Köpek gezdirme, en: Dog walking }
     artwork: pets
     synonyms:
-      tr: [köpek gezdirici, köpek yürütme, köpek dolaştırma]
+      tr: [köpek gezdirici, köpeğimi gezdirecek biri, köpek yürütme, köpek dolaştırma]
       en: [dog walker, puppy walking]
     questions:
       - id: dog_count

@@ -112,7 +112,7 @@ services:
     artwork: plumbing
     emergency: water
     synonyms:
-      tr: [musluk damlatıyor, batarya değişimi, musluk değişimi, çeşme tamiri, duş başlığı, vana değişimi]
+      tr: [musluk damlatıyor, musluk akıyor, musluğu değiştirmek, batarya değişimi, musluk değişimi, çeşme tamiri, duş başlığı, vana değişimi]
       en: [dripping tap, tap replacement, mixer tap, shower head, valve replacement]
     questions:
       - id: job_type
