@@ -9,9 +9,9 @@ from civar.core.text import split_folded_words
 from civar.geo.places import PLACES, Place, read_rows
 
 # Among equal matches, districts of the most populous provinces come first, in this order.
-_LARGEST_PROVINCES = ["İstanbul", "Ankara", "İzmir", "Bursa", "Antalya"]
-_ADDRESS_WORDS = {"ili", "ilcesi", "mah", "mahallesi", "semti", "turkiye", "turkey"}
-_CENTRAL_DISTRICT_NAME = "Merkez"
+LARGEST_PROVINCES = ["İstanbul", "Ankara", "İzmir", "Bursa", "Antalya"]
+ADDRESS_WORDS = {"ili", "ilcesi", "mah", "mahallesi", "semti", "turkiye", "turkey"}
+CENTRAL_DISTRICT_NAME = "Merkez"
 
 
 class NameKind(IntEnum):
@@ -33,63 +33,63 @@ class IndexEntry:
 
 def build_key(text: str) -> str:
     """Fold `text` and drop separators, so that "Gazi Osman Paşa" equals "gaziosmanpasa"."""
-    return "".join(word for word in split_folded_words(text) if word not in _ADDRESS_WORDS)
+    return "".join(word for word in split_folded_words(text) if word not in ADDRESS_WORDS)
 
 
-def _read_aliases() -> dict[tuple[str, str], list[str]]:
+def read_aliases() -> dict[tuple[str, str], list[str]]:
     aliases = defaultdict(list)
     for row in read_rows("aliases.csv"):
         aliases[row["province"], row["district"]].append(row["alias"])
     return aliases
 
 
-def _sort_from_center(province_row: dict[str, str]) -> list[Place]:
+def sort_from_center(province_row: dict[str, str]) -> list[Place]:
     lat, lng = float(province_row["lat"]), float(province_row["lng"])
     return sorted(
         (place for place in PLACES if place.province == province_row["province"]),
         key=lambda place: (
-            place.district != _CENTRAL_DISTRICT_NAME,
+            place.district != CENTRAL_DISTRICT_NAME,
             place.measure_distance_km(lat, lng),
         ),
     )
 
 
-def _list_names(
+def list_names(
     district: str, aliases: list[str], province_names: list[str], *, is_central: bool
 ) -> list[tuple[str, NameKind]]:
-    district_names = [district, _CENTRAL_DISTRICT_NAME] if is_central else [district]
-    aliases_with_district = _join_in_both_orders(aliases, [district])
+    district_names = [district, CENTRAL_DISTRICT_NAME] if is_central else [district]
+    aliases_with_district = join_in_both_orders(aliases, [district])
     names_by_kind = {
         NameKind.PROVINCE: province_names if is_central else [],
         NameKind.DISTRICT: [district],
         NameKind.ALIAS: aliases,
-        NameKind.QUALIFIED_DISTRICT: _join_in_both_orders(district_names, province_names),
+        NameKind.QUALIFIED_DISTRICT: join_in_both_orders(district_names, province_names),
         NameKind.QUALIFIED_ALIAS: [
             *aliases_with_district,
-            *_join_in_both_orders([*aliases, *aliases_with_district], province_names),
+            *join_in_both_orders([*aliases, *aliases_with_district], province_names),
         ],
     }
     return [(name, kind) for kind, names in names_by_kind.items() for name in names]
 
 
-def _join_in_both_orders(first_names: list[str], second_names: list[str]) -> list[str]:
+def join_in_both_orders(first_names: list[str], second_names: list[str]) -> list[str]:
     pairs = product(first_names, second_names)
     return [name for first, second in pairs for name in (f"{first} {second}", f"{second} {first}")]
 
 
-def _get_province_rank(province_row: dict[str, str]) -> int:
+def get_province_rank(province_row: dict[str, str]) -> int:
     name = province_row["province"]
-    return _LARGEST_PROVINCES.index(name) if name in _LARGEST_PROVINCES else len(_LARGEST_PROVINCES)
+    return LARGEST_PROVINCES.index(name) if name in LARGEST_PROVINCES else len(LARGEST_PROVINCES)
 
 
 def build_name_index() -> list[IndexEntry]:
-    aliases = _read_aliases()
+    aliases = read_aliases()
     entries = []
-    for province_row in sorted(read_rows("provinces.csv"), key=_get_province_rank):
+    for province_row in sorted(read_rows("provinces.csv"), key=get_province_rank):
         province = province_row["province"]
-        places = _sort_from_center(province_row)
+        places = sort_from_center(province_row)
         for place in places:
-            names = _list_names(
+            names = list_names(
                 place.district,
                 aliases[province, place.district],
                 [province, *aliases[province, ""]],

@@ -1,7 +1,8 @@
 from civar.core.errors import InvalidFieldsError
 from civar.core.localization import LocalizedText
 from civar.geo.boundary import is_in_turkey
-from civar.geo.gazetteer import Place, find_nearest_place, get_place, list_nearby_places
+from civar.geo.gazetteer import find_nearest_place, get_place, list_nearby_places
+from civar.geo.places import Place
 
 MAX_NEARBY_PLACE_COUNT = 6
 # At the edge of a large district, a neighbor's center can be this much nearer than its own.

@@ -8,7 +8,7 @@ from civar.access.loading import load_one, lock_one
 from civar.core.errors import InvalidFieldsError
 from civar.core.localization import LocalizedText
 from civar.core.parameters import PROVIDER_ID
-from civar.geo.gazetteer import Place
+from civar.geo.places import Place
 from civar.geo.service import locate_place
 from civar.models.provider import ProviderProfile, ProviderService
 from civar.models.user import User

@@ -39,6 +39,13 @@ def test_spelling_variant_resolves_to_one_district(query):
         ("kad", ("Kadıköy", "İstanbul")),
         ("Atatürk Cad. No: 5 Yenişehir / Mersin", ("Yenişehir", "Mersin")),
         ("Bornava", ("Bornova", "İzmir")),
+        ("uskudr istanbul", ("Üsküdar", "İstanbul")),
+        ("Antalya Cad. Pendik", ("Pendik", "İstanbul")),
+        ("Fatih Mah. Sancaktepe İstanbul", ("Sancaktepe", "İstanbul")),
+        ("Fatih Mah. Ankara", ("Altındağ", "Ankara")),
+        ("Gazi Osman Paşa Cad. 4 Küçük Çekmece İstanbul", ("Küçükçekmece", "İstanbul")),
+        ("İzmir", ("Konak", "İzmir")),
+        ("Cappadocia", ("Merkez", "Nevşehir")),
     ],
 )
 def test_best_match_comes_first(query, expected):
@@ -50,6 +57,10 @@ def test_best_match_comes_first(query, expected):
 )
 def test_province_name_gives_a_district_of_that_province_first(query, province):
     assert resolve_places(query)[0].province == province
+
+
+def test_misspelled_province_gives_the_provinces_districts():
+    assert resolve_names("istambul") == resolve_names("İstanbul")
 
 
 def test_ambiguous_name_gives_each_province():
