@@ -22,5 +22,5 @@ async def get_price_guide(
 ) -> PriceGuide | None:
     """Give the guide for `province`, or else for the position. Null if there are too few jobs."""
     return await service.get_price_guide(
-        session, service_id=service_id, province=province, lat=lat, lng=lng
+        session, service_id=service_id, province_name=province, lat=lat, lng=lng
     )

@@ -10,8 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.catalog.service import get_service_detail
 from civar.core.errors import InvalidFieldsError
+from civar.core.localization import LocalizedText
 from civar.core.parameters import NOW
 from civar.core.validation import REQUIRED
+from civar.geo.gazetteer import get_province
 from civar.geo.service import suggest_places
 from civar.models.job import Job, JobState
 from civar.pricing.schemas import PriceGuide
@@ -23,6 +25,7 @@ MIN_PROVIDER_COUNT = 3
 MIN_CUSTOMER_COUNT = 5
 
 TWO_SIGNIFICANT_DIGITS = Context(prec=2, rounding=ROUND_HALF_UP)
+UNKNOWN_PROVINCE = LocalizedText(tr="Bu ili bulamadık.", en="We couldn't find this province.")
 
 
 def round_price(price_try: float) -> int:
@@ -31,7 +34,13 @@ def round_price(price_try: float) -> int:
     return int(rounded_price.to_integral_value(ROUND_HALF_UP))
 
 
-def find_province(lat: float | None, lng: float | None) -> str | None:
+def find_province(name: str, lat: float | None, lng: float | None) -> str | None:
+    """Return the province `name`, or else the one at the position; None outside Turkey."""
+    if name:
+        province = get_province(name)
+        if province is None:
+            raise InvalidFieldsError({"province": UNKNOWN_PROVINCE})
+        return province
     if lat is None or lng is None:
         raise InvalidFieldsError({"lat" if lat is None else "lng": REQUIRED})
     places = suggest_places(lat, lng)
@@ -55,7 +64,10 @@ def select_price_quartiles() -> Select[*tuple[Any, ...]]:
         .subquery()
     )
     jobs = latest_job_of_each_pair.c
-    quartiles = [func.percentile_cont(q).within_group(jobs.price_try) for q in (0.25, 0.5, 0.75)]
+    quartiles = [
+        func.percentile_cont(fraction).within_group(jobs.price_try)
+        for fraction in (0.25, 0.5, 0.75)
+    ]
     return select(func.count(), *quartiles).having(
         func.count() >= MIN_JOB_COUNT,
         func.count(jobs.provider_id.distinct()) >= MIN_PROVIDER_COUNT,
@@ -67,12 +79,12 @@ async def get_price_guide(
     session: AsyncSession,
     *,
     service_id: UUID,
-    province: str | None,
+    province_name: str,
     lat: float | None,
     lng: float | None,
 ) -> PriceGuide | None:
     service = get_service_detail(service_id)
-    province = province or find_province(lat, lng)
+    province = find_province(province_name, lat, lng)
     if province is None:
         return None
 

@@ -123,6 +123,18 @@ def test_province_can_be_named_instead_of_a_position(server):
     assert get_guide(server, {"province": "Ankara"})["jobCount"] == 10
 
 
+def test_province_name_ignores_case_and_diacritics(server):
+    add_jobs(server, [1000] * 10)
+
+    assert get_guide(server, {"province": "istanbul"})["province"] == "İstanbul"
+
+
+def test_unknown_province_is_refused(customer):
+    response = customer.get(GUIDE_PATH, params={"province": "Atlantis"})
+
+    assert response.json()["fieldErrors"] == {"province": "We couldn't find this province."}
+
+
 def test_position_outside_turkey_has_no_guide(server):
     add_jobs(server, [1000] * 10)
 
