@@ -1,6 +1,7 @@
 """Base classes and field types of the API's JSON."""
 
 import re
+import unicodedata
 from typing import Annotated, Any
 
 from pydantic import (
@@ -19,6 +20,10 @@ MAX_PRICE_TRY = 10_000_000
 
 # PostgreSQL stores neither NUL nor a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+# Zero-width and direction characters that surround pasted text. They are trimmed like whitespace.
+PASTE_ARTIFACTS = "\u200b\u200e\u200f\u202a\u202c\u202d\u2060\ufeff"
+# Only these are composed, because NFC takes quadratic time on a long run of combining marks.
+DECOMPOSED_LETTER = re.compile("[A-Za-z][\u0300-\u036f]{1,2}")
 
 
 class InvalidValueError(ValueError):
@@ -40,6 +45,14 @@ def reject_unstorable_text(value: Any) -> Any:
     return value
 
 
+def normalize_text(value: Any) -> Any:
+    """Compose "s" and a combining cedilla into "ş", so that a letter counts as one code point."""
+    if not isinstance(value, str):
+        return value
+    text = DECOMPOSED_LETTER.sub(lambda letter: unicodedata.normalize("NFC", letter[0]), value)
+    return text.strip().strip(PASTE_ARTIFACTS)
+
+
 class Schema(BaseModel):
     """A response or event payload."""
 
@@ -53,7 +66,7 @@ class Schema(BaseModel):
 
 
 class InputSchema(Schema):
-    """Client input. Strings are trimmed before their code points are counted."""
+    """Client input. Strings are composed and trimmed before their code points are counted."""
 
     model_config = ConfigDict(
         extra="forbid", str_strip_whitespace=True, allow_inf_nan=False, from_attributes=False
@@ -61,11 +74,12 @@ class InputSchema(Schema):
 
     @field_validator("*", mode="before")
     @classmethod
-    def check_text(cls, value: Any) -> Any:
+    def clean_text(cls, value: Any) -> Any:
         if isinstance(value, dict):
             for text in (*value.keys(), *value.values()):
                 reject_unstorable_text(text)
-        return reject_unstorable_text(value)
+            return {key: normalize_text(item) for key, item in value.items()}
+        return normalize_text(reject_unstorable_text(value))
 
 
 class ErrorBody(Schema):

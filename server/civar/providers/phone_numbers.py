@@ -7,6 +7,13 @@ INVALID_PHONE = LocalizedText(
     tr="Bu numara geçerli değil. Alan koduyla yaz: 0532 123 45 67 gibi.",
     en="This number isn't valid. Include the area code, as in 0532 123 45 67.",
 )
+PHONE_WITH_EXTENSION = LocalizedText(
+    tr="Dahili numara eklemeden tek bir numara yaz.", en="Enter one number, without an extension."
+)
+PREMIUM_RATE_PHONE = LocalizedText(
+    tr="Özel ücretli bir hat kullanamazsın. Cep ya da sabit numaranı yaz.",
+    en="You can't use a premium-rate line. Enter a mobile or landline number.",
+)
 
 
 def normalize_phone_number(text: str | None) -> str | None:
@@ -17,11 +24,17 @@ def normalize_phone_number(text: str | None) -> str | None:
     if any(character.isalpha() for character in text):
         raise InvalidValueError(INVALID_PHONE)
     try:
-        number = phonenumbers.parse(text, "TR")
+        # The library accepts only some whitespace characters.
+        number = phonenumbers.parse(" ".join(text.split()), "TR")
     except phonenumbers.NumberParseException as exception:
         raise InvalidValueError(INVALID_PHONE) from exception
     if not phonenumbers.is_valid_number(number):
         raise InvalidValueError(INVALID_PHONE)
+    # E.164 has no extension, so the digits after a comma or "#" would be dropped.
+    if number.extension:
+        raise InvalidValueError(PHONE_WITH_EXTENSION)
+    if phonenumbers.number_type(number) == phonenumbers.PhoneNumberType.PREMIUM_RATE:
+        raise InvalidValueError(PREMIUM_RATE_PHONE)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 

@@ -24,7 +24,7 @@ class OfferedServiceInput(InputSchema):
 
 class ProviderProfileInput(InputSchema):
     bio: str = Field("", max_length=2000)
-    experience_years: int | None = Field(None, ge=0, le=70)
+    experience_years: int | None = Field(None, ge=0, le=70, strict=True)
     phone: Annotated[str | None, AfterValidator(normalize_phone_number)] = Field(
         None, max_length=30
     )
@@ -35,7 +35,7 @@ class ProviderProfileInput(InputSchema):
     # The nearest district, if omitted.
     province: PlaceName | None = None
     district: PlaceName | None = None
-    radius_km: int = Field(10, ge=1, le=100)
+    radius_km: int = Field(10, ge=1, le=100, strict=True)
     # Unchanged if omitted, so that saving a form does not undo the switch.
     available_now: bool | None = None
     weekly_hours: WeeklyHours = Field(default_factory=dict)

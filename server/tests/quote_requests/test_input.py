@@ -14,6 +14,7 @@ from tests.builders.quote_requests import (
 )
 from tests.harness import read_json
 
+MALFORMED_NUMBER = "Enter a number without a unit or thousands separator, such as 1200 or 2.5."
 CHOICE_ANSWERS = {"leak_location": "kitchen", "is_water_shut_off": "yes"}
 
 
@@ -26,7 +27,10 @@ def get_date(day_offset):
     return (get_today() + timedelta(days=day_offset)).isoformat()
 
 
-@pytest.mark.parametrize("description", ["Leak, help", " " * 20, "💧" * 10, " " + "a" * 19 + " "])
+@pytest.mark.parametrize(
+    "description",
+    ["Leak, help", " " * 20, "💧" * 10, " " + "a" * 19 + " ", "\u200b" * 20, "s\u0327" * 10],
+)
 def test_a_short_description_is_refused_and_creates_nothing(customer, description):
     response = post_quote_request(customer, description=description)
 
@@ -58,6 +62,12 @@ def test_an_invalid_value_gives_an_error_for_its_field(customer, field_name, val
     response = post_quote_request(customer, **{field_name: value})
 
     assert list(read_field_errors(response)) == [field_name]
+
+
+def test_a_decomposed_description_is_stored_composed(customer):
+    quote_request = create_quote_request(customer, description="g\u0306" * 1000)
+
+    assert quote_request["description"] == "ğ" * 1000
 
 
 def test_seven_photos_are_refused(customer):
@@ -125,8 +135,8 @@ def test_a_measure_accepts_either_decimal_separator(customer, value):
     [
         ("leak_location", None, "Choose one of the options."),
         ("leak_location", "attic", "Choose one of the options."),
-        ("leak_count", "many", "Enter a number."),
-        ("leak_count", "1.500", "Enter a number."),
+        ("leak_count", "many", MALFORMED_NUMBER),
+        ("leak_count", "1.500", MALFORMED_NUMBER),
         ("leak_count", 2.5, "Enter a whole number."),
         ("leak_count", -1, "Enter a number from 0 to 1,000,000."),
         ("fixture_brand", "a" * 201, "Write at most 200 characters."),

@@ -13,7 +13,6 @@ from civar.core.validation import (
     CHOICE,
     INVALID,
     MESSAGES_BY_ERROR_TYPE,
-    NUMBER,
     WHOLE_NUMBER,
 )
 from civar.hiring.quote_requests.schemas import Answer, AnswerValue
@@ -26,6 +25,10 @@ DECIMAL_TEXT = re.compile(r"[0-9]{1,7}([.,][0-9]{1,2})?")
 UNKNOWN_QUESTION = LocalizedText(
     tr="Bu hizmette böyle bir soru yok.", en="This service has no such question."
 )
+MALFORMED_NUMBER = LocalizedText(
+    tr="Birim ve binlik ayırıcı olmadan bir sayı gir: 1200 ya da 2,5 gibi.",
+    en="Enter a number without a unit or thousands separator, such as 1200 or 2.5.",
+)
 NUMBER_OUT_OF_RANGE = LocalizedText(
     tr="0 ile {limit} arasında bir sayı gir.", en="Enter a number from 0 to {limit}."
 ).format(limit=localize_integer(MAX_NUMBER))
@@ -35,7 +38,7 @@ TEXT_TOO_LONG = MESSAGES_BY_ERROR_TYPE["string_too_long"].format(max_length=MAX_
 def parse_number(question: QuestionEntry, value: str | float) -> float:
     if isinstance(value, str):
         if not DECIMAL_TEXT.fullmatch(value):
-            raise InvalidValueError(NUMBER)
+            raise InvalidValueError(MALFORMED_NUMBER)
         value = float(value.replace(",", "."))
     if not 0 <= value <= MAX_NUMBER:
         raise InvalidValueError(NUMBER_OUT_OF_RANGE)
