@@ -13,9 +13,9 @@ from civar.models.quote_request import QuoteRequest
 from civar.models.user import Role, User
 from dev.demo.accounts import DEMO_CUSTOMER, DEMO_PROVIDER
 from dev.demo.context import DemoContext, get_service
+from dev.demo.data_files import read_yaml
 from dev.demo.photos import add_photo
 from dev.demo.portfolio_images import draw_artwork_image
-from dev.demo.provider_data import read_yaml
 from dev.demo.providers import list_profiles
 
 
@@ -43,7 +43,7 @@ async def send_messages(
     )
     for sequence, (role, age_minutes, content) in enumerate(entry.messages, start=1):
         sender, recipient = (customer, provider) if role is Role.CUSTOMER else (provider, customer)
-        with context.travel_back(minutes=age_minutes):
+        with context.set_clock_back(minutes=age_minutes):
             payload = MessageSend(
                 conversation_id=conversation_id,
                 client_id=str(uuid4()),

@@ -15,6 +15,9 @@ from civar.models.user import Role, User
 from civar.system.terms import TERMS_VERSION
 from dev.demo.accounts import DemoAccount
 
+# Older than every demo profile, job and review.
+MIN_ACCOUNT_AGE = timedelta(days=900)
+
 
 @dataclass
 class DemoContext:
@@ -29,6 +32,7 @@ class DemoContext:
     def add_user(self, account: DemoAccount) -> User:
         is_moderator = account.role is Role.MODERATOR
         user = User(
+            created_at=self.start_time - MIN_ACCOUNT_AGE - timedelta(days=len(self.users_by_email)),
             auth_subject=account.email,
             display_name=account.display_name,
             roles=[Role.CUSTOMER.value, account.role.value]
@@ -48,7 +52,7 @@ class DemoContext:
     def list_users(self, role: Role) -> list[User]:
         return [user for user in self.users_by_email.values() if role in user.roles]
 
-    def travel_back(self, **duration: float) -> AbstractContextManager[Any]:
+    def set_clock_back(self, **duration: float) -> AbstractContextManager[Any]:
         """Set the clock back by `timedelta(**duration)`. Flush before leaving the block."""
         return time_machine.travel(self.start_time - timedelta(**duration))
 

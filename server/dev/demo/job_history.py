@@ -21,7 +21,7 @@ from civar.models.user import Role
 from civar.reviews.rating import recalculate_rating
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_PROVIDER
 from dev.demo.context import DemoContext
-from dev.demo.provider_data import TRADES, read_yaml
+from dev.demo.data_files import TRADES, read_yaml
 from dev.demo.providers import KADIKOY, list_profiles
 
 Row = dict[str, Any]

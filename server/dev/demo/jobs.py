@@ -22,7 +22,7 @@ from civar.reviews import service as reviews
 from civar.reviews.schemas import ReviewInput
 from dev.demo.accounts import DEMO_CUSTOMER, DEMO_PROVIDER
 from dev.demo.context import DemoContext, get_service
-from dev.demo.provider_data import read_yaml
+from dev.demo.data_files import read_yaml
 from dev.demo.providers import list_profiles
 from dev.demo.quote_requests import post_request
 
@@ -118,10 +118,10 @@ async def create_jobs(context: DemoContext) -> None:
         elif entry.parties == "customer":
             provider = (await list_profiles(context, service_slug=entry.service))[0].user
 
-        with context.travel_back(days=entry.age_days):
+        with context.set_clock_back(days=entry.age_days):
             job_id = await start_job(context, entry, customer, provider)
         for hours, step in enumerate(entry.steps, start=1):
-            with context.travel_back(days=entry.age_days, hours=-hours):
+            with context.set_clock_back(days=entry.age_days, hours=-hours):
                 job = await get_job(context.session, user=customer, job_id=job_id)
                 await run_step(context, job, customer, provider, step)
                 await context.session.flush()

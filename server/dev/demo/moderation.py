@@ -19,7 +19,7 @@ from civar.reviews.rating import recalculate_rating
 from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_MODERATOR
 from dev.demo.chats import ChatEntry, send_messages
 from dev.demo.context import DemoContext
-from dev.demo.provider_data import read_yaml
+from dev.demo.data_files import read_yaml
 from dev.demo.providers import list_profiles
 
 TEXTS = read_yaml("reports.yaml")
@@ -39,7 +39,7 @@ async def add_report(
     values = ReportCreate(
         target_type=target[0], target_id=target[1], reason=reason, details=details
     )
-    with context.travel_back(hours=age_hours):
+    with context.set_clock_back(hours=age_hours):
         await create_report(context.session, user=reporter, values=values)
 
 
@@ -50,7 +50,7 @@ async def add_decision(
     result = await session.scalars(
         select(ModerationCase.id).where(ModerationCase.target_id == target_id)
     )
-    with context.travel_back(hours=age_hours):
+    with context.set_clock_back(hours=age_hours):
         await decide_case(session, moderator=moderator, case_id=result.one(), values=values)
 
 
@@ -143,7 +143,7 @@ async def create_portfolio_moderation(
 
     item = next(item for item in items if item.certification_state is CertificationState.PENDING)
     values = CertificationDecisionInput(action="verify", version=calculate_version(item))
-    with context.travel_back(hours=50):
+    with context.set_clock_back(hours=50):
         await decide_certification(session, moderator=moderator, item_id=item.id, values=values)
 
 

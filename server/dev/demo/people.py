@@ -4,8 +4,8 @@ from civar.models.photo import AttachmentType
 from civar.models.user import Role, User
 from dev.demo.accounts import DEMO_CUSTOMER, DEMO_DOMAIN, DEMO_PROVIDER, DemoAccount
 from dev.demo.context import DemoContext
+from dev.demo.data_files import DATA_DIRECTORY, NAMES
 from dev.demo.photos import add_attached_photo, load_image
-from dev.demo.provider_data import DATA_DIRECTORY, NAMES
 
 CUSTOMER_COUNT = 60
 AVATAR_VARIANT_COUNT = 16

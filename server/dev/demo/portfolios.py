@@ -8,9 +8,9 @@ from civar.models.provider import ProviderProfile
 from civar.providers.portfolio.service import refresh_verified
 from dev.demo.accounts import DEMO_PROVIDER
 from dev.demo.context import DemoContext
+from dev.demo.data_files import TRADES
 from dev.demo.photos import add_attached_photo
 from dev.demo.portfolio_images import draw_artwork_image, draw_document_image
-from dev.demo.provider_data import TRADES
 from dev.demo.providers import list_profiles
 
 CERTIFICATION_WEIGHTS = {
@@ -73,7 +73,7 @@ def add_trade_portfolio(context: DemoContext, profile: ProviderProfile) -> None:
         add_project(context, profile, trade.project, [service.artwork], age_days=2)
     [state] = context.random.choices([*CERTIFICATION_WEIGHTS], [*CERTIFICATION_WEIGHTS.values()])
     if state:
-        add_certification(context, profile, trade.certificate, state)
+        add_certification(context, profile, trade.certification_title, state)
 
 
 def add_demo_provider_portfolio(context: DemoContext, profile: ProviderProfile) -> None:
@@ -81,8 +81,8 @@ def add_demo_provider_portfolio(context: DemoContext, profile: ProviderProfile) 
     add_project(context, profile, plumbing.project, ["bathtub", "toilet", "plumbing"], age_days=1)
     add_project(context, profile, heating.project, ["heating", "toolbox"], age_days=90)
     for title, state in (
-        (plumbing.certificate, CertificationState.VERIFIED),
-        (heating.certificate, CertificationState.PENDING),
+        (plumbing.certification_title, CertificationState.VERIFIED),
+        (heating.certification_title, CertificationState.PENDING),
         ("İş güvenliği eğitimi belgesi", CertificationState.REJECTED),
     ):
         add_certification(context, profile, title, state)

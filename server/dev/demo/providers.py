@@ -14,8 +14,9 @@ from civar.providers.schemas import ProviderProfileInput
 from civar.providers.service import apply_profile_values
 from dev.demo.accounts import DEMO_PROVIDER
 from dev.demo.context import DemoContext, get_service
+from dev.demo.data_files import NEIGHBORHOODS_BY_REGION, TRADES, Trade
 from dev.demo.people import add_person
-from dev.demo.provider_data import NEIGHBORHOODS_BY_REGION, SCHEDULES, TRADES, Trade
+from dev.demo.schedules import SCHEDULES
 
 KADIKOY = (40.99, 29.03)
 # For each category.

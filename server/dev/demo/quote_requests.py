@@ -11,9 +11,9 @@ from civar.models.quote_request import QuoteRequest
 from civar.models.user import Role, User
 from dev.demo.accounts import DEMO_CUSTOMER
 from dev.demo.context import DemoContext, get_service
+from dev.demo.data_files import NEIGHBORHOODS_BY_REGION, read_yaml
 from dev.demo.photos import add_photo
 from dev.demo.portfolio_images import draw_artwork_image
-from dev.demo.provider_data import NEIGHBORHOODS_BY_REGION, read_yaml
 from dev.demo.providers import KADIKOY
 
 
@@ -69,7 +69,7 @@ async def post_entry(
     context: DemoContext, customer: User, position: tuple[float, float], entry: RequestEntry
 ) -> None:
     body = entry.model_dump(include={"description", "answers", "budget_try", "is_urgent"})
-    with context.travel_back(hours=entry.age_hours):
+    with context.set_clock_back(hours=entry.age_hours):
         images = [draw_artwork_image(name, len(name)) for name in entry.artwork]
         body["photo_urls"] = [add_photo(context, customer, image).id for image in images]
         quote_request = await post_request(context, customer, entry.service, position, **body)

@@ -14,7 +14,7 @@ from civar.models.quote_request import QuoteRequest
 from civar.models.user import User
 from dev.demo.accounts import DEMO_CUSTOMER, DEMO_PROVIDER
 from dev.demo.context import DemoContext, get_service
-from dev.demo.provider_data import read_yaml
+from dev.demo.data_files import read_yaml
 from dev.demo.providers import list_profiles
 
 TERMS_BY_SERVICE_ID = {
@@ -38,7 +38,7 @@ async def add_quote(
 ) -> UUID:
     """Send a quote early in the request's life."""
     age = context.start_time - quote_request.created_at
-    with context.travel_back(hours=age / timedelta(hours=1) * (0.95 - terms_index * 0.05)):
+    with context.set_clock_back(hours=age / timedelta(hours=1) * (0.95 - terms_index * 0.05)):
         quote = await send_quote(
             context.session,
             provider=provider,
@@ -79,12 +79,12 @@ async def answer_demo_leads(context: DemoContext) -> None:
 
     quote_id = await add_quote(context, declined_lead, provider, 0)
     customer = await session.get_one(User, declined_lead.customer_id)
-    with context.travel_back(hours=30):
+    with context.set_clock_back(hours=30):
         await decline_quote(session, customer=customer, quote_id=quote_id)
 
     quote_id = await add_quote(context, viewed_lead, provider, 0)
     customer = await session.get_one(User, viewed_lead.customer_id)
-    with context.travel_back(hours=3):
+    with context.set_clock_back(hours=3):
         await mark_quotes_viewed(
             session, customer=customer, request_id=viewed_lead.id, quote_ids=[quote_id]
         )

@@ -6,7 +6,7 @@ cleaning:
     - Evleri ve küçük ofisleri kendi evim gibi temizlerim. Malzemeyi ben getiririm, istersen her hafta aynı gün gelirim.
     - İki kişilik ekiple çalışıyoruz. Buharlı makine ve kokusuz ürün kullanıyoruz; bebekli ve kedili evler için uygun.
   project: [Taşınma öncesi 3+1 daire, "Dolap içleri, camlar ve derzler dahil bir günde teslim ettik."]
-  certificate: Hijyen eğitimi belgesi
+  certification_title: Hijyen eğitimi belgesi
 plumbing:
   woman_share: 0.05
   prices: [500, 1400]
@@ -15,7 +15,7 @@ plumbing:
     - Tesisatçılığı babamın yanında öğrendim. Eski binaların borularını iyi bilirim, işçiliğime bir yıl garanti veririm.
     - Musluktan kolon hattına kadar her işe bakarım. Sık gereken parçalar aracımda hazır, çoğu iş tek ziyarette biter.
   project: [Banyo tesisatı yenileme, Paslanmış boruları söküp yenisini döşedik ve basınç testiyle teslim ettik.]
-  certificate: Sıhhi tesisat ustalık belgesi
+  certification_title: Sıhhi tesisat ustalık belgesi
 electrical:
   woman_share: 0.1
   prices: [450, 1300]
@@ -23,7 +23,7 @@ electrical:
     - Arızayı ölçerek bulur, gereksiz parça değiştirmem. Her işten sonra kaçak akım rölesini test ederim.
     - Ev ve dükkânlarda pano, priz ve aydınlatma işleri yapıyorum. Yalnızca TSE belgeli malzeme kullanırım.
   project: [Sigorta panosu yenileme, "Eski panoyu değiştirdik, bütün hatları tek tek etiketledik."]
-  certificate: Elektrik tesisatçısı yeterlilik belgesi
+  certification_title: Elektrik tesisatçısı yeterlilik belgesi
 moving:
   woman_share: 0
   prices: [3500, 14000]
@@ -31,7 +31,7 @@ moving:
     - Kapalı kasa araç ve kendi ekibimizle sigortalı taşıyoruz. Söküm, paketleme ve kurulum fiyata dahil.
     - Dar sokaklara ve asansörsüz binalara alışığız. Eşyayı görüp fiyat veririz, taşınma günü rakam değişmez.
   project: [Beşinci kattan asansörlü taşıma, "Sabah paketledik, akşam bütün mobilyalar yeni evde kuruluydu."]
-  certificate: K3 yetki belgesi
+  certification_title: K3 yetki belgesi
 painting:
   woman_share: 0.1
   prices: [3000, 12000]
@@ -39,7 +39,7 @@ painting:
     - Eşyalı evde de çalışırım; her yeri örter, çatlakları onarır, iki kat boyarım.
     - Renk seçiminde duvarda numune denerim. Ortalama bir daireyi iki günde, temizlenmiş olarak teslim ederim.
   project: [Salon ve koridor boyası, Alçı tamiratından sonra iki kat silinebilir boya uyguladık.]
-  certificate: İnşaat boyacısı yeterlilik belgesi
+  certification_title: İnşaat boyacısı yeterlilik belgesi
 renovation:
   woman_share: 0.15
   prices: [5000, 30000]
@@ -47,7 +47,7 @@ renovation:
     - Keşiften sonra kalem kalem teklif ve takvim veririm. Moloz atımı dahil bütün işi tek elden yürütürüm.
     - Banyo ve mutfak yenilemede uzmanız. Her akşam işin fotoğrafını gönderiyoruz.
   project: [Anahtar teslim banyo, "Su yalıtımı, seramik ve dolaplar dokuz günde tamamlandı."]
-  certificate: Seramik karo kaplamacısı belgesi
+  certification_title: Seramik karo kaplamacısı belgesi
 heating-cooling:
   woman_share: 0.05
   prices: [700, 2000]
@@ -55,7 +55,7 @@ heating-cooling:
     - Her marka kombi ve klimaya bakıyorum. Değişen parçayı sana teslim eder, servis formu düzenlerim.
     - Yetkili serviste yetiştim. Bakımda baca gazını ölçer, sonucu yazılı veririm.
   project: [Kombi bakımı ve petek temizliği, Isınmayan yedi peteği makineyle temizleyip sistemi dengeledik.]
-  certificate: Isıtma ve doğal gaz tesisatı belgesi
+  certification_title: Isıtma ve doğal gaz tesisatı belgesi
 appliance-repair:
   woman_share: 0.05
   prices: [500, 1500]
@@ -63,7 +63,7 @@ appliance-repair:
     - Cihazların çoğunu evinde, aynı gün onarırım. Tamire değmeyecekse bunu baştan söylerim.
     - Orijinal yedek parça kullanıyorum. Taktığım her parça bir yıl garantili.
   project: [Çamaşır makinesi rulman değişimi, Sıkmada ses yapan makineyi yerinde onardık.]
-  certificate: Elektrikli ev aletleri ustalık belgesi
+  certification_title: Elektrikli ev aletleri ustalık belgesi
 furniture:
   woman_share: 0.1
   prices: [600, 2500]
@@ -71,7 +71,7 @@ furniture:
     - Hazır mobilyayı kurar, devrilmemesi için duvara sabitlerim. Kutuları da giderken götürürüm.
     - Kendi atölyemde ölçüye göre dolap yapıyor, eski mobilyaları onarıyorum.
   project: [Ölçüye özel kitaplık, Tavana kadar meşe kaplama kitaplığı iki haftada teslim ettik.]
-  certificate: Mobilya imalatı ustalık belgesi
+  certification_title: Mobilya imalatı ustalık belgesi
 locksmith:
   woman_share: 0
   prices: [500, 1600]
@@ -79,7 +79,7 @@ locksmith:
     - Kapıyı zarar vermeden açarım. Fiyatı yola çıkmadan söylerim.
     - Kilit, kapı ve pencere işleri yapıyorum. Ölçüyü ücretsiz alır, montajı kendim yaparım.
   project: [Çelik kapı kilit değişimi, İki kilidi tek anahtarla açılan güvenlikli göbeklerle değiştirdik.]
-  certificate: Anahtarcılık ustalık belgesi
+  certification_title: Anahtarcılık ustalık belgesi
 garden:
   woman_share: 0.35
   prices: [900, 3000]
@@ -87,7 +87,7 @@ garden:
     - Site ve müstakil ev bahçelerine mevsimlik bakım yapıyorum. Az su isteyen bitkileri öneririm.
     - Ziraat teknikeriyim. Ruhsatlı ürünlerle, çocuklara ve hayvanlara dikkat ederek çalışırım.
   project: [Apartman bahçesi düzenleme, "Çimi yeniledik, lavanta dikip damla sulama kurduk."]
-  certificate: Bahçıvanlık kurs belgesi
+  certification_title: Bahçıvanlık kurs belgesi
 pets:
   woman_share: 0.65
   prices: [300, 900]
@@ -95,7 +95,7 @@ pets:
     - Önce tanışmaya gelirim. Her ziyaretten sonra fotoğraf ve kısa bir not gönderirim.
     - İki köpeğim ve bir kedim var. Ürkek hayvanlarla sabırla, yalnızca ödülle çalışırım.
   project: [Tarçın ile dört hafta, Tasmayı çekmeden yürümeyi birlikte öğrendik.]
-  certificate: Evcil hayvan bakımı sertifikası
+  certification_title: Evcil hayvan bakımı sertifikası
 lessons:
   woman_share: 0.6
   prices: [600, 1500]
@@ -104,7 +104,7 @@ lessons:
     - İlk derste eksikleri belirler, haftalık plan çıkarırım. Veliye her ay kısa bir rapor veririm.
     - Ezberletmeden, bol soruyla anlatırım. Evinde ya da çevrim içi çalışabiliriz.
   project: [Sınava hazırlık programı, Haftalık denemeler ve konu takibiyle sekiz aylık çalışma planı.]
-  certificate: Pedagojik formasyon sertifikası
+  certification_title: Pedagojik formasyon sertifikası
 languages:
   woman_share: 0.65
   prices: [550, 1300]
@@ -113,7 +113,7 @@ languages:
     - Derslerim konuşma ağırlıklı. İş görüşmesi, sınav ya da seyahat; programı hedefine göre kurarım.
     - Mütercim tercümanlık mezunuyum. Her dersten sonra sana özel notlar gönderirim.
   project: [Konuşma kulübü, Dört kişilik grupla on iki haftalık pratik programı.]
-  certificate: Yabancı dil öğretimi sertifikası
+  certification_title: Yabancı dil öğretimi sertifikası
 music:
   woman_share: 0.5
   prices: [600, 1400]
@@ -122,7 +122,7 @@ music:
     - Konservatuvar mezunuyum. Sevdiğin şarkılardan başlar, notayı yol üstünde öğreniriz.
     - Çocuklarla ve sıfırdan başlayan yetişkinlerle çalışıyorum. İlk ay enstrümanı ben sağlarım.
   project: [Yıl sonu dinletisi, On iki öğrencim ilk kez sahneye çıktı.]
-  certificate: Konservatuvar diploması
+  certification_title: Konservatuvar diploması
 coaching:
   woman_share: 0.5
   prices: [600, 1600]
@@ -131,7 +131,7 @@ coaching:
     - Küçük ve ölçülebilir hedeflerle ilerleriz. İlk görüşmede neye ihtiyacın olduğunu birlikte buluruz.
     - Sakin ve sabırlı bir eğitmenim. Temposunu sen belirlersin.
   project: [Sekiz haftalık birebir program, Her hafta bir hedef ve kısa bir değerlendirme.]
-  certificate: Eğitici eğitimi sertifikası
+  certification_title: Eğitici eğitimi sertifikası
 beauty:
   woman_share: 1
   prices: [500, 2000]
@@ -139,7 +139,7 @@ beauty:
     - Evine steril setle gelirim. Hassas ciltler için önce küçük bir deneme yaparım.
     - Doğal görünümü severim. Özel günler için önceden prova yapıyoruz.
   project: [Nişan hazırlığı, Gün boyu kalıcı ve doğal bir görünüm.]
-  certificate: Güzellik uzmanlığı belgesi
+  certification_title: Güzellik uzmanlığı belgesi
 fitness:
   woman_share: 0.5
   prices: [700, 1600]
@@ -148,7 +148,7 @@ fitness:
     - Spor bilimleri mezunuyum. Evde, sahilde ya da sitenin salonunda çalışabiliriz.
     - Masa başı çalışanlarla ve spora yeni başlayanlarla çalışıyorum. Ekipmanı ben getiririm.
   project: [Sahilde sabah grubu, "Haftada üç gün, altı kişilik başlangıç programı."]
-  certificate: İkinci kademe antrenörlük belgesi
+  certification_title: İkinci kademe antrenörlük belgesi
 health:
   woman_share: 0.7
   prices: [1000, 2400]
@@ -157,7 +157,7 @@ health:
     - Hastane deneyiminden sonra evde hizmet vermeye başladım. Gerektiğinde hekiminle birlikte ilerlerim.
     - İlk görüşmede seni dinler, günlük hayatına uyan bir plan öneririm.
   project: [Ofis çalışanlarına seminer, Günlük alışkanlıklar üzerine iki saatlik atölye.]
-  certificate: Lisans diploması
+  certification_title: Lisans diploması
 care:
   woman_share: 1
   prices: [250, 500]
@@ -166,7 +166,7 @@ care:
     - İlk yardım eğitimim var, sigara kullanmıyorum. Çalıştığım ailelerden referans verebilirim.
     - Evin düzenine uyar, gün içinde seni haberdar ederim. Önce tanışmayı tercih ederim.
   project: [Haftalık etkinlik planı, "Oyun, yürüyüş ve dinlenme saatlerini aileyle birlikte hazırladık."]
-  certificate: İlk yardımcı belgesi
+  certification_title: İlk yardımcı belgesi
 hair:
   woman_share: 0.6
   prices: [450, 1800]
@@ -174,7 +174,7 @@ hair:
     - Salondaki hizmeti evine getiriyorum. İşim bitince yerde tek tel kalmaz.
     - Yüzüne ve saç yapına uyan, evde kolay şekil alan kesimler yaparım.
   project: [Düğün günü hazırlığı, Beş kişilik aileyi üç saatte hazırladık.]
-  certificate: Kuaförlük ustalık belgesi
+  certification_title: Kuaförlük ustalık belgesi
 events:
   woman_share: 0.6
   prices: [4000, 20000]
@@ -182,7 +182,7 @@ events:
     - Mekândan müziğe her ayrıntıyı biz takip ederiz, sen misafirlerinle ilgilenirsin.
     - Evde ve bahçede küçük, samimi kutlamalar düzenliyoruz. Kurulum ve toplama dahil.
   project: [Bahçede 60 kişilik nişan, "Süsleme, ses sistemi ve ikramı tek elden hazırladık."]
-  certificate: Etkinlik yönetimi sertifikası
+  certification_title: Etkinlik yönetimi sertifikası
 catering:
   woman_share: 0.65
   prices: [1500, 7000]
@@ -190,7 +190,7 @@ catering:
     - Her şeyi aynı gün, mevsim ürünleriyle hazırlarım. Glütensiz ve vegan menülerim de var.
     - Otel mutfaklarında yetiştim. Büyük davetlerden önce tadım yapıyoruz.
   project: [Kırk kişilik davet sofrası, "Sekiz çeşit meze, ara sıcak ve tatlı."]
-  certificate: Aşçılık ustalık belgesi
+  certification_title: Aşçılık ustalık belgesi
 photo-video:
   woman_share: 0.45
   prices: [2500, 12000]
@@ -198,7 +198,7 @@ photo-video:
     - Poz verdirmeden, doğal ışıkta çekerim. Düzenlenmiş kareleri bir haftada teslim ederim.
     - Markalar ve aileler için çekim yapıyorum. Yanımda her zaman yedek ekipman olur.
   project: [Moda sahilinde dış çekim, Gün batımında iki saatlik çekim ve 60 düzenlenmiş kare.]
-  certificate: Fotoğrafçılık ustalık belgesi
+  certification_title: Fotoğrafçılık ustalık belgesi
 design:
   woman_share: 0.55
   prices: [2500, 9000]
@@ -206,7 +206,7 @@ design:
     - Üç taslak ve iki revizyonla çalışırım. Kaynak dosyaların hepsi sende kalır.
     - Ajans deneyimimi küçük işletmelere taşıyorum. Baskı sürecini de takip ederim.
   project: [Mahalle fırını için kimlik, "Logo, tabela ve ambalaj tasarımı."]
-  certificate: Grafik tasarım diploması
+  certification_title: Grafik tasarım diploması
 software:
   woman_share: 0.4
   prices: [8000, 35000]
@@ -214,7 +214,7 @@ software:
     - Küçük işletmeleri internete taşıyorum. Her hafta ilerlemeyi gösterir, teslimden sonra üç ay destek veririm.
     - Kapsamı ve takvimi baştan yazılı veririm. Bütün hesaplar senin adına açılır.
   project: [Randevulu işletme sitesi, "Telefonda hızlı açılan, iki dilli site."]
-  certificate: Bilgisayar mühendisliği diploması
+  certification_title: Bilgisayar mühendisliği diploması
 it-support:
   woman_share: 0.2
   prices: [500, 1600]
@@ -222,4 +222,4 @@ it-support:
     - Arıza tespiti ücretsiz. Onayını almadan işlem yapmam, önce verilerini yedeklerim.
     - Evlere ve küçük ofislere yerinde destek veriyorum. Ne yaptığımı anlaşılır biçimde anlatırım.
   project: [On kişilik ofis ağı, "Kablolama, kablosuz ağ ve otomatik yedekleme kurulumu."]
-  certificate: Bilgisayar teknik servisi belgesi
+  certification_title: Bilgisayar teknik servisi belgesi

@@ -1,4 +1,4 @@
-"""The names, neighborhoods and texts that demo users are composed from."""
+"""Reads `data/`: the names, neighborhoods and texts that the demo data is composed from."""
 
 from pathlib import Path
 from typing import Any, NamedTuple
@@ -24,15 +24,11 @@ class Trade(BaseModel):
     bios: list[str]
     # The title and the description of a portfolio item.
     project: tuple[str, str]
-    certificate: str
+    certification_title: str
 
 
 def read_yaml(file_name: str) -> Any:
     return yaml.safe_load((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
-
-
-def build_hours(days: list[str], opens_at: str, closes_at: str) -> dict[str, dict[str, str]]:
-    return {day: {"opensAt": opens_at, "closesAt": closes_at} for day in days}
 
 
 NAMES: dict[str, list[str]] = read_yaml("names.yaml")
@@ -40,11 +36,3 @@ NEIGHBORHOODS_BY_REGION = TypeAdapter(dict[str, list[Neighborhood]]).validate_py
     read_yaml("neighborhoods.yaml")
 )
 TRADES = TypeAdapter(dict[str, Trade]).validate_python(read_yaml("trades.yaml"))
-
-WORKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday"]
-SCHEDULES = [
-    build_hours([*WORKDAYS, "saturday"], "08:00", "20:00"),
-    build_hours(WORKDAYS, "09:00", "18:00"),
-    build_hours(WORKDAYS, "09:00", "19:00") | build_hours(["saturday"], "10:00", "16:00"),
-    build_hours([*WORKDAYS, "saturday", "sunday"], "09:00", "22:00"),
-]
