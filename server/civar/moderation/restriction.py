@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.core.events import UserEvent, queue_event
 from civar.core.schemas import Schema
-from civar.hiring.quotes.service import withdraw_sent_quotes
+from civar.hiring.quotes.withdrawal import withdraw_sent_quotes
 from civar.models.user import User, UserStatus
 from civar.providers.listing import lock_profile, refresh_listing
 

@@ -128,6 +128,11 @@ def test_the_amount_paid_is_final_after_60_days(advance_clock, customer, complet
     advance_clock(days=60, minutes=1)
 
     assert read_error(put_paid_price(customer, completed_job)) == (409, "review_period_over")
+
+
+def test_only_hiring_again_is_offered_after_60_days(advance_clock, customer, completed_job):
+    advance_clock(days=60, minutes=1)
+
     assert get_job(customer, completed_job)["allowedActions"] == ["hireAgain"]
 
 

@@ -132,7 +132,7 @@ class HiringMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: self.elapsed_day_count < MAX_ELAPSED_DAY_COUNT)
     @rule()
-    def pass_time(self):
+    def advance_time(self):
         self.elapsed_day_count += 16
         self.advance_clock(days=16)
         self.server.run_task(expire_requests)

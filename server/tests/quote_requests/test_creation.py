@@ -85,16 +85,25 @@ def test_posts_without_a_client_id_create_separate_requests(server):
     assert count_requests(customer) == 2
 
 
-def test_the_rate_limit_names_itself_and_resets_after_an_hour(server, advance_clock):
-    customer = create_customer(server)
+def exhaust_rate_limit(customer):
     for _ in range(QUOTE_REQUEST_LIMIT.max_count):
         create_quote_request(customer)
 
+
+def test_a_request_past_the_rate_limit_is_refused_with_the_limit(customer):
+    exhaust_rate_limit(customer)
+
     response = post_quote_request(customer)
-    advance_clock(hours=1)
 
     assert read_error(response) == (429, "rate_limit_exceeded")
     assert "30 requests an hour" in response.json()["message"]
+
+
+def test_the_rate_limit_resets_after_an_hour(customer, advance_clock):
+    exhaust_rate_limit(customer)
+
+    advance_clock(hours=1)
+
     assert post_quote_request(customer).status_code == 201
 
 

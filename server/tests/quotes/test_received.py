@@ -11,13 +11,13 @@ from tests.harness import read_error, read_json
 
 @pytest.fixture
 def add_quote(server, quote_request):
-    def add(price_try, *, rating_avg=None, distance_km=0):
+    def add_ranked_quote(price_try, *, rating_avg=None, distance_km=0):
         provider = create_provider(server, position=move_north(KADIKOY, distance_km))
         with server.open_session() as session:
             session.get(ProviderProfile, provider.id).rating_avg = rating_avg
         return create_quote(provider, quote_request, priceTry=price_try)
 
-    return add
+    return add_ranked_quote
 
 
 @pytest.fixture

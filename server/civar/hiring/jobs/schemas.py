@@ -23,9 +23,9 @@ from civar.hiring.price_changes.schemas import PriceChangeDetail
 from civar.models.job import JobState
 from civar.models.quote import PriceType
 
-# Lets "now" through, after the time that it takes to fill in the form.
+# Accepts a time that was current when the form was opened.
 APPOINTMENT_TOLERANCE = timedelta(minutes=15)
-APPOINTMENT_HORIZON = timedelta(days=731)
+MAX_APPOINTMENT_OFFSET = timedelta(days=731)
 
 
 def check_appointment_time(appointment_at: datetime) -> datetime:
@@ -36,7 +36,7 @@ def check_appointment_time(appointment_at: datetime) -> datetime:
                 en="That time has passed. Choose a later one.",
             )
         )
-    if appointment_at > get_now() + APPOINTMENT_HORIZON:
+    if appointment_at > get_now() + MAX_APPOINTMENT_OFFSET:
         raise InvalidValueError(
             LocalizedText(
                 tr="En fazla iki yıl sonrasını seçebilirsin.", en="Choose a date within two years."

@@ -8,7 +8,7 @@ from civar.catalog.service import summarize_service
 from civar.hiring.jobs.lifecycle import get_actor, get_allowed_actions, get_review_deadline
 from civar.hiring.jobs.review_summaries import describe_review
 from civar.hiring.jobs.schemas import JobDetail, JobRole, JobSummary
-from civar.hiring.price_changes.schemas import describe_price_change
+from civar.hiring.price_changes.summaries import describe_price_change
 from civar.models.job import Job, JobState, PriceChange
 from civar.models.provider import ProviderProfile
 from civar.models.review import Review

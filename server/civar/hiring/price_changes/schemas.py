@@ -4,10 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from civar.core.lifecycle import Actor
 from civar.core.schemas import InputSchema, PriceTry, Schema
-from civar.hiring.price_changes.lifecycle import PRICE_CHANGE_LIFECYCLE, PriceChangeAction
-from civar.models.job import PriceChange, PriceChangeState
+from civar.hiring.price_changes.lifecycle import PriceChangeAction
+from civar.models.job import PriceChangeState
 
 
 class PriceChangeInput(InputSchema):
@@ -24,14 +23,3 @@ class PriceChangeDetail(Schema):
     state: PriceChangeState
     created_at: datetime
     allowed_actions: list[PriceChangeAction] = Field(default_factory=list)
-
-
-def describe_price_change(
-    price_change: PriceChange, actor: Actor, *, is_decidable: bool
-) -> PriceChangeDetail:
-    detail = PriceChangeDetail.model_validate(price_change)
-    if is_decidable:
-        detail.allowed_actions = PRICE_CHANGE_LIFECYCLE.get_allowed_actions(
-            price_change.state, actor
-        )
-    return detail

@@ -4,6 +4,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from civar.core.lifecycle import Actor, Lifecycle
+from civar.hiring.quotes.lifecycle import QUOTE_LIFECYCLE, QuoteAction
 from civar.models.notification import NotificationType
 from civar.models.quote import DeclineReason, Quote, QuoteState
 from civar.models.quote_request import QuoteRequest
@@ -71,10 +72,11 @@ async def apply_transition(
 
 async def decline_sent_quotes(session: AsyncSession, quote_request: QuoteRequest) -> None:
     decline_reason, notification_type = QUOTE_OUTCOMES[quote_request.state]
+    next_state = QUOTE_LIFECYCLE.get_next_state(QuoteState.SENT, QuoteAction.DECLINE, Actor.SYSTEM)
     provider_ids = await session.scalars(
         update(Quote)
         .where(Quote.request_id == quote_request.id, Quote.state == QuoteState.SENT)
-        .values(state=QuoteState.DECLINED, decline_reason=decline_reason)
+        .values(state=next_state, decline_reason=decline_reason)
         .returning(Quote.provider_id)
     )
     await notify_users(

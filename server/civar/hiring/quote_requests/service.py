@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from civar.access.loading import load_one, lock_one
+from civar.access.loading import add_row_lock, load_one, lock_one
 from civar.access.providers import select_visible_provider
 from civar.access.quote_requests import is_open, select_own_quote_request
 from civar.access.rate_limits import QUOTE_REQUEST_LIMIT, consume_rate_limit
@@ -123,13 +123,8 @@ async def confirm_still_needed(
 
 
 async def cancel_open_requests(session: AsyncSession, *, customer: User) -> None:
-    quote_requests = await session.scalars(
-        select(QuoteRequest)
-        .where(QuoteRequest.customer_id == customer.id, is_open())
-        .order_by(QuoteRequest.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    open_requests = select(QuoteRequest).where(QuoteRequest.customer_id == customer.id, is_open())
+    quote_requests = await session.scalars(add_row_lock(open_requests.order_by(QuoteRequest.id)))
     for quote_request in quote_requests.all():
         await apply_transition(
             session,

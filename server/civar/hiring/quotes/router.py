@@ -6,7 +6,7 @@ from civar.access.sessions import CurrentCustomer, CurrentProvider
 from civar.core.pagination import Cursor, Page
 from civar.core.runtime import DatabaseSession
 from civar.hiring.jobs.schemas import JobDetail
-from civar.hiring.quotes import decisions, received, service
+from civar.hiring.quotes import decisions, received, service, withdrawal
 from civar.hiring.quotes.schemas import (
     QuoteAcceptance,
     QuoteDetail,
@@ -38,7 +38,7 @@ async def withdraw_quote(
     quote_id: UUID, provider: CurrentProvider, session: DatabaseSession
 ) -> QuoteDetail:
     """Withdraw a sent quote. The provider cannot quote that request again."""
-    return await service.withdraw_quote(session, provider=provider, quote_id=quote_id)
+    return await withdrawal.withdraw_quote(session, provider=provider, quote_id=quote_id)
 
 
 @router.get("/requests/{request_id}/quotes")

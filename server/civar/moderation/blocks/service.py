@@ -12,7 +12,7 @@ from civar.access.loading import load_one
 from civar.access.users import OwnAccountError
 from civar.accounts.summaries import summarize_customer, summarize_user
 from civar.core.pagination import Page, fetch_page
-from civar.hiring.quotes.service import withdraw_matching_quotes
+from civar.hiring.quotes.withdrawal import withdraw_matching_quotes
 from civar.models.provider import ProviderProfile
 from civar.models.user import Block, User
 from civar.moderation.blocks.schemas import BlockedUser
