@@ -15,7 +15,9 @@ test('after a deletion request the profile is not findable and the status is del
   await providerPage.getByRole('button', { name: 'Request deletion' }).click();
   await providerPage.getByRole('button', { name: 'Yes, delete' }).click();
 
-  await expect(providerPage.getByText(/^Your data will be erased on \d+ \w+ \d{4}$/)).toBeVisible();
+  await expect(
+    providerPage.getByText(/^Your data will be erased\son \d+ \w+ \d{4}$/),
+  ).toBeVisible();
   expect((await provider.api.get('/me')).status).toBe('deletionRequested');
   await customerPage.reload();
   await expect(customerPage.getByText('No available providers nearby')).toBeVisible();

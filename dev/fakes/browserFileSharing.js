@@ -1,12 +1,14 @@
+async function downloadBlob(url, headers) {
+  const response = await fetch(url, { headers }).catch(() => null);
+  if (response?.ok) return response.blob();
+  throw Object.assign(new Error(`Download of ${url} failed`), { status: response?.status ?? null });
+}
+
 /** Saves the file through the browser's download manager. */
 export const browserFileSharing = {
   async shareRemoteFile({ url, headers, fileName }) {
-    const response = await fetch(url, { headers });
-    if (!response.ok) {
-      throw new Error(`GET ${url} returned ${response.status}`);
-    }
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await response.blob());
+    link.href = URL.createObjectURL(await downloadBlob(url, headers));
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -13,7 +13,6 @@ const CONSEQUENCE_ICONS = {
 /** After a success, `RootNavigator` replaces this screen with DeletionPending. */
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
-
   const runAction = useRunAction();
   const { mutateAsync: requestDeletion, isPending } = useRequestDeletion();
 

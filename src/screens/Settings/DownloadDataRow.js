@@ -1,22 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Spinner } from '../../components/Common';
-import { useAdapters } from '../../context/AdaptersContext';
-import { useSnackbar } from '../../context/FeedbackContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { buildExportDownload } from '../../services/api/account';
+import { useDataExport } from './useDataExport';
 
 export function DownloadDataRow() {
   const { t } = useTranslation('settings');
-  const { fileSharing } = useAdapters();
-  const showSnackbar = useSnackbar();
-  const isOnline = useIsOnline();
-  const { mutate: downloadData, isPending } = useMutation({
-    mutationFn: () => fileSharing.shareRemoteFile(buildExportDownload()),
-    onError: () =>
-      showSnackbar(t(isOnline ? 'export.failed' : 'errors:offline'), { tone: 'error' }),
-  });
+  const { mutate: downloadData, isPending } = useDataExport();
 
   return (
     <ListRow

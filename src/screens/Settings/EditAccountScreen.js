@@ -39,7 +39,7 @@ export function EditAccountScreen({ navigation }) {
     >
       <AvatarField control={form.control} name="avatarUrl" user={account} />
       <DisplayNameField control={form.control} />
-      <RowGroup>
+      <RowGroup title={t('auth:welcome.emailLabel')}>
         <ListRow title={account.email} subtitle={t('edit.emailHint')} />
       </RowGroup>
     </Screen>

@@ -67,7 +67,7 @@ export function ThemeRow() {
 
   return (
     <ChoiceRow
-      icon="theme-light-dark"
+      icon="circle-half-full"
       title={t('theme.title')}
       options={THEME_PREFERENCES.map((value) => ({
         value,

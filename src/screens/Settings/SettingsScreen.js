@@ -1,6 +1,7 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { LargeHeader, ListRow, RowGroup, Screen } from '../../components/Common';
+import { LargeHeader, ListRow, RowGroup, Screen, Text } from '../../components/Common';
 import { useAuth } from '../../context/AuthContext';
 import { Routes } from '../../navigation/routeNames';
 import { AboutRows } from './AboutRows';
@@ -39,6 +40,9 @@ export function SettingsScreen({ navigation }) {
       <RowGroup>
         <SignOutRow />
       </RowGroup>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('version', { version: Constants.expoConfig?.version })}
+      </Text>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SettingsScreen } from '../../../src/screens/Settings/SettingsScreen';
 import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
@@ -40,13 +41,28 @@ test("the support row composes an e-mail to the operator's address", async () =>
   expect(adapters.systemLinks.composeEmail).toHaveBeenCalledWith('support@example.com');
 });
 
-test('a failed data download shows an error', async () => {
+async function failDataDownload({ status, isOnline = true }) {
   const { adapters } = await renderScreen(SettingsScreen);
-  adapters.fileSharing.shareRemoteFile.mockRejectedValue(new Error('status 500'));
-
+  act(() => onlineManager.setOnline(isOnline));
+  adapters.fileSharing.shareRemoteFile.mockRejectedValue(Object.assign(new Error(), { status }));
   fireEvent.press(screen.getByText('Download my data'));
+}
 
-  expect(await screen.findByText(/couldn't download your data/)).toBeOnTheScreen();
+test.each([
+  ['the rate limit', 429, /too many times. Try again in an hour/],
+  ['a server error', 500, /a problem on our side/],
+  ['an interrupted transfer', null, /The download didn't finish/],
+  ['a share sheet error', undefined, /Your phone couldn't save or share the file/],
+])('a data download that fails from %s names the cause', async (_, status, expectedMessage) => {
+  await failDataDownload({ status });
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a data download without a connection says that the phone is offline', async () => {
+  await failDataDownload({ status: null, isOnline: false });
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
 });
 
 test('a suspended account changes the language without a write', async () => {
