@@ -3,14 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useAuth } from '../context/AuthContext';
 import { requestCode, verifyCode } from '../services/api/auth';
 
-/** Resolves to `{ resendAvailableAt }`, also when a code sent moments ago is still valid. */
+/** Resolves to `{ resendAvailableAt, isNewCode }`. Within the resend delay, the last code stays valid. */
 export function useRequestCode() {
   return useMutation({
     mutationFn: async (email) => {
       try {
-        return await requestCode(email);
+        return { ...(await requestCode(email)), isNewCode: true };
       } catch (error) {
-        if (error.code === 'code_resend_too_soon') return error.details;
+        if (error.code === 'code_resend_too_soon') return { ...error.details, isNewCode: false };
         throw error;
       }
     },

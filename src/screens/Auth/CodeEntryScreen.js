@@ -45,8 +45,12 @@ export function CodeEntryScreen({ navigation, route }) {
     requestCode.mutate(email, {
       onSuccess: (result) => {
         navigation.setParams({ resendAvailableAt: result.resendAvailableAt });
-        setCode('');
-        showSnackbar(t('code.resent'));
+        if (result.isNewCode) {
+          setCode('');
+          showSnackbar(t('code.resent'));
+        } else {
+          showSnackbar(t('code.alreadySent'), { tone: 'info' });
+        }
       },
     });
   }
@@ -56,7 +60,7 @@ export function CodeEntryScreen({ navigation, route }) {
       header={<ScreenHeader />}
       footer={
         <Button
-          label={error?.isNetworkError ? t('code.retry') : t('code.submit')}
+          label={verifyCode.error?.isNetworkError ? t('common:retry') : t('code.submit')}
           isBusy={verifyCode.isPending}
           isDisabled={code.length < CODE_LENGTH}
           onPress={() => submitCode(code)}
@@ -72,9 +76,7 @@ export function CodeEntryScreen({ navigation, route }) {
           <Text color="textSecondary">{t('code.description')}</Text>
         </Stack>
         <Row gap="none">
-          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </Text>
+          <Text variant="bodyStrong">{email}</Text>
           <Button
             variant="text"
             size="small"
@@ -91,6 +93,7 @@ export function CodeEntryScreen({ navigation, route }) {
       {error && <Notice tone="error" message={error.message} />}
       <Stack gap="none">
         <ResendButton
+          key={resendAvailableAt}
           availableAt={resendAvailableAt}
           isBusy={requestCode.isPending}
           onPress={resendCode}

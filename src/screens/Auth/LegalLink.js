@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
 /** `document` is 'terms' or 'privacy'. */
 export function LegalLink({ document }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation('legal');
   const navigation = useNavigation();
 
   return (
@@ -18,7 +18,7 @@ export function LegalLink({ document }) {
       onPress={() => navigation.navigate(Routes.Legal, { document })}
     >
       <Text variant="label" color="accent">
-        {t(`documents.${document}`)}
+        {t(`${document}.title`)}
       </Text>
     </Touchable>
   );

@@ -61,5 +61,32 @@ test('a resend after the countdown starts a new countdown', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
-  expect(await screen.findByText(/New code in \d+ s/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Resend in \d+ s/)).toBeOnTheScreen();
+});
+
+test('on a phone whose clock is an hour behind, the countdown is at most 60 s', async () => {
+  await renderCodeEntry({ resendInMinutes: 61 });
+
+  expect(screen.getByText(/^Resend in \d\d s$/)).toBeOnTheScreen();
+});
+
+test('a resend within the delay says that the last code still works', async () => {
+  const details = { resendAvailableAt: addMinutes(Date.now(), 1).toISOString() };
+  const body = buildErrorBody({ code: 'code_resend_too_soon', details });
+  mockApi.onPost('/auth/code').reply(429, body);
+  await renderCodeEntry({ resendInMinutes: -1 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByText(/It still works/)).toBeOnTheScreen();
+});
+
+test('a failed resend does not turn the sign-in button into a retry', async () => {
+  mockApi.onPost('/auth/code').networkError();
+  await renderCodeEntry({ resendInMinutes: -1 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await screen.findByText(/We couldn't reach Civar/);
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
