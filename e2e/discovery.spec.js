@@ -67,7 +67,7 @@ test('type-ahead: "su kacagi" leads to the providers of leak repair', async ({
 
   await page.getByRole('button', { name: 'What do you need?' }).click();
   await page.getByRole('searchbox').pressSequentially('su kacagi');
-  await expect(getButton(page, 'All of Plumbing')).toBeVisible();
+  await expect(getButton(page, 'Plumbing: all services')).toBeVisible();
   await page.getByRole('button', { name: /^Leak repair/ }).click();
 
   await expect(getButton(page, 'Change service: Leak repair')).toBeVisible();

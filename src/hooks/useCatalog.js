@@ -1,10 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchCategories, fetchService, fetchServices } from '../services/api/catalog';
+import { matchServiceNames } from '../utils/matchServiceNames';
 import { queryRoots } from './queryRoots';
 
 // The catalog changes only with a server release.
 const STALE_TIME_MS = 60 * 60 * 1000;
+
+const CATALOG_KEY = [queryRoots.catalog, 'all'];
 
 const indexById = (items) => Object.fromEntries(items.map((item) => [item.id, item]));
 
@@ -50,7 +53,7 @@ function selectCatalogTree(response) {
  */
 export function useCatalog() {
   return useQuery({
-    queryKey: [queryRoots.catalog, 'all'],
+    queryKey: CATALOG_KEY,
     queryFn: fetchCatalog,
     select: selectCatalogTree,
     staleTime: STALE_TIME_MS,
@@ -67,13 +70,29 @@ export function useService(serviceId) {
   });
 }
 
-/** The services that match `searchText`, best first. The last matches stay while the next load. */
+/**
+ * The services that match `searchText`, best first. The last matches stay while the next load.
+ * Without a connection, only the names in the cached catalog match: the server has the synonyms.
+ */
 export function useServiceMatches(searchText) {
+  const queryClient = useQueryClient();
+
+  async function findMatches() {
+    try {
+      return await fetchServices(searchText);
+    } catch (error) {
+      const catalog = queryClient.getQueryData(CATALOG_KEY);
+      if (error.isNetworkError && catalog) return matchServiceNames(catalog, searchText);
+      throw error;
+    }
+  }
+
   return useQuery({
     queryKey: [queryRoots.catalog, 'matches', searchText],
-    queryFn: () => fetchServices(searchText),
+    queryFn: findMatches,
     placeholderData: keepPreviousData,
-    staleTime: STALE_TIME_MS,
+    // Always stale, so that the server's matches replace the offline ones after a reconnect.
+    staleTime: 0,
     gcTime: 60_000,
     meta: { persist: false },
   });

@@ -17,3 +17,12 @@ export function getInitials(displayName) {
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Removes case and diacritics, so that "KADIKÖY" and "kadikoy" are equal. */
+export function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i');
+}

@@ -3,9 +3,10 @@ import { Row, Skeleton, SkeletonBlock, Stack } from '../Common';
 
 const COLUMN_COUNT = 4;
 
-export function CategoryGridSkeleton({ rowCount = 4 }) {
+export function CategoryGridSkeleton({ rowCount = 4, hasHeading = true }) {
   return (
     <Skeleton>
+      {hasHeading && <SkeletonBlock width="40%" height={24} />}
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Row key={rowIndex}>
           {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (

@@ -2,7 +2,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { ArtworkTile, ListRow, OptionCard, RowGroup, Stack } from '../Common';
 
 /**
- * Options when `selectedIds` is given, and otherwise rows that lead on.
+ * Renders radio or checkbox cards when `selectedIds` is given, and navigation rows otherwise.
  *
  * @param {object} [props.categoriesById] Shows each service's category under its name.
  */

@@ -8,11 +8,23 @@ import {
   QueryView,
   Screen,
   ScreenHeader,
+  Skeleton,
+  SkeletonBlock,
   Text,
 } from '../../components/Common';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { Routes } from '../../navigation/routeNames';
+import { radii } from '../../theme/tokens';
+
+function CategorySkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={106} radius={radii.sheet} />
+      <Skeleton shape="rows" />
+    </>
+  );
+}
 
 export function CategoryScreen({ navigation, route }) {
   const { t } = useTranslation('catalog');
@@ -63,7 +75,7 @@ export function CategoryScreen({ navigation, route }) {
       footer={footer}
       onRefresh={catalogQuery.refetch}
     >
-      <QueryView query={catalogQuery} skeleton="rows">
+      <QueryView query={catalogQuery} skeleton={<CategorySkeleton />}>
         {renderCategory}
       </QueryView>
     </Screen>

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ServiceList } from '../../components/Catalog/ServiceList';
 import { ServiceMatches } from '../../components/Catalog/ServiceMatches';
-import { QueryView, Screen, ScreenHeader, SearchField, Section } from '../../components/Common';
+import {
+  OfflineNotice,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Section,
+} from '../../components/Common';
 import { useCatalog } from '../../hooks/useCatalog';
 import { Routes } from '../../navigation/routeNames';
 import { pickBySlugs } from '../../utils/pickBySlugs';
@@ -44,6 +51,7 @@ export function ServiceSearchScreen({ navigation }) {
   if (searchText) {
     return (
       <Screen header={header}>
+        <OfflineNotice query={catalogQuery} />
         <MatchingCategories searchText={searchText} onSelect={openCategory} />
         <ServiceMatches
           searchText={searchText}
@@ -56,20 +64,20 @@ export function ServiceSearchScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <Section
-        title={t('commonNeeds')}
-        action={{ label: t('allCategories'), onPress: browseCategories }}
-      >
-        <QueryView query={catalogQuery} skeleton="rows" isCompact>
-          {({ categoriesById, servicesById }) => (
+      <QueryView query={catalogQuery} skeleton="rows">
+        {({ categoriesById, servicesById }) => (
+          <Section
+            title={t('popularServices')}
+            action={{ label: t('allCategories'), onPress: browseCategories }}
+          >
             <ServiceList
               services={pickBySlugs(Object.values(servicesById), FEATURED_SERVICE_SLUGS)}
               categoriesById={categoriesById}
               onSelect={openService}
             />
-          )}
-        </QueryView>
-      </Section>
+          </Section>
+        )}
+      </QueryView>
     </Screen>
   );
 }
