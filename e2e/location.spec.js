@@ -1,5 +1,7 @@
 import { createUser } from './support/api';
+import { confirmDialog, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { createProvider } from './support/providers';
 
 const MODA = { latitude: 40.984, longitude: 29.026 };
 const BERLIN = { latitude: 52.52, longitude: 13.4 };
@@ -82,4 +84,25 @@ test('the search center survives a restart', async ({ openApp }) => {
 
   await expect(page.getByRole('tablist').first()).toBeVisible();
   await expectSearchCenter(page, { district: 'Çankaya' });
+});
+
+test('a new customer can sign out instead of choosing a location', async ({ openApp }) => {
+  const page = await openFirstRun(openApp);
+
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
+});
+
+test('a provider who switched to the customer role can switch back without a location', async ({
+  openApp,
+  location,
+}) => {
+  const user = await createProvider({ location, roles: ['customer', 'provider'] });
+  const page = await openApp({ user, role: 'customer', searchCenter: null });
+
+  await getButton(page, 'Back to provider').click();
+
+  await expect(page.getByRole('tab', { name: 'Leads' })).toBeVisible();
 });

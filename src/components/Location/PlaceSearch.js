@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlaceSuggestions } from '../../hooks/usePlaces';
 import { formatDistrictName, formatPlaceName } from '../../utils/placeName';
-import { Chip, ListRow, Notice, Row, RowGroup, SearchField, Spinner, Stack, Text } from '../Common';
+import {
+  Chip,
+  ChipRow,
+  ListRow,
+  Notice,
+  RowGroup,
+  SearchField,
+  Spinner,
+  Stack,
+  Text,
+} from '../Common';
 
 const LARGEST_CITIES = ['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya'];
 
@@ -19,17 +29,16 @@ export function PlaceSearch({ onSelect, autoFocus = true }) {
         value={text}
         onChangeText={setText}
         placeholder={t('search.placeholder')}
-
         autoFocus={autoFocus}
       />
       {query ? (
         <PlaceSuggestions query={query} onSelect={onSelect} />
       ) : (
-        <Row wrap>
+        <ChipRow wrap>
           {LARGEST_CITIES.map((city) => (
             <Chip key={city} label={city} onPress={() => setText(`${city} `)} />
           ))}
-        </Row>
+        </ChipRow>
       )}
     </Stack>
   );
@@ -40,7 +49,7 @@ function PlaceSuggestions({ query, onSelect }) {
   const { data: places, error, refetch } = usePlaceSuggestions(query);
 
   if (error) {
-    const action = { label: t('search.retry'), onPress: () => refetch() };
+    const action = { label: t('common:retry'), onPress: () => refetch() };
     return <Notice tone="error" message={error.message} action={action} />;
   }
   if (!places) return <Spinner />;

@@ -11,7 +11,6 @@ import { StaticMap } from './StaticMap';
 /** A static map of a position, with a button that opens the pin picker. */
 export function PositionPreview({ lat, lng, radiusKm, onMove }) {
   const { t } = useTranslation('location');
-
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [hasMapFailed, setHasMapFailed] = useState(false);
 
@@ -57,7 +56,6 @@ export function PositionPreview({ lat, lng, radiusKm, onMove }) {
 
 const styles = StyleSheet.create({
   preview: { height: 196 },
-
   action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   failure: { paddingBottom: 0 },
 });

@@ -1,11 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Button, Illustration, Screen, ScreenHeader, Stack, Text } from '../../components/Common';
+import {
+  BackButton,
+  Button,
+  Illustration,
+  InfoRow,
+  Logo,
+  Row,
+  Screen,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../../components/Common';
 import { LocateFailureNotice } from '../../components/Location/LocateFailureNotice';
 import { PlaceSearch } from '../../components/Location/PlaceSearch';
 import { useSearchCenter } from '../../context/SearchCenterContext';
 import { useLocatePlace } from '../../hooks/usePlaces';
+import { formatPlaceName } from '../../utils/placeName';
+import { ExitButton } from './ExitButton';
+
+const MAX_ILLUSTRATION_SIZE = 196;
 
 /** Sets the search center. On first run there is no previous screen, and the navigator moves on. */
 export function LocationScreen({ navigation }) {
@@ -13,15 +29,22 @@ export function LocationScreen({ navigation }) {
   const { searchCenter, setSearchCenter } = useSearchCenter();
   const [isSearchShown, setIsSearchShown] = useState(searchCenter !== null);
   const { locate, cancel, isLocating, failure } = useLocatePlace(selectPlace);
+  const illustrationSize = Math.min(useWindowDimensions().height / 4, MAX_ILLUSTRATION_SIZE);
+  const isFirstScreen = !navigation.canGoBack();
 
   function selectPlace(place) {
     setSearchCenter(place);
-    if (navigation.canGoBack()) navigation.goBack();
+    if (!isFirstScreen) navigation.goBack();
   }
 
   function showSearch() {
     cancel();
     setIsSearchShown(true);
+  }
+
+  function showIntro() {
+    cancel();
+    setIsSearchShown(false);
   }
 
   function retryLocate() {
@@ -32,8 +55,16 @@ export function LocationScreen({ navigation }) {
   if (isSearchShown || failure) {
     return (
       <Screen
-        header={<ScreenHeader title={t('search.title')} hasBackButton={navigation.canGoBack()} />}
+        header={
+          <ScreenHeader title={t('search.title')} onBack={searchCenter ? undefined : showIntro} />
+        }
       >
+        {searchCenter && (
+          <InfoRow
+            icon="map-marker"
+            text={t('search.current', { place: formatPlaceName(searchCenter) })}
+          />
+        )}
         <LocateFailureNotice failure={failure} />
         <PlaceSearch onSelect={selectPlace} autoFocus={searchCenter === null && !failure} />
         <Button
@@ -61,8 +92,12 @@ export function LocationScreen({ navigation }) {
 
   return (
     <Screen footer={footer}>
-      <Stack grow justify="center" gap="xxl" padding="lg">
-        <Illustration artwork={['map', 'pin', 'house']} size={196} />
+      <Row justify="between">
+        {isFirstScreen ? <Logo /> : <BackButton />}
+        {isFirstScreen && <ExitButton />}
+      </Row>
+      <Stack grow justify="center" gap="xl">
+        <Illustration artwork={['map', 'pin', 'house']} size={illustrationSize} />
         <Stack>
           <Text variant="display" align="center" role="heading">
             {t('intro.title')}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { LocationScreen } from '../../../src/screens/Location/LocationScreen';
 import { pressButton } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
 import { renderScreen } from '../../support/renderWithApp';
 
 async function locateWithStatus(status) {
@@ -29,4 +30,21 @@ test('a permanently denied permission links to the system settings', async () =>
   await pressButton('Open settings');
 
   expect(systemLinks.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('without a search center, the district search goes back to the introduction', async () => {
+  await renderScreen(LocationScreen, { searchCenter: null });
+  await pressButton('Type a district');
+
+  await pressButton('Back');
+
+  expect(screen.getByText("Who's around you?")).toBeOnTheScreen();
+});
+
+test('changing the location shows the current search center', async () => {
+  await renderApp();
+
+  await pressButton(/^Change location/);
+
+  expect(await screen.findByText('Current location: Kadıköy, İstanbul')).toBeOnTheScreen();
 });
