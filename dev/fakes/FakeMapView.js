@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { MapCenterDot } from '../../src/adapters/MapCenterDot';
@@ -56,13 +56,15 @@ function MapSurface({
   colors,
 }) {
   const canvasRef = useRef(null);
-  const [{ camera, isGesture }, setMovement] = useState(() => ({
-    camera: fitCamera(initialRegion, size),
+  const [{ region, isGesture }, setMovement] = useState({
+    region: initialRegion,
     isGesture: false,
-  }));
+  });
+  const camera = useMemo(() => fitCamera(region, size), [region, size]);
   const gestureHandlers = useMapGestures({
     camera,
-    onMove: (movedCamera) => setMovement({ camera: movedCamera, isGesture: true }),
+    onMove: (movedCamera) =>
+      setMovement({ region: getVisibleRegion(movedCamera, size), isGesture: true }),
     onPress: (point) => onPress?.(unproject(camera, size, point)),
   });
   const reportRegion = useEffectEvent(() =>
@@ -70,7 +72,7 @@ function MapSurface({
   );
 
   useImperativeHandle(ref, () => ({
-    moveTo: (region) => setMovement({ camera: fitCamera(region, size), isGesture: false }),
+    moveTo: (nextRegion) => setMovement({ region: nextRegion, isGesture: false }),
   }));
 
   useEffect(() => {

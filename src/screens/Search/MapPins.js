@@ -44,7 +44,7 @@ export function renderMapPin({ providers, isSelected }, { redraw }) {
   return <ProviderPin provider={providers[0]} isSelected={isSelected} onAvatarLoad={redraw} />;
 }
 
-const createStyles = ({ colors, radii, shadows, spacing }) => ({
+const createStyles = ({ isDark, colors, radii, shadows, spacing }) => ({
   // The map clips a marker to its bounds, so leave room for the shadow.
   frame: { padding: spacing.xs },
   pin: {
@@ -55,7 +55,7 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     paddingRight: 10,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.inputBorder : colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },

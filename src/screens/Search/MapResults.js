@@ -9,6 +9,7 @@ import { ProviderCard } from '../../components/Search/ProviderCard';
 import { useProviderPins } from '../../hooks/useProviderSearch';
 import { spacing } from '../../theme/tokens';
 import { ClusterSheet } from './ClusterSheet';
+import { HeaderScrim } from './HeaderScrim';
 import { MapStatus } from './MapStatus';
 import { NoProviders } from './NoProviders';
 import { ProviderMap } from './ProviderMap';
@@ -59,7 +60,7 @@ export function MapResults({
         onFailure={onFailure}
       />
       <View style={styles.passThrough}>
-        {header}
+        <HeaderScrim>{header}</HeaderScrim>
         <View style={styles.overlay}>
           <LocateFailureNotice failure={area.failure} />
           <MapStatus pinsQuery={pinsQuery} listQuery={listQuery} />

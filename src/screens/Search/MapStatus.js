@@ -44,7 +44,7 @@ export function MapStatus({ pinsQuery, listQuery }) {
   return (
     <Notice
       tone="error"
-      title={t('common:error.title')}
+      title={t(error.isNetworkError ? 'common:offline.title' : 'common:error.title')}
       message={error.message}
       action={{ label: t('common:retry'), onPress: retry }}
     />

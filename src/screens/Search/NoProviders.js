@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, Stack, Text } from '../../components/Common';
 import { Routes } from '../../navigation/routeNames';
-import { RADIUS_OPTIONS_KM } from './searchFilters';
+import { countRestrictions, DEFAULT_FILTERS, RADIUS_OPTIONS_KM } from './searchFilters';
 
 /** @param {boolean} [props.isFloating] A card over the map, which stays free to pan. */
 export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
@@ -11,9 +11,15 @@ export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
   const navigation = useNavigation();
   const { radiusKm, categoryId, serviceId } = filters;
   const widerRadiusKm = RADIUS_OPTIONS_KM.find((optionKm) => optionKm > radiusKm);
+  const isRestricted = countRestrictions(filters) > 0;
+
+  function getMessageKey() {
+    if (isRestricted) return 'empty.restrictedMessage';
+    return widerRadiusKm ? 'empty.message' : 'empty.widestMessage';
+  }
 
   const title = t('empty.title');
-  const message = t(widerRadiusKm ? 'empty.message' : 'empty.widestMessage', { radiusKm });
+  const message = t(getMessageKey(), { radiusKm });
   const widen = {
     label: t('empty.widen', { radiusKm: widerRadiusKm }),
     onPress: () => onChangeFilters({ radiusKm: widerRadiusKm }),
@@ -23,16 +29,27 @@ export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
     onPress: () => navigation.navigate(Routes.RequestWizard, { categoryId, serviceId }),
   };
   const [action, secondaryAction] = widerRadiusKm ? [widen, postRequest] : [postRequest];
+  const clearButton = isRestricted && (
+    <Button
+      variant="text"
+      size="small"
+      label={t('empty.clearFilters')}
+      onPress={() => onChangeFilters({ ...DEFAULT_FILTERS, radiusKm })}
+    />
+  );
 
   if (!isFloating) {
     return (
-      <EmptyState
-        artwork={['map', 'pin', 'search']}
-        title={title}
-        message={message}
-        action={action}
-        secondaryAction={secondaryAction}
-      />
+      <>
+        <EmptyState
+          artwork={['map', 'pin', 'search']}
+          title={title}
+          message={message}
+          action={action}
+          secondaryAction={secondaryAction}
+        />
+        {clearButton}
+      </>
     );
   }
 
@@ -49,6 +66,7 @@ export function NoProviders({ filters, onChangeFilters, isFloating = false }) {
       <Stack gap="sm">
         <Button size="small" {...action} />
         {secondaryAction && <Button size="small" variant="secondary" {...secondaryAction} />}
+        {clearButton}
       </Stack>
     </Card>
   );

@@ -7,7 +7,7 @@ import { Routes } from '../../navigation/routeNames';
 
 /** A deep link can open a search in the provider role, before the account has a search center. */
 export function RequireSearchCenter({ children }) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation('location');
   const navigation = useNavigation();
   const { searchCenter } = useSearchCenter();
   if (searchCenter) return children;
@@ -16,9 +16,9 @@ export function RequireSearchCenter({ children }) {
     <Screen header={<ScreenHeader />}>
       <EmptyState
         artwork={['map', 'pin', 'house']}
-        title={t('location:intro.title')}
-        message={t('location:intro.message')}
-        action={{ label: t('chooseCenter'), onPress: () => navigation.navigate(Routes.Location) }}
+        title={t('intro.title')}
+        message={t('intro.message')}
+        action={{ label: t('search.title'), onPress: () => navigation.navigate(Routes.Location) }}
       />
     </Screen>
   );

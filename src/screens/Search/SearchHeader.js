@@ -18,6 +18,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { countRestrictions } from './searchFilters';
 import { ServiceFilterSheet } from './ServiceFilterSheet';
 
 export function SearchHeader({ center, filters, onChange }) {
@@ -30,7 +31,10 @@ export function SearchHeader({ center, filters, onChange }) {
   const service = catalog?.servicesById[filters.serviceId];
   const category = catalog?.categoriesById[service?.categoryId ?? filters.categoryId];
   const subject = service ?? category;
-  const subjectName = subject ? localizeText(subject.name) : t('catalog:allServices');
+  // Until the catalog has loaded, the name of a chosen category or service is unknown.
+  const hasSubjectId = Boolean(filters.serviceId ?? filters.categoryId);
+  const fallbackName = t(hasSubjectId ? 'filters.service' : 'catalog:allServices');
+  const subjectName = subject ? localizeText(subject.name) : fallbackName;
   const sheetProps = { filters, onChange, onClose: () => setOpenSheet(null) };
 
   return (
@@ -53,6 +57,7 @@ export function SearchHeader({ center, filters, onChange }) {
         <IconButton
           icon="tune-variant"
           label={t('filters.title')}
+          badgeCount={countRestrictions(filters)}
           onPress={() => setOpenSheet('filters')}
         />
       </Row>
@@ -69,6 +74,6 @@ export function SearchHeader({ center, filters, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingBottom: spacing.xs, pointerEvents: 'box-none' },
+  header: { gap: spacing.xs, paddingBottom: spacing.xs },
   searchRow: { paddingHorizontal: spacing.gutter },
 });

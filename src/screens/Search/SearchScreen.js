@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { Screen } from '../../components/Common';
 import { useProviderSearch } from '../../hooks/useProviderSearch';
 import { ListResults } from './ListResults';
 import { MapResults } from './MapResults';
 import { RequireSearchCenter } from './RequireSearchCenter';
 import { DEFAULT_FILTERS } from './searchFilters';
 import { SearchHeader } from './SearchHeader';
-import { Screen } from '../../components/Common';
 import { useSearchArea } from './useSearchArea';
 
 function ProviderSearch({ categoryId, serviceId, view }) {

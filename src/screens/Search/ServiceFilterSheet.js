@@ -15,7 +15,7 @@ export function ServiceFilterSheet({ isOpen, category, filters, onChange, onClos
   }
 
   const footer = selectedId && (
-    <Button label={t('catalog:allServices')} variant="secondary" onPress={() => applyFilter({})} />
+    <Button label={t('filters.anyService')} variant="secondary" onPress={() => applyFilter({})} />
   );
 
   // Full height, so that the sheet does not jump as the number of matches changes.

@@ -56,7 +56,7 @@ test('choosing a whole category replaces the service filter', async () => {
   await renderList([buildListing()], { serviceId: 'leak-repair' });
 
   await pressButton('Change service: Leak repair');
-  await pressControl('radio', /All of Plumbing/);
+  await pressControl('radio', /Plumbing: all services/);
 
   await expectSearchWith({ category: 'plumbing', service: undefined });
 });
@@ -93,6 +93,37 @@ test('the empty state starts a quote request for the searched service', async ()
     name: Routes.RequestWizard,
     params: { serviceId: 'leak-repair' },
   });
+});
+
+test('the empty state clears the availability and rating filters and keeps the radius', async () => {
+  await renderList([]);
+  await pressButton('Widen to 25 km');
+  await pressControl('checkbox', '4.5+');
+  await pressControl('checkbox', 'Available now');
+
+  await pressButton('Clear filters');
+
+  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  expect(await screen.findByText(/Nobody matches within 25 km/)).toBeOnTheScreen();
+});
+
+test('the filter button counts the active filters', async () => {
+  await renderList([buildListing()]);
+
+  await pressControl('checkbox', '4.5+');
+  await pressControl('checkbox', 'Available now');
+
+  expect(screen.getByRole('button', { name: /^Filters/ })).toHaveTextContent(/2/);
+});
+
+test('without the catalog, a category search is not titled "All services"', async () => {
+  mockSearch([buildListing()]);
+  mockApi.onGet('/categories').reply(400);
+
+  await renderScreen(SearchScreen, { params: { view: 'list', categoryId: 'plumbing' } });
+
+  await screen.findByText('Mehmet Demir');
+  expect(screen.getByText('Category or service')).toBeOnTheScreen();
 });
 
 test('at 50 km the empty state no longer offers to widen', async () => {
