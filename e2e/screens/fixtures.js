@@ -29,6 +29,7 @@ export const test = baseTest.extend({
         locale: language,
         geolocation: { latitude: DEMO_CENTER.lat, longitude: DEMO_CENTER.lng },
         permissions: ['geolocation'],
+        expectedError: screen.expectedError,
         async beforeLoad(blankPage) {
           waitUntilIdle = trackActivity(blankPage);
           if (screen.account) await overrideAccount(blankPage, screen.account);

@@ -9,6 +9,7 @@ import { advanceSetup, advanceWizard, press, pressFirst, pressText, typeText } f
  * @property {Function[]} [steps] Run after the load, to reach a step or a sheet.
  * @property {object} [account] Overrides fields of the account.
  * @property {null} [searchCenter]
+ * @property {RegExp} [expectedError] A console error that does not fail the test.
  */
 
 const DETAIL = ['loading', 'error', 'offline'];
@@ -31,6 +32,8 @@ const screensByUser = {
     termsUpdate: { route: Routes.TermsUpdate, path: '/', account: { termsVersion: '0' } },
     deletionPending: { route: Routes.DeletionPending, path: '/', account: { status: 'deletionRequested', erasureAt: '2030-02-09T09:00:00Z' } },
     suspended: { path: '/', account: { status: 'suspended', suspensionReason: 'Spam' } },
+    // A display name that is not a string makes Home throw, which shows the ErrorBoundary.
+    renderError: { path: '/home', account: { displayName: 1 }, expectedError: /^TypeError/ },
     location: { route: Routes.Location, path: '/', searchCenter: null },
     districtSearch: { path: '/location', steps: [typeText('Kara')] },
 
@@ -39,10 +42,13 @@ const screensByUser = {
     category: { route: Routes.Category, path: '/categories/:category', states: DETAIL },
     serviceSearch: { route: Routes.ServiceSearch, path: '/services', states: DETAIL },
     serviceMatches: { path: '/services', steps: [typeText('kombi')] },
+    noServiceMatches: { path: '/services', steps: [typeText('xqzw')] },
     map: { route: Routes.Search, path: MAP, states: LIST },
     unfilteredMap: { path: '/search' },
     pinCard: { path: MAP, steps: [pressFirst('button', /^\S+ \S+, [\d.,]+ km$/)] },
     filterSheet: { path: MAP, steps: [press('search:filters.title')] },
+    serviceSheet: { path: MAP, steps: [pressFirst('button', /^(Change service|Hizmeti değiştir)/)] },
+    restrictedMap: { path: MAP, states: ['empty'], steps: [press('search:availableNow', 'checkbox')] },
     providerList: { path: `${MAP}&view=list`, states: LIST },
     favorites: { route: Routes.Favorites, path: '/favorites', states: LIST },
 

@@ -69,16 +69,18 @@ export const test = baseTest.extend({
   /**
    * `openApp({ user, path, role, searchCenter, waitsForSocket, beforeLoad, ...contextOptions })`
    * opens the app at a deep link in a browser context of its own, signed out unless `user` is
-   * given. A console error or warning in any opened page fails the test.
+   * given. A console error or warning in any opened page fails the test, unless it matches the
+   * option `expectedError`.
    */
   openApp: async ({ browser, appDefaults }, use) => {
     const contexts = [];
     const consoleProblems = [];
 
-    function recordConsoleProblem(message) {
+    function recordConsoleProblem(message, expectedError) {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !NETWORK_LOG_PATTERN.test(message.text())) {
-        consoleProblems.push(message.text());
+      const text = message.text();
+      if (isProblem && !NETWORK_LOG_PATTERN.test(text) && !expectedError?.test(text)) {
+        consoleProblems.push(text);
       }
     }
 
@@ -90,6 +92,7 @@ export const test = baseTest.extend({
         searchCenter = appDefaults.searchCenter,
         waitsForSocket = false,
         beforeLoad,
+        expectedError,
         ...contextOptions
       } = options;
       const localStorage = user ? await buildStoredSession({ user, role, searchCenter }) : [];
@@ -98,7 +101,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
-      context.on('console', recordConsoleProblem);
+      context.on('console', (message) => recordConsoleProblem(message, expectedError));
       context.on('weberror', (webError) => consoleProblems.push(webError.error().stack));
       await context.addInitScript((apiUrl) => (globalThis.civarApiUrl = apiUrl), API_URL);
 
