@@ -3,6 +3,7 @@ import { Component } from 'react';
 
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
+import { Stack } from './Stack';
 
 /** Offers a retry after a render error, which would otherwise close a release build. */
 export class ErrorBoundary extends Component {
@@ -23,7 +24,9 @@ export class ErrorBoundary extends Component {
     }
     return (
       <Screen>
-        <ErrorState onRetry={() => this.setState({ hasFailed: false })} />
+        <Stack grow justify="center">
+          <ErrorState onRetry={() => this.setState({ hasFailed: false })} />
+        </Stack>
       </Screen>
     );
   }
