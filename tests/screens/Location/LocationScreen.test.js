@@ -46,5 +46,5 @@ test('changing the location shows the current search center', async () => {
 
   await pressButton(/^Change location/);
 
-  expect(await screen.findByText('Current location: Kadıköy, İstanbul')).toBeOnTheScreen();
+  expect(await screen.findByText('Selected location: Kadıköy, İstanbul')).toBeOnTheScreen();
 });
