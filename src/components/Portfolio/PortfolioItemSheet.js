@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Routes } from '../../navigation/routeNames';
+import { radii } from '../../theme/tokens';
 import { Button, Row, Sheet, Text } from '../Common';
 import { PhotoStrip } from '../Photos/PhotoStrip';
+import { PortfolioCover } from './PortfolioCover';
 import { PortfolioStatusTag } from './PortfolioStatusTag';
 
 const PHOTO_SIZE = 220;
@@ -19,7 +22,11 @@ export function PortfolioItemSheet({ item, canReport, onClose }) {
 
   return (
     <Sheet isOpen onClose={onClose} title={item.title}>
-      <PhotoStrip urls={item.photoUrls} size={PHOTO_SIZE} />
+      {item.photoUrls.length > 0 ? (
+        <PhotoStrip urls={item.photoUrls} size={PHOTO_SIZE} />
+      ) : (
+        <PortfolioCover item={item} artworkSize={72} style={styles.cover} />
+      )}
       {item.isCertification && (
         <>
           <Row>
@@ -43,3 +50,7 @@ export function PortfolioItemSheet({ item, canReport, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { height: 140, borderRadius: radii.card },
+});

@@ -8,6 +8,7 @@ import { limits } from './itemForm';
 export function ItemFields({ control }) {
   const { t } = useTranslation('portfolio');
   const isCertification = useWatch({ control, name: 'isCertification' });
+  const context = isCertification ? 'certification' : undefined;
 
   return (
     <>
@@ -15,7 +16,7 @@ export function ItemFields({ control }) {
         control={control}
         name="title"
         label={t('form.title')}
-        placeholder={t(isCertification ? 'form.certificationPlaceholder' : 'form.titlePlaceholder')}
+        placeholder={t('form.titlePlaceholder', { context })}
         maxLength={limits.title.maxLength}
       />
       <SwitchField
@@ -46,6 +47,7 @@ export function ItemFields({ control }) {
         control={control}
         name="description"
         label={t('form.description')}
+        placeholder={t('form.descriptionPlaceholder', { context })}
         maxLength={limits.description.maxLength}
         multiline
         isOptional

@@ -1,8 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, InfoRow, Section, Text } from '../../components/Common';
+import { Button, Card, Divider, InfoRow, Section, Text } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { toCalendarDate } from '../../utils/dates';
+
+// A longer bio starts collapsed, so that the reviews need less scrolling.
+const MAX_EXPANDED_BIO_LENGTH = 400;
+const COLLAPSED_LINE_COUNT = 6;
 
 export function AboutSection({ provider }) {
   const { t } = useTranslation('providerProfile');
@@ -15,7 +20,7 @@ export function AboutSection({ provider }) {
       <Card>
         {bio !== '' && (
           <>
-            <Text>{bio}</Text>
+            <Bio text={bio} />
             <Divider />
           </>
         )}
@@ -32,5 +37,23 @@ export function AboutSection({ provider }) {
         <InfoRow icon="calendar-account-outline" text={t('memberSince', { year })} />
       </Card>
     </Section>
+  );
+}
+
+function Bio({ text }) {
+  const { t } = useTranslation('providerProfile');
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded || text.length <= MAX_EXPANDED_BIO_LENGTH) return <Text>{text}</Text>;
+
+  return (
+    <>
+      <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
+      <Button
+        variant="text"
+        size="small"
+        label={t('readMore')}
+        onPress={() => setIsExpanded(true)}
+      />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ProviderProfileScreen } from '../../../src/screens/ProviderProfile/ProviderProfileScreen';
+import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { buildPublicProfile } from '../../support/providerProfiles';
 import { renderScreen } from '../../support/renderWithApp';
@@ -15,4 +16,13 @@ test('the cancellation rate shows in About', async () => {
   await openProfile(buildPublicProfile({ priceAdherenceRate: 0.9, cancellationRate: 0.03 }));
 
   expect(screen.getByText('Cancelled 3% of their jobs')).toBeOnTheScreen();
+});
+
+test('"Read more" shows all of a long bio', async () => {
+  const bio = 'I repair leaks. '.repeat(40).trim();
+  await openProfile(buildPublicProfile({ bio }));
+
+  await pressButton('Read more');
+
+  expect(screen.getByText(bio)).not.toHaveProp('numberOfLines');
 });

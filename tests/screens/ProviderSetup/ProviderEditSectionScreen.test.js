@@ -67,3 +67,11 @@ test('turning "Same hours every day" on and off keeps the hours of each day', as
 
   expect(screen.getByLabelText('Saturday, To: 14:00')).toBeOnTheScreen();
 });
+
+test('the phone number is not marked optional while calls are allowed', async () => {
+  await enterPhone();
+
+  await pressControl('switch', /Let customers call me/);
+
+  expect(screen.queryByText('Optional')).toBeNull();
+});

@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchField, TextField } from '../../../components/Form';
 
 export function ContactFields({ form: { control } }) {
   const { t } = useTranslation('providerSetup');
+  const showPhone = useWatch({ control, name: 'showPhone' });
 
   return (
     <>
@@ -15,7 +17,7 @@ export function ContactFields({ form: { control } }) {
         icon="phone-outline"
         inputMode="tel"
         autoComplete="tel"
-        isOptional
+        isOptional={!showPhone}
       />
       <SwitchField
         control={control}
