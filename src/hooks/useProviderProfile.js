@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useAuth } from '../context/AuthContext';
 import { useSearchCenter } from '../context/SearchCenterContext';
 import {
   fetchOwnProviderProfile,
@@ -16,7 +17,10 @@ const OWN_PROFILE_KEY = [queryRoots.providerProfile];
 
 /** A profile as customers see it, with its distance from the search center. Idle without an id. */
 export function useProvider(providerId) {
-  const { lat, lng } = useSearchCenter().searchCenter ?? {};
+  const { searchCenter } = useSearchCenter();
+  // The provider's own search center says nothing about how customers see the profile.
+  const isOwnProfile = useAuth().account.id === providerId;
+  const { lat, lng } = searchCenter && !isOwnProfile ? searchCenter : {};
   return useQuery({
     queryKey: [queryRoots.providers, 'detail', providerId, { lat, lng }],
     queryFn: () => fetchProvider(providerId, { lat, lng }),

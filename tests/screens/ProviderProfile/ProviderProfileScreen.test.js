@@ -5,6 +5,7 @@ import { pressButton } from '../../support/interactions';
 import { mockApi } from '../../support/mockApi';
 import { buildPublicProfile } from '../../support/providerProfiles';
 import { renderScreen } from '../../support/renderWithApp';
+import { buildAccount } from '../../support/session';
 
 async function openProfile(profile) {
   mockApi.onGet(`/providers/${profile.id}`).reply(200, profile);
@@ -25,4 +26,13 @@ test('"Read more" shows all of a long bio', async () => {
   await pressButton('Read more');
 
   expect(screen.getByText(bio)).not.toHaveProp('numberOfLines');
+});
+
+test("a provider's own preview is requested without the search center", async () => {
+  const { id } = buildAccount();
+
+  await openProfile(buildPublicProfile({ id }));
+
+  const request = mockApi.history.get.find(({ url }) => url === `/providers/${id}`);
+  expect(request.params).toEqual({});
 });
