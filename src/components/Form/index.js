@@ -4,6 +4,7 @@ export { FieldFrame } from './FieldFrame';
 export { FormError } from './FormError';
 export { FormFooter } from './FormFooter';
 export { FormSheet } from './FormSheet';
+export { FormSkeleton } from './FormSkeleton';
 export { NumberField } from './NumberField';
 export { PriceField } from './PriceField';
 export { SwitchField } from './SwitchField';

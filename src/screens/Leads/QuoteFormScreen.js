@@ -7,6 +7,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/Common';
+import { FormSkeleton } from '../../components/Form';
 import { LeadHeading } from '../../components/Leads/LeadHeading';
 import { useLead } from '../../hooks/useLeads';
 import { OwnQuoteCard } from './OwnQuoteCard';
@@ -26,7 +27,7 @@ export function QuoteFormScreen({ navigation, route }) {
       header={<ScreenHeader title={t('form.title')} />}
       footer={lead && <Button label={t('common:done')} onPress={() => navigation.goBack()} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {() => (
           <>
             <LeadHeading lead={lead} variant="title" />

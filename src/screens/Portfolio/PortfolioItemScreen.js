@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/Common';
+import { FormSkeleton } from '../../components/Form';
 import { useOwnPortfolio } from '../../hooks/usePortfolio';
 import { Routes } from '../../navigation/routeNames';
 import { PortfolioItemForm } from './PortfolioItemForm';
@@ -41,7 +42,7 @@ function ExistingItem({ itemId }) {
           action={{ label: t('open'), onPress: () => navigation.popTo(Routes.Portfolio) }}
         />
       ) : (
-        <QueryFallback query={query} skeleton="cards" />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       )}
     </Screen>
   );

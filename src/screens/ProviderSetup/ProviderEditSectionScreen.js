@@ -7,7 +7,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/Common';
-import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
+import { FormFooter, FormSkeleton, useApiForm, useDiscardGuard } from '../../components/Form';
 import { useSnackbar } from '../../context/FeedbackContext';
 import { useOwnProviderProfile } from '../../hooks/useProviderProfile';
 import { profileFieldNames, profileSchema, toFormValues } from './profileForm';
@@ -24,7 +24,7 @@ export function ProviderEditSectionScreen({ navigation, route }) {
   if (!hasDisplayableData(query)) {
     return (
       <Screen header={header}>
-        <QueryFallback query={query} skeleton="cards" />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
