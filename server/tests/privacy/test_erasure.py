@@ -101,6 +101,7 @@ def setup(server, advance_clock):
     send_message(counterpart, conversation, "Merhaba")
     act_as_customer(user, counterpart, add_photo)
     act_as_provider(user, counterpart, add_photo)
+    photo_urls.append(read_json(user.post(f"{photo_urls[0]}/copy"))["url"])
     case = open_case(moderator, counterpart, "message", message["id"], details=f"{NAME} wrote it")
     create_report(counterpart, "user", user.id)
     create_report(user, "user", counterpart.id, details=MARKER)
