@@ -13,9 +13,12 @@ export function getInitials(displayName) {
     .toLocaleUpperCase('tr');
 }
 
-/** Joins the non-empty parts with a middle dot: "Kadıköy · 1 km". */
+/** A middle dot. The no-break space before it keeps it from starting a wrapped line. */
+export const DETAIL_SEPARATOR = '\u00A0· ';
+
+/** Joins the non-empty parts: "Kadıköy · 1 km". */
 export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** Removes case and diacritics, so that "KADIKÖY" and "kadikoy" are equal. */

@@ -9,5 +9,9 @@ test.each([
 });
 
 test('joinDetails skips absent parts', () => {
-  expect(joinDetails(['Kadıköy', null, '1 km'])).toBe('Kadıköy · 1 km');
+  expect(joinDetails([null, 'Kadıköy', false, ''])).toBe('Kadıköy');
+});
+
+test('joinDetails allows no line break before a separator', () => {
+  expect(joinDetails(['Kadıköy', '1 km'])).toBe('Kadıköy\u00A0· 1 km');
 });

@@ -6,6 +6,7 @@ import { Button, Notice, PagedList, Text } from '../../components/Common';
 import { renderProviderCard } from '../../components/Search/ProviderCard';
 import { spacing } from '../../theme/tokens';
 import { formatPlaceName } from '../../utils/placeName';
+import { DETAIL_SEPARATOR } from '../../utils/text';
 import { NoProviders } from './NoProviders';
 
 export function ListResults({
@@ -34,7 +35,7 @@ export function ListResults({
       {hasProviders && (
         <Text variant="caption" color="textSecondary">
           <Text variant="label">{t('nearestFirst')}</Text>
-          {` · ${formatPlaceName(center)}`}
+          {DETAIL_SEPARATOR + formatPlaceName(center)}
         </Text>
       )}
     </>
