@@ -8,6 +8,13 @@ const test = baseTest.extend({
   lead: async ({ customer, location }, use) =>
     use(await createQuoteRequest(customer, { location })),
 
+  /** The Leads tab, with `lead` under New. */
+  leadsPage: async ({ openApp, provider, lead }, use) => {
+    const page = await openApp({ user: provider, path: '/leads' });
+    await page.getByText(lead.description).waitFor();
+    await use(page);
+  },
+
   /** The detail screen of `lead`, which `provider` has quoted. */
   quotedLeadPage: async ({ openApp, provider, lead }, use) => {
     await createQuote(provider, lead);
@@ -24,13 +31,10 @@ async function fetchReceivedQuotes(customer, lead) {
 }
 
 test('a provider sends a quote from Leads and the customer receives it', async ({
-  openApp,
+  leadsPage: page,
   customer,
-  provider,
   lead,
 }) => {
-  const page = await openApp({ user: provider, path: '/leads' });
-
   await getButton(page, 'Send quote').click();
   await getField(page, 'Price').fill('1,450');
   await page.getByRole('radio', { name: 'Fixed price' }).click();
@@ -92,13 +96,7 @@ test('withdrawing a quote is final and removes it for the customer', async ({
   expect(await fetchReceivedQuotes(customer, lead)).toEqual([]);
 });
 
-test('a dismissed lead leaves New and returns when restored', async ({
-  openApp,
-  provider,
-  lead,
-}) => {
-  const page = await openApp({ user: provider, path: '/leads' });
-
+test('a dismissed lead leaves New and returns when restored', async ({ leadsPage: page, lead }) => {
   await getButton(page, 'Dismiss').click();
   await expect(page.getByRole('heading', { name: 'No new leads' })).toBeVisible();
   await page.getByRole('radio', { name: 'Dismissed' }).click();
