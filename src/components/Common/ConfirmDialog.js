@@ -83,6 +83,8 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     width: '88%',
     maxWidth: 400,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

@@ -12,12 +12,12 @@ import { Stack } from './Stack';
  * @param {'brand' | 'profile'} [props.gradient]
  * @param {string} [props.artwork] Drawn on a translucent circle at the trailing edge.
  */
-export function GradientCard({ gradient, artwork, artworkSize = 56, gap = 'xs', children }) {
+export function GradientCard({ gradient, artwork, artworkSize = 56, children }) {
   const styles = useStyles(createStyles);
   return (
     <Gradient gradient={gradient} style={styles.card}>
       {artwork && <View style={styles.circle} />}
-      <Stack gap={gap} grow>
+      <Stack gap="xs" grow>
         {children}
       </Stack>
       {artwork && <Artwork name={artwork} size={artworkSize} />}

@@ -39,7 +39,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  subtle: { borderColor: colors.border },
+  subtle: { borderColor: colors.controlBorder },
   focused: { borderColor: colors.accent, boxShadow: `inset 0px 0px 0px 1px ${colors.accent}` },
   invalid: { borderColor: colors.error, boxShadow: `inset 0px 0px 0px 1px ${colors.error}` },
 });

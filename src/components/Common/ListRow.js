@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
  * @param {string} [props.icon] Drawn in an IconTile of `tone`; or pass `artwork` or `leading`.
  * @param {string} [props.value] Secondary text at the trailing edge; or pass `trailing`.
  * @param {boolean} [props.hasChevron] Defaults to true for a pressable row.
+ * @param {boolean} [props.isInsideGutter] Set when the parent already has the page gutter.
  */
 export function ListRow({
   title,
@@ -25,12 +26,13 @@ export function ListRow({
   trailing,
   isDestructive = false,
   hasChevron,
+  isInsideGutter = false,
   ...containerProps
 }) {
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   return (
-    <Container style={styles.row} {...containerProps}>
+    <Container style={[styles.row, isInsideGutter && styles.insideGutter]} {...containerProps}>
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
       {artwork && <Artwork name={artwork} size={28} />}
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  insideGutter: { paddingHorizontal: 0, paddingVertical: spacing.md },
   value: { maxWidth: '45%' },
 });

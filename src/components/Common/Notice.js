@@ -57,7 +57,7 @@ export function Notice({
         {children}
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" color={foreground}>
+            <Text variant="label" color={tone === 'neutral' ? 'accent' : foreground}>
               {action.label}
             </Text>
           </Touchable>

@@ -27,7 +27,7 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
  * @param {(info: { item: object, index: number }) => import('react').ReactNode} props.renderItem
  * @param {import('react').ReactNode} props.empty An EmptyState.
  * @param {import('react').ReactNode} [props.header] Scrolls with the list, in every state.
- * @param {'cards' | 'rows' | import('react').ReactNode} [props.skeleton]
+ * @param {'cards' | 'rows' | 'list' | import('react').ReactNode} [props.skeleton]
  * @param {'gap' | 'divider' | 'none'} [props.separator]
  */
 export function PagedList({

@@ -90,13 +90,15 @@ function OpenSheet({ onClose, title, footer, scroll = true, children }) {
   );
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors, isDark, radii }) => ({
   layer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // The scrim alone does not separate a dark sheet from a dark screen.
+    boxShadow: isDark ? `0px -1px 0px ${colors.controlBorder}` : undefined,
   },
   fill: { flex: 1 },
   header: { padding: spacing.gutter, paddingBottom: spacing.sm },

@@ -17,7 +17,7 @@ const MIN_OPACITY = 0.5;
  * A pulsing placeholder for content that is loading.
  *
  * @param {object} props
- * @param {'cards' | 'rows' | 'detail'} [props.shape]
+ * @param {'cards' | 'rows' | 'list' | 'detail'} [props.shape] 'list' is 'rows' without the card.
  * @param {number} [props.count] The number of cards or rows.
  * @param {import('react').ReactNode} [props.children] SkeletonBlocks that replace `shape`.
  */

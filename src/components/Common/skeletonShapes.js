@@ -1,4 +1,6 @@
-import { radii } from '../../theme/tokens';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { Row } from './Row';
 import { SkeletonBlock } from './SkeletonBlock';
@@ -43,6 +45,14 @@ function RowsShape({ count = 6 }) {
   );
 }
 
+function ListShape({ count = 6 }) {
+  return Array.from({ length: count }, (_, index) => (
+    <View key={index} style={{ paddingTop: spacing.md }}>
+      <IdentityShape radius={radii.pill} />
+    </View>
+  ));
+}
+
 function DetailShape() {
   return (
     <>
@@ -58,4 +68,9 @@ function DetailShape() {
   );
 }
 
-export const skeletonShapes = { cards: CardsShape, rows: RowsShape, detail: DetailShape };
+export const skeletonShapes = {
+  cards: CardsShape,
+  rows: RowsShape,
+  list: ListShape,
+  detail: DetailShape,
+};

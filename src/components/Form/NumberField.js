@@ -20,7 +20,6 @@ export function NumberField({
   unit,
   minimum = 0,
   maximum = Infinity,
-
   ...fieldProps
 }) {
   const { t } = useTranslation('form');
