@@ -165,24 +165,76 @@ test('a provider asks about a lead three times, and writes again after the reply
   await expect(getComposer(page)).toBeVisible();
 });
 
-test('a long chat opens at its newest message and loads older ones on scroll', async ({
-  openApp,
-  customer,
-  conversation,
-}) => {
-  const texts = Array.from({ length: 90 }, (_, index) => `Message ${index + 1}.`);
-  await sendMessages(customer, conversation, texts);
-  const page = await openApp({ user: customer, path: conversation.path });
-  await expect(getMessage(page, 'Message 90.')).toBeInViewport();
+test.describe('a long chat', () => {
+  async function openLongChat(openApp, customer, conversation) {
+    const texts = Array.from({ length: 90 }, (_, index) => `Message ${index + 1}.`);
+    await sendMessages(customer, conversation, texts);
+    const page = await openApp({ user: customer, path: conversation.path, waitsForSocket: true });
+    await expect(getMessage(page, 'Message 90.')).toBeInViewport();
+    return page;
+  }
 
-  await page.getByTestId('messages').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -2000);
-    await expect(getMessage(page, 'How can I help?')).toBeInViewport({ timeout: 500 });
-  }).toPass({ timeout: 60_000 });
-  await sendText(page, 'Newest');
+  async function scrollToFirstMessage(page) {
+    await page.getByTestId('messages').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, -2000);
+      await expect(getMessage(page, 'How can I help?')).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 60_000 });
+  }
 
-  await expect(getMessage(page, 'Newest')).toBeInViewport();
+  test('returns from its oldest message to a sent one', async ({
+    openApp,
+    customer,
+    conversation,
+  }) => {
+    const page = await openLongChat(openApp, customer, conversation);
+    await scrollToFirstMessage(page);
+
+    await sendText(page, 'Newest');
+
+    await expect(getMessage(page, 'Newest')).toBeInViewport();
+  });
+
+  test('offers to go to a message that arrives while it is scrolled up', async ({
+    openApp,
+    customer,
+    provider,
+    conversation,
+  }) => {
+    const page = await openLongChat(openApp, customer, conversation);
+    await scrollToFirstMessage(page);
+
+    await sendMessages(provider, conversation, ['Newest']);
+    await page.getByRole('button', { name: 'Go to 1 new message' }).click();
+
+    await expect(getMessage(page, 'Newest')).toBeInViewport();
+  });
+
+  test('follows tall messages that arrive in quick succession', async ({
+    openApp,
+    customer,
+    provider,
+    conversation,
+  }) => {
+    const page = await openLongChat(openApp, customer, conversation);
+    const tallTexts = Array(3).fill('Line\n'.repeat(12));
+
+    await sendMessages(provider, conversation, [...tallTexts, 'Newest']);
+
+    await expect(getMessage(page, 'Newest')).toBeInViewport();
+  });
+
+  test('keeps its newest message visible when the composer grows', async ({
+    openApp,
+    customer,
+    conversation,
+  }) => {
+    const page = await openLongChat(openApp, customer, conversation);
+
+    await getComposer(page).fill('1\n2\n3\n4\n5');
+
+    await expect(getMessage(page, 'Message 90.')).toBeInViewport({ ratio: 0.9 });
+  });
 });
 
 test('blocking replaces the composer until the block is lifted', async ({

@@ -10,15 +10,14 @@ import { Routes } from '../../navigation/routeNames';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { Avatar, Badge, Icon, Row, Stack, Text, Touchable, VerifiedBadge } from '../Common';
+import { STATUS_ICONS } from './statusIcons';
 
-function getPreviewIcon({ unsentEntry, conversation }, accountId) {
-  if (unsentEntry?.status === 'pending') return { name: 'clock-outline', color: 'textSecondary' };
-  if (unsentEntry) return { name: 'alert-circle-outline', color: 'error' };
+/** Returns the status of the previewed message, or null unless the account wrote it. */
+function getPreviewStatus({ unsentEntry, conversation }, accountId) {
+  if (unsentEntry) return unsentEntry.status === 'pending' ? 'sending' : 'failed';
   const message = conversation.lastMessage;
   if (message?.senderId !== accountId) return null;
-  return message.readAt
-    ? { name: 'check-all', color: 'accent' }
-    : { name: 'check', color: 'textSecondary' };
+  return message.readAt ? 'read' : 'sent';
 }
 
 function getRouteParams({ conversation, unsentEntry }) {
@@ -40,17 +39,18 @@ function ConversationRowContent({ item, isCompact = false }) {
   const name = formatDisplayName(counterpart);
   const message = unsentEntry ?? conversation.lastMessage;
   const preview = message ? (message.text ?? t('photo')) : t('list.noMessages');
-  const icon = getPreviewIcon(item, account.id);
+  const status = getPreviewStatus(item, account.id);
   const time = formatTimeOrDay(timeMs);
   const context = joinDetails([
     conversation && conversation.role !== activeRole && t(`list.role.${conversation.role}`),
     !isCompact && conversation?.request && localizeText(conversation.request.service.name),
   ]);
+  const statusLabel = status && t(`status.${status}`);
   const unreadLabel = isUnread && t('list.unread', { count: unreadCount });
 
   return (
     <Touchable
-      aria-label={joinDetails([name, context, preview, time, unreadLabel])}
+      aria-label={joinDetails([name, context, preview, statusLabel, time, unreadLabel])}
       onPress={() => navigation.navigate(Routes.Chat, getRouteParams(item))}
       style={styles.row}
     >
@@ -76,7 +76,7 @@ function ConversationRowContent({ item, isCompact = false }) {
           </Text>
         )}
         <Row gap="xs">
-          {icon && <Icon size={15} {...icon} />}
+          {status && <Icon size={15} {...STATUS_ICONS[status]} />}
           {message?.text === null && <Icon name="image-outline" size={15} color="textSecondary" />}
           <Text
             variant={isUnread ? 'label' : 'caption'}

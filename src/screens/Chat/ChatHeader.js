@@ -10,7 +10,7 @@ import { Routes } from '../../navigation/routeNames';
 import { ChatTitle } from './ChatTitle';
 import { ConversationActions } from './ConversationActions';
 
-/** `counterpart` is false while the conversation is unknown. */
+/** Until there is a `conversation`, the header shows `counterpart`, which may be null too. */
 export function ChatHeader({ conversation, counterpart }) {
   const { t } = useTranslation('chat');
   const styles = useStyles(createStyles);
@@ -31,7 +31,7 @@ export function ChatHeader({ conversation, counterpart }) {
 function ConversationHeader({ conversation }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const { localizeText } = useFormat();
+  const { formatDisplayName, localizeText } = useFormat();
   const {
     counterpart,
     providerId,
@@ -50,7 +50,11 @@ function ConversationHeader({ conversation }) {
 
   return (
     <>
-      <ScreenHeader actions={<OverflowMenu variant="plain" items={menuItems} />}>
+      <ScreenHeader
+        actions={
+          <OverflowMenu variant="plain" title={formatDisplayName(counterpart)} items={menuItems} />
+        }
+      >
         <ChatTitle
           user={counterpart}
           isVerified={conversation.isCounterpartVerified}

@@ -23,7 +23,7 @@ export function ChatListScreen({ navigation }) {
         query={query}
         items={items}
         renderItem={renderItem}
-        skeleton="rows"
+        skeleton="list"
         separator="divider"
         empty={
           <EmptyState

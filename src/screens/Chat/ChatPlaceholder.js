@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, ErrorState, Row, Skeleton, SkeletonBlock } from '../../components/Common';
+import {
+  EmptyState,
+  ErrorState,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Stack,
+} from '../../components/Common';
 import { radii, spacing } from '../../theme/tokens';
 
 const SKELETON_BUBBLES = [
@@ -11,22 +18,9 @@ const SKELETON_BUBBLES = [
   { justify: 'start', width: '68%', height: 62 },
 ];
 
-/** What a chat without messages shows. A new chat needs no history, so it also works offline. */
-export function ChatPlaceholder({ query, isNew }) {
-  const { t } = useTranslation('chat');
-
-  function renderContent() {
-    if (query.data || (isNew && query.isError)) {
-      return (
-        <EmptyState
-          artwork={['chat', 'handshake', 'sparkles']}
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      );
-    }
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    return (
+function MessageSkeleton() {
+  return (
+    <Stack grow justify="end" padding="gutter">
       <Skeleton>
         {SKELETON_BUBBLES.map(({ justify, ...size }) => (
           <Row key={size.width} justify={justify}>
@@ -34,12 +28,31 @@ export function ChatPlaceholder({ query, isNew }) {
           </Row>
         ))}
       </Skeleton>
-    );
-  }
+    </Stack>
+  );
+}
 
-  return <ScrollView contentContainerStyle={styles.content}>{renderContent()}</ScrollView>;
+/** What a chat without messages shows. A new chat needs no history, so it also works offline. */
+export function ChatPlaceholder({ query, isNew }) {
+  const { t } = useTranslation('chat');
+  const isEmpty = Boolean(query.data) || (isNew && query.isError);
+  if (!isEmpty && !query.isError) return <MessageSkeleton />;
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {isEmpty ? (
+        <EmptyState
+          artwork={['chat', 'handshake', 'sparkles']}
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      ) : (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      )}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
 });

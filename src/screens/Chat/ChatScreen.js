@@ -23,7 +23,7 @@ export function ChatScreen({ route }) {
 
   async function sendMessage(content) {
     const isQueued = await chat.sendMessage(content);
-    listRef.current?.scrollToEnd();
+    listRef.current?.scrollToEnd({ animated: false });
     return isQueued;
   }
 
@@ -31,7 +31,10 @@ export function ChatScreen({ route }) {
     <Screen
       scroll={false}
       header={
-        <ChatHeader conversation={conversation} counterpart={chat.canCompose && counterpart} />
+        <ChatHeader
+          conversation={conversation}
+          counterpart={chat.canCompose ? counterpart : null}
+        />
       }
       footer={
         chat.canCompose && (

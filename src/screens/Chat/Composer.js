@@ -32,6 +32,7 @@ export function Composer({ pairKey, onSend, onContactDetailsChange }) {
 
   useEffect(() => {
     onContactDetailsChange(hasContactDetails);
+    return () => onContactDetailsChange(false);
   }, [hasContactDetails, onContactDetailsChange]);
 
   async function sendText() {

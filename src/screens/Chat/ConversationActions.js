@@ -8,8 +8,6 @@ import { useAuth } from '../../context/AuthContext';
 import { Routes } from '../../navigation/routeNames';
 import { spacing } from '../../theme/tokens';
 
-const BUTTON_STYLE = { size: 'small', shape: 'pill', grow: true };
-
 /** Links to the request and the job that the conversation concerns, and the offer to hire. */
 export function ConversationActions({ conversation }) {
   const { t } = useTranslation('chat');
@@ -41,16 +39,17 @@ export function ConversationActions({ conversation }) {
     <Row wrap style={styles.row}>
       {hasRequest && (
         <Button
-          {...BUTTON_STYLE}
+          size="small"
+          grow
           variant="secondary"
-          label={t(canHire ? 'request' : 'viewRequest')}
+          label={t('viewRequest')}
           onPress={openRequest}
         />
       )}
       {Boolean(activeJobId) && (
-        <Button {...BUTTON_STYLE} variant="secondary" label={t('viewJob')} onPress={openJob} />
+        <Button size="small" grow variant="secondary" label={t('viewJob')} onPress={openJob} />
       )}
-      {canHire && <Button {...BUTTON_STYLE} label={t('hire')} onPress={hire} />}
+      {canHire && <Button size="small" grow label={t('hire')} onPress={hire} />}
     </Row>
   );
 }

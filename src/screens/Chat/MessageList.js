@@ -4,17 +4,20 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Spinner } from '../../components/Common';
+import { Button, IconButton, Spinner } from '../../components/Common';
 import { PhotoViewer } from '../../components/Photos/PhotoViewer';
 import { useKeyboardDidShow } from '../../hooks/useKeyboardDidShow';
 import { useLoadOlderMessages } from '../../hooks/useMessages';
 import { CONTROL_HEIGHT, spacing } from '../../theme/tokens';
-import { MessageActionSheet } from './MessageActionSheet';
+import { hasMessageOptions, MessageActionSheet } from './MessageActionSheet';
 import { MessageRow } from './MessageRow';
+import { useEndTracking } from './useEndTracking';
 
 const VISIBLE_CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
+  // During an animation the list is not at its end, so it would not follow the next message.
+  animateAutoScrollToBottom: false,
 };
 
 const getRowId = (row) => row.id;
@@ -25,17 +28,24 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   const { t } = useTranslation('chat');
   const olderMessages = useLoadOlderMessages(conversationId);
   const [viewedPhotoUrl, setViewedPhotoUrl] = useState(null);
-  const [selectedRow, setSelectedRow] = useState(null);
+  const [selectedRowId, setSelectedRowId] = useState(null);
   const isFocused = useIsFocused();
+  const { isAtEnd, unseenCount, handleScroll, handleLayout } = useEndTracking(ref, rows);
+
+  // The sheet follows its row's status, and closes when the row has no options left.
+  const selectedRow = rows.find((row) => row.id === selectedRowId && hasMessageOptions(row));
+  if (selectedRowId !== null && !selectedRow) setSelectedRowId(null);
+
+  const scrollToEnd = () => ref.current?.scrollToEnd({ animated: true });
 
   // The keyboard shortens the list from the bottom, which covers the newest messages.
   useKeyboardDidShow(() => {
-    if (isFocused) ref.current?.scrollToEnd({ animated: true });
+    if (isFocused) scrollToEnd();
   });
 
   const renderItem = useCallback(
     ({ item }) => (
-      <MessageRow {...item} onOpenPhoto={setViewedPhotoUrl} onSelect={setSelectedRow} />
+      <MessageRow {...item} onOpenPhoto={setViewedPhotoUrl} onSelect={setSelectedRowId} />
     ),
     [],
   );
@@ -54,7 +64,7 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   }
 
   return (
-    <>
+    <View testID="messageFrame" style={styles.frame} onLayout={handleLayout}>
       <FlashList
         ref={ref}
         testID="messages"
@@ -63,22 +73,41 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
         keyExtractor={getRowId}
         getItemType={getRowType}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        onScroll={handleScroll}
         onStartReached={loadOlderMessages}
         ListHeaderComponent={<View style={styles.header}>{renderHeader()}</View>}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
+      {!isAtEnd && (
+        <View style={styles.endButton}>
+          <IconButton
+            icon="chevron-double-down"
+            label={t('scrollToEnd', { count: unseenCount })}
+            badgeCount={unseenCount}
+            onPress={scrollToEnd}
+          />
+        </View>
+      )}
       <PhotoViewer
         urls={[viewedPhotoUrl]}
         index={viewedPhotoUrl === null ? null : 0}
         onClose={() => setViewedPhotoUrl(null)}
       />
-      <MessageActionSheet row={selectedRow} onClose={() => setSelectedRow(null)} />
-    </>
+      {selectedRow && (
+        <MessageActionSheet
+          message={selectedRow.message}
+          status={selectedRow.status}
+          onClose={() => setSelectedRowId(null)}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  endButton: { position: 'absolute', right: spacing.gutter, bottom: spacing.md },
   // A constant height keeps the messages in position when the spinner appears.
   header: { height: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.gutter },
 });

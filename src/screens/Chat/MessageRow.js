@@ -5,25 +5,25 @@ import { View } from 'react-native';
 import { Row, Tag, Text, Touchable } from '../../components/Common';
 import { useStyles } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
-import { ACTIONS_BY_STATUS } from './MessageActionSheet';
+import { hasMessageOptions } from './MessageActionSheet';
 import { MessagePhoto } from './MessagePhoto';
 import { MessageStatus } from './MessageStatus';
 
 const BUBBLE_STYLE_NAMES = { received: 'received', sent: 'sent', read: 'sent' };
 
 /** `message` is a stored message or an outbox entry. The props come from `buildMessageRows`. */
-function MessageRowContent({ message, time, status, startsDay, onOpenPhoto, onSelect }) {
+function MessageRowContent({ id, message, time, status, startsDay, onOpenPhoto, onSelect }) {
   const { t } = useTranslation('chat');
   const styles = useStyles(createStyles);
   const { formatDay } = useFormat();
   const styleName = BUBBLE_STYLE_NAMES[status] ?? 'unsent';
   const bubbleStyle = [styles.bubble, styles[styleName]];
 
-  const select = () => onSelect({ message, status });
-  const selectionProps = status in ACTIONS_BY_STATUS && {
-    onLongPress: select,
+  const selectRow = () => onSelect(id);
+  const selectionProps = hasMessageOptions({ message, status }) && {
+    onLongPress: selectRow,
     accessibilityActions: [{ name: 'longpress', label: t('message.options') }],
-    onAccessibilityAction: select,
+    onAccessibilityAction: selectRow,
   };
 
   return (
@@ -54,7 +54,7 @@ function MessageRowContent({ message, time, status, startsDay, onOpenPhoto, onSe
 
 export const MessageRow = memo(MessageRowContent);
 
-const createStyles = ({ colors, radii, spacing }) => ({
+const createStyles = ({ colors, isDark, radii, spacing }) => ({
   row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   day: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   start: { alignItems: 'flex-start', gap: spacing.xs },
@@ -65,7 +65,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: isDark ? colors.muted : colors.card,
   },
   sent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accent },
   unsent: { borderBottomRightRadius: spacing.xs, backgroundColor: colors.accentTint },

@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_ICONS } from '../../components/Chat/statusIcons';
 import { Button, Icon, Row, Stack, Text } from '../../components/Common';
 import { useOutbox } from '../../context/OutboxContext';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../utils/text';
-
-const TICKS = {
-  sent: { name: 'check', color: 'textSecondary' },
-  read: { name: 'check-all', color: 'accent' },
-};
 
 /** The line under a message: its time and ticks, or why it has not been sent. */
 export function MessageStatus({ message, time, status }) {
@@ -17,14 +13,15 @@ export function MessageStatus({ message, time, status }) {
 
   if (status === 'failed') return <FailureStatus entry={message} />;
   const isPending = status === 'sending' || status === 'waiting';
+  const isDelivered = status === 'sent' || status === 'read';
 
   return (
     <Row gap="xs">
-      {isPending && <Icon name="clock-outline" size={14} color="textSecondary" />}
+      {isPending && <Icon size={14} {...STATUS_ICONS[status]} />}
       <Text variant="tiny" color="textSecondary">
         {isPending ? t(`status.${status}`) : formatTime(time)}
       </Text>
-      {status in TICKS && <Icon size={14} label={t(`status.${status}`)} {...TICKS[status]} />}
+      {isDelivered && <Icon size={14} label={t(`status.${status}`)} {...STATUS_ICONS[status]} />}
     </Row>
   );
 }
@@ -36,7 +33,7 @@ function FailureStatus({ entry }) {
   return (
     <Stack gap="none" align="end">
       <Row gap="xs" align="start" role="alert">
-        <Icon name="alert-circle-outline" size={14} color="error" />
+        <Icon size={14} {...STATUS_ICONS.failed} />
         <Text variant="tiny" color="error">
           {joinDetails([t('status.failed'), entry.refusalMessage])}
         </Text>

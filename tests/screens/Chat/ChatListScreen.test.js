@@ -102,3 +102,9 @@ test('a new revision removes a hidden message from the preview', async () => {
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });
+
+test("the accessible name of a row has the status of the account's own last message", async () => {
+  await renderConversation({ lastMessage: buildMessage(1, { senderId: 'account-1' }) });
+
+  expect(screen.getByRole('button', { name: /Message 1 · Read/ })).toBeOnTheScreen();
+});

@@ -103,16 +103,25 @@ test("the counterpart's read event changes the ticks", async () => {
   expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
 });
 
-test('a refused message shows the reason and can be deleted', async () => {
-  await renderChat();
-  await connectSocket();
-  getSocket().emitWithAck.mockResolvedValue({ error: buildErrorBody({ message: 'Unreachable.' }) });
+describe('a refused message', () => {
+  beforeEach(async () => {
+    await renderChat();
+    await connectSocket();
+    const error = buildErrorBody({ message: 'Unreachable.' });
+    getSocket().emitWithAck.mockResolvedValue({ error });
+    sendText('Hello');
+    await screen.findByText(/^Not sent/);
+  });
 
-  sendText('Hello');
-  await screen.findByText('Not sent · Unreachable.');
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  test('shows the reason', () => {
+    expect(screen.getByText('Not sent · Unreachable.')).toBeOnTheScreen();
+  });
 
-  await waitFor(() => expect(screen.queryByText('Hello')).toBeNull());
+  test('can be deleted', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    await waitFor(() => expect(screen.queryByText('Hello')).toBeNull());
+  });
 });
 
 test('a message with contact details is queued, and the warning stays', async () => {
@@ -145,6 +154,38 @@ test('a long press on a received message offers to report it', async () => {
     name: Routes.Report,
     params: { targetType: 'message', targetId: 'message-2' },
   });
+});
+
+test.each(['Message 1', 'Message 2'])('a long press on "%s" shows it for copying', async (text) => {
+  await renderChat();
+
+  fireEvent(screen.getByText(text), 'longPress');
+
+  expect(screen.getAllByText(text).at(-1)).toHaveProp('selectable', true);
+});
+
+test('the open options of a waiting message stop offering to delete it once it is being sent', async () => {
+  await renderChat();
+  getSocket().emitWithAck.mockReturnValue(new Promise(() => {}));
+  sendText('Hello');
+  await screen.findByText('Waiting for connection');
+  fireEvent(screen.getByText('Hello'), 'longPress');
+  await screen.findByText('Delete message');
+
+  await connectSocket();
+
+  expect(screen.queryByText('Delete message')).toBeNull();
+});
+
+test("a draft's warning is removed when a block replaces the composer", async () => {
+  await renderChat();
+  typeText('ali@example.com');
+  mockApi.onGet(PATH).reply(200, buildConversation({ isBlockedByViewer: true }));
+
+  await connectSocket();
+
+  await screen.findByText(/You blocked this person/);
+  expect(screen.queryByText(WARNING)).toBeNull();
 });
 
 test('"Hire this provider" opens the direct hire', async () => {
@@ -196,4 +237,18 @@ test('opening the keyboard scrolls to the newest message', async () => {
   await waitFor(() =>
     expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: true }),
   );
+});
+
+test('a list that shrinks stays at the newest message', async () => {
+  await renderChat();
+  const setHeight = (height) =>
+    fireEvent(screen.getByTestId('messageFrame'), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  setHeight(500);
+  ScrollView.prototype.scrollToEnd.mockClear();
+
+  setHeight(400);
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false });
 });
