@@ -1,6 +1,10 @@
-import { IconTile } from '../Common';
+import { View } from 'react-native';
 
-const ICON_SIZE = 44;
+import { useStyles } from '../../context/ThemeContext';
+import { Avatar, IconTile } from '../Common';
+
+const SIZE = 48;
+const BADGE_SIZE = 22;
 const DEFAULT_APPEARANCE = { icon: 'bell-outline', tone: 'neutral' };
 
 const APPEARANCE_BY_TYPE = {
@@ -32,7 +36,29 @@ const APPEARANCE_BY_TYPE = {
   reportDismissed: { icon: 'shield-outline', tone: 'neutral' },
 };
 
-export function NotificationIcon({ notification }) {
-  const { icon, tone } = APPEARANCE_BY_TYPE[notification.type] ?? DEFAULT_APPEARANCE;
-  return <IconTile icon={icon} tone={tone} size={ICON_SIZE} />;
+/** The icon of the notification's type, on the avatar of its actor if it has one. */
+export function NotificationIcon({ notification: { type, actor } }) {
+  const styles = useStyles(createStyles);
+  const appearance = APPEARANCE_BY_TYPE[type] ?? DEFAULT_APPEARANCE;
+  if (!actor) return <IconTile size={SIZE} {...appearance} />;
+
+  return (
+    <View>
+      <Avatar user={actor} size={SIZE} />
+      <View style={styles.badge}>
+        <IconTile size={BADGE_SIZE} {...appearance} />
+      </View>
+    </View>
+  );
 }
+
+const createStyles = ({ colors, radii }) => ({
+  badge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    padding: 2,
+    borderRadius: radii.tag,
+    backgroundColor: colors.background,
+  },
+});

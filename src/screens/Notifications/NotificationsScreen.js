@@ -58,14 +58,22 @@ export function NotificationsScreen({ navigation }) {
   const unreadCount = useUnreadNotificationCount();
   const { mutate: markRead } = useMarkNotificationsRead();
   const openRoute = useOpenRoute();
+  const hasUnreadItems = unreadCount > 0 && notifications.items.length > 0;
 
-  function openNotification(notification) {
-    if (!notification.isRead) markRead({ targetId: notification.targetId });
+  function renderNotification({ item: notification }) {
+    const { isRead, role, targetId } = notification;
     const route = getTargetRoute(notification);
-    if (route) openRoute(route, notification.role);
+
+    function openNotification() {
+      if (!isRead) markRead({ targetId });
+      if (route) openRoute(route, role);
+    }
+
+    const onPress = route || !isRead ? openNotification : undefined;
+    return <NotificationRow notification={notification} onPress={onPress} />;
   }
 
-  function openFirstStep() {
+  function runEmptyAction() {
     if (activeRole === 'provider') navigation.popTo(Routes.Tabs, { screen: Routes.Leads });
     else navigation.navigate(Routes.RequestWizard);
   }
@@ -74,17 +82,16 @@ export function NotificationsScreen({ navigation }) {
     <Screen header={<ScreenHeader title={t('title')} />} scroll={false}>
       <PagedList
         query={notifications}
-        skeleton="rows"
-        header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
-        renderItem={({ item }) => (
-          <NotificationRow notification={item} onPress={() => openNotification(item)} />
-        )}
+        skeleton="list"
+        separator="divider"
+        header={hasUnreadItems && <UnreadSummary unreadCount={unreadCount} />}
+        renderItem={renderNotification}
         empty={
           <EmptyState
             artwork={['bell', 'mailbox', 'sparkles']}
             title={t('empty.title')}
             message={t(`empty.${activeRole}`)}
-            action={{ label: t(`empty.${activeRole}Action`), onPress: openFirstStep }}
+            action={{ label: t(`empty.${activeRole}Action`), onPress: runEmptyAction }}
           />
         }
       />
