@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../context/ThemeContext';
 import { useComposeEmail } from '../../hooks/useComposeEmail';
 import { useOperator } from '../../hooks/useOperator';
+import { spacing } from '../../theme/tokens';
 import { Button, Icon, InfoRow, Notice, Row, Sheet, Stack, Text, Touchable } from '../Common';
 
 /** A banner with the reason and the support address, which opens the full explanation. */
 export function SuspensionNotice({ reason, topInset }) {
   const { t } = useTranslation('safety');
-  const { colors, spacing } = useTheme();
+  const styles = useStyles(createStyles);
   const composeEmail = useComposeEmail();
   const [isOpen, setIsOpen] = useState(false);
   const supportEmail = useOperator().data?.supportEmail;
@@ -23,12 +24,7 @@ export function SuspensionNotice({ reason, topInset }) {
     <>
       <Touchable
         onPress={() => setIsOpen(true)}
-        style={{
-          paddingTop: topInset + spacing.sm,
-          paddingBottom: spacing.sm,
-          paddingHorizontal: spacing.gutter,
-          backgroundColor: colors.errorTint,
-        }}
+        style={[styles.banner, { paddingTop: topInset + spacing.sm }]}
       >
         <Row gap="md">
           <Icon name="account-lock-outline" color="error" />
@@ -37,7 +33,7 @@ export function SuspensionNotice({ reason, topInset }) {
               {t('suspension.title')}
             </Text>
             <Text variant="caption" numberOfLines={2}>
-              {reason}
+              {t('suspension.reason', { reason })}
             </Text>
             {Boolean(supportEmail) && (
               <Text variant="caption" color="textSecondary">
@@ -63,3 +59,11 @@ export function SuspensionNotice({ reason, topInset }) {
     </>
   );
 }
+
+const createStyles = ({ colors }) => ({
+  banner: {
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.errorTint,
+  },
+});

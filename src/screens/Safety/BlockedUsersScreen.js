@@ -3,29 +3,37 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
-  Card,
   EmptyState,
+  ListRow,
   PagedList,
-  Row,
   Screen,
   ScreenHeader,
-  TitleBlock,
 } from '../../components/Common';
 import { useFormat } from '../../hooks/useFormat';
 import { useBlockedUsers } from '../../hooks/useSafety';
 import { useBlockActions } from '../../hooks/useSafetyActions';
+import { joinDetails } from '../../utils/text';
 
-function BlockedUserCard({ user, onUnblock }) {
+function BlockedUserRow({ user, onUnblock }) {
   const { t } = useTranslation('safety');
-  const { formatDay, formatDisplayName } = useFormat();
+  const { formatDate, formatDisplayName } = useFormat();
+  const name = formatDisplayName(user);
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar user={user} size={44} />
-        <TitleBlock title={formatDisplayName(user)} subtitle={formatDay(user.blockedAt)} />
-        <Button label={t('unblock.label')} variant="secondary" size="small" onPress={onUnblock} />
-      </Row>
-    </Card>
+    <ListRow
+      isInsideGutter
+      leading={<Avatar user={user} />}
+      title={name}
+      subtitle={t('blocked.since', { date: formatDate(user.blockedAt) })}
+      trailing={
+        <Button
+          label={t('blocked.unblock')}
+          aria-label={joinDetails([t('unblock.label'), name])}
+          variant="secondary"
+          size="small"
+          onPress={onUnblock}
+        />
+      }
+    />
   );
 }
 
@@ -38,9 +46,10 @@ export function BlockedUsersScreen() {
     <Screen header={<ScreenHeader title={t('blocked.title')} />} scroll={false}>
       <PagedList
         query={query}
-        skeleton="rows"
+        skeleton="list"
+        separator="divider"
         renderItem={({ item }) => (
-          <BlockedUserCard user={item} onUnblock={() => confirmUnblock(item)} />
+          <BlockedUserRow user={item} onUnblock={() => confirmUnblock(item)} />
         )}
         empty={
           <EmptyState

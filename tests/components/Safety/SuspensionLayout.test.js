@@ -18,7 +18,7 @@ test('a suspended user can write to support from the notice', async () => {
   const account = buildAccount({ status: 'suspended', suspensionReason: 'Repeated insults.' });
   const { adapters } = await renderWithApp(<SuspensionLayout />, { account });
 
-  fireEvent.press(screen.getByText('Repeated insults.'));
+  fireEvent.press(screen.getByText('Reason: Repeated insults.'));
   fireEvent.press(await screen.findByRole('button', { name: 'Write to support' }));
 
   expect(adapters.systemLinks.composeEmail).toHaveBeenCalledWith(SUPPORT_EMAIL);
