@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAuth } from '../context/AuthContext';
 import * as moderationApi from '../services/api/moderation';
@@ -49,6 +49,7 @@ export function useUserMatches(text) {
   return useQuery({
     ...buildQueryOptions('userMatches', text),
     queryFn: () => moderationApi.searchUsers(text),
+    placeholderData: keepPreviousData,
   });
 }
 

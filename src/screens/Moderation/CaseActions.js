@@ -27,12 +27,13 @@ export function CaseActions({ moderationCase, onSuspend }) {
 
   return (
     <>
+      {/* The previous decision's Undo snackbar covers this row, so it holds the rarest action. */}
+      {canHide && canSuspend && <Button variant="destructiveText" size="small" {...suspendProps} />}
       <Row>
         <Button variant="secondary" {...getButtonProps('dismiss')} />
         {canHide && <Button {...getButtonProps('hide')} />}
         {!canHide && canSuspend && <Button variant="destructive" grow {...suspendProps} />}
       </Row>
-      {canHide && canSuspend && <Button variant="destructiveText" size="small" {...suspendProps} />}
     </>
   );
 }

@@ -25,13 +25,13 @@ export function CaseCard({ moderationCase, onPress }) {
             formatRelativeTime(moderationCase.createdAt),
           ])}
         />
+      </Row>
+      <SnapshotView snapshot={moderationCase.snapshot} isPreview />
+      <Row wrap>
         <Tag
           label={t('queue.reportCount', { count: reportCount })}
           tone={reportCount > 1 ? 'error' : 'neutral'}
         />
-      </Row>
-      <SnapshotView snapshot={moderationCase.snapshot} isPreview />
-      <Row wrap>
         {reasons.map((reason) => (
           <Tag key={reason} label={t(`safety:reasons.${reason}`)} tone="warning" />
         ))}

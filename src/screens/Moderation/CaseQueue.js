@@ -38,6 +38,7 @@ export function CaseQueue() {
             artwork={['shield', 'check', 'sparkles']}
             title={t(targetType ? 'queue.emptyFilteredTitle' : 'queue.emptyTitle')}
             message={t('queue.emptyMessage')}
+            action={targetType && { label: t('queue.showAll'), onPress: () => setTargetType(null) }}
           />
         }
       />

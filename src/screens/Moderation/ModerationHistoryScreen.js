@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, PagedList, Row, Screen, ScreenHeader } from '../../components/Common';
@@ -6,41 +7,53 @@ import { Routes } from '../../navigation/routeNames';
 import { DecisionCard } from './DecisionCard';
 import { useDecisionFeedback } from './useDecisionFeedback';
 
-export function ModerationHistoryScreen({ navigation, route }) {
+function DecisionActions({ decision }) {
+  const { t } = useTranslation('moderation');
+  const { navigate } = useNavigation();
+  const { confirmReversal, isReversing } = useDecisionFeedback();
+  const { caseId, subject } = decision;
+  const isReversible = decision.reversedAt === null;
+
+  const openCase = () => navigate(Routes.ModerationCase, { caseId });
+  const openUser = () => navigate(Routes.ModerationUser, { userId: subject.id });
+
+  return (
+    <Row wrap>
+      {isReversible && (
+        <Button
+          label={t('reversal.label')}
+          icon="undo"
+          variant="secondary"
+          size="small"
+          isBusy={isReversing}
+          onPress={() => confirmReversal(decision)}
+        />
+      )}
+      <Button
+        label={t(caseId ? 'history.viewCase' : 'history.viewUser')}
+        variant={isReversible ? 'text' : 'secondary'}
+        size="small"
+        onPress={caseId ? openCase : openUser}
+      />
+    </Row>
+  );
+}
+
+// The key keeps a recycled row from inheriting another decision's state.
+const renderDecision = ({ item }) => (
+  <DecisionCard decision={item}>
+    <DecisionActions key={item.id} decision={item} />
+  </DecisionCard>
+);
+
+export function ModerationHistoryScreen({ route }) {
   const { t } = useTranslation('moderation');
   const query = useDecisions(route.params?.subjectId);
-  const { confirmReversal, isReversing } = useDecisionFeedback();
-
-  const renderDecision = ({ item: decision }) => (
-    <DecisionCard decision={decision}>
-      <Row wrap>
-        {decision.reversedAt === null && (
-          <Button
-            label={t('reversal.label')}
-            icon="undo"
-            variant="secondary"
-            size="small"
-            isDisabled={isReversing}
-            onPress={() => confirmReversal(decision)}
-          />
-        )}
-        {decision.caseId !== null && (
-          <Button
-            label={t('history.viewCase')}
-            variant="text"
-            size="small"
-            onPress={() => navigation.navigate(Routes.ModerationCase, { caseId: decision.caseId })}
-          />
-        )}
-      </Row>
-    </DecisionCard>
-  );
 
   return (
     <Screen header={<ScreenHeader title={t('history.title')} />} scroll={false}>
       <PagedList
         query={query}
-        extraData={isReversing}
         renderItem={renderDecision}
         empty={
           <EmptyState

@@ -12,15 +12,12 @@ export function ReviewContext({ moderationCase: { review, targetType } }) {
   const isReview = targetType === 'review';
 
   return (
-    <Section title={t('case.jobTitle')}>
+    <Section title={t('case.jobTitle')} subtitle={localizeText(review.service.name)}>
       <Card>
         <InfoRow
           icon="account-outline"
           label={t(isReview ? 'roles.provider' : 'roles.customer')}
-          text={joinDetails([
-            formatDisplayName(isReview ? review.provider : review.customer),
-            localizeText(review.service.name),
-          ])}
+          text={formatDisplayName(isReview ? review.provider : review.customer)}
         />
         <InfoRow
           icon="handshake-outline"

@@ -7,6 +7,7 @@ import {
   EmptyState,
   PagedList,
   Row,
+  Section,
   SegmentedControl,
   Tag,
   Text,
@@ -16,7 +17,7 @@ import { useHideContent, useUserContent } from '../../hooks/useModeration';
 import { SnapshotView } from './SnapshotView';
 import { useDecisionFeedback } from './useDecisionFeedback';
 
-const CONTENT_TYPES = ['portfolio', 'reply', 'review'];
+const PROVIDER_CONTENT_TYPES = ['portfolio', 'reply', 'review'];
 
 function ContentCard({ content }) {
   const { t } = useTranslation('moderation');
@@ -52,9 +53,8 @@ function ContentCard({ content }) {
 /** The public content that `user` wrote, below `header`. */
 export function UserContentList({ user, header }) {
   const { t } = useTranslation('moderation');
-  const [targetType, setTargetType] = useState(
-    user.roles.includes('provider') ? 'portfolio' : 'review',
-  );
+  const isProvider = user.roles.includes('provider');
+  const [targetType, setTargetType] = useState(isProvider ? 'portfolio' : 'review');
 
   return (
     <PagedList
@@ -62,12 +62,19 @@ export function UserContentList({ user, header }) {
       header={
         <>
           {header}
-          <SegmentedControl
-            label={t('user.contentLabel')}
-            value={targetType}
-            onChange={setTargetType}
-            options={CONTENT_TYPES.map((value) => ({ value, label: t(`filters.${value}`) }))}
-          />
+          {isProvider ? (
+            <SegmentedControl
+              label={t('user.contentLabel')}
+              value={targetType}
+              onChange={setTargetType}
+              options={PROVIDER_CONTENT_TYPES.map((value) => ({
+                value,
+                label: t(`filters.${value}`),
+              }))}
+            />
+          ) : (
+            <Section title={t('filters.review')} />
+          )}
         </>
       }
       renderItem={({ item }) => <ContentCard key={item.id} content={item} />}

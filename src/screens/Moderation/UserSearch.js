@@ -1,7 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card, EmptyState, PagedList, SearchField, Stack, Text } from '../../components/Common';
+import { EmptyState, PagedList, SearchField, Text } from '../../components/Common';
 import { useUserMatches } from '../../hooks/useModeration';
 import { spacing } from '../../theme/tokens';
 import { UserRow } from './UserRow';
@@ -16,7 +17,8 @@ function UserMatches({ text }) {
     <PagedList
       query={query}
       items={query.data?.items ?? []}
-      skeleton="rows"
+      skeleton="list"
+      separator="divider"
       header={
         query.data?.hasMore && (
           <Text variant="caption" color="textSecondary">
@@ -25,9 +27,7 @@ function UserMatches({ text }) {
         )
       }
       renderItem={({ item }) => (
-        <Card padding="none">
-          <UserRow user={item} status={item.status} subtitle={item.email} />
-        </Card>
+        <UserRow user={item} status={item.status} subtitle={item.email} isInsideGutter />
       )}
       empty={
         <EmptyState
@@ -43,25 +43,30 @@ function UserMatches({ text }) {
 export function UserSearch() {
   const { t } = useTranslation('moderation');
   const [text, setText] = useState('');
-  const searchText = useDeferredValue(text.trim());
+  const searchText = text.trim();
 
   return (
     <>
-      <Stack style={{ paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs }}>
+      <View style={styles.searchField}>
         <SearchField value={text} onChangeText={setText} placeholder={t('users.placeholder')} />
-      </Stack>
+      </View>
       {SEARCHABLE_TEXT.test(searchText) ? (
         <UserMatches text={searchText} />
       ) : (
-        <Stack padding="lg">
+        <ScrollView contentContainerStyle={styles.prompt}>
           <EmptyState
             artwork={['search']}
             title={t('users.promptTitle')}
             message={t('users.promptMessage')}
             isCompact
           />
-        </Stack>
+        </ScrollView>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  prompt: { padding: spacing.gutter },
+});
