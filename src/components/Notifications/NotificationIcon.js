@@ -4,7 +4,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { Avatar, IconTile } from '../Common';
 
 const SIZE = 48;
-const BADGE_SIZE = 22;
+const BADGE_SIZE = 20;
 const DEFAULT_APPEARANCE = { icon: 'bell-outline', tone: 'neutral' };
 
 const APPEARANCE_BY_TYPE = {
@@ -55,8 +55,8 @@ export function NotificationIcon({ notification: { type, actor } }) {
 const createStyles = ({ colors, radii }) => ({
   badge: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -8,
+    bottom: -8,
     padding: 2,
     borderRadius: radii.tag,
     backgroundColor: colors.background,
