@@ -16,7 +16,6 @@ import { useEndTracking } from './useEndTracking';
 const VISIBLE_CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
-  // During an animation the list is not at its end, so it would not follow the next message.
   animateAutoScrollToBottom: false,
 };
 
@@ -30,7 +29,7 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   const [viewedPhotoUrl, setViewedPhotoUrl] = useState(null);
   const [selectedRowId, setSelectedRowId] = useState(null);
   const isFocused = useIsFocused();
-  const { isAtEnd, unseenCount, handleScroll, handleLayout } = useEndTracking(ref, rows);
+  const { isNearEnd, unseenCount, handleScroll, handleResize } = useEndTracking(ref, rows);
 
   // The sheet follows its row's status, and closes when the row has no options left.
   const selectedRow = rows.find((row) => row.id === selectedRowId && hasMessageOptions(row));
@@ -64,7 +63,7 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
   }
 
   return (
-    <View testID="messageFrame" style={styles.frame} onLayout={handleLayout}>
+    <View testID="messageFrame" style={styles.frame} onLayout={handleResize}>
       <FlashList
         ref={ref}
         testID="messages"
@@ -74,12 +73,13 @@ export function MessageList({ ref, rows, conversationId, hasOlder, failedQuery }
         getItemType={getRowType}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         onStartReached={loadOlderMessages}
         ListHeaderComponent={<View style={styles.header}>{renderHeader()}</View>}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtEnd && (
+      {!isNearEnd && (
         <View style={styles.endButton}>
           <IconButton
             icon="chevron-double-down"

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 
-// The distance from the end, as a share of the list's height, that still counts as at the end.
-const END_THRESHOLD = 0.5;
+// Scroll offsets are fractional, so the distance at the end is not exactly 0.
+const END_TOLERANCE = 2;
+// The distance from the end, as a share of the list's height, that still counts as near it.
+const NEAR_END_RATIO = 0.5;
 
 function countReceivedRowsAfter(rows, rowId) {
   const index = rows.findLastIndex(({ id }) => id === rowId);
@@ -10,29 +12,34 @@ function countReceivedRowsAfter(rows, rowId) {
 }
 
 /**
- * Tracks whether the message list is scrolled to its end, and keeps it there when it shrinks.
- * `unseenCount` counts the messages that arrived since the user scrolled up.
+ * Keeps the message list at its end until the user scrolls up. FlashList's own autoscroll stops
+ * when a second message arrives before it has reached the first. `unseenCount` counts the messages
+ * that arrived since `isNearEnd` became false.
  */
 export function useEndTracking(listRef, rows) {
-  // Null while the list is at its end.
+  // Null while the list is near its end.
   const [lastSeenRowId, setLastSeenRowId] = useState(null);
-  const heightRef = useRef(0);
-  const isAtEnd = lastSeenRowId === null;
+  const isFollowingRef = useRef(true);
+  const offsetRef = useRef(0);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isNearEnd = distance <= layoutMeasurement.height * END_THRESHOLD;
-    setLastSeenRowId((rowId) => (isNearEnd ? null : (rowId ?? rows.at(-1).id)));
+    if (distance <= END_TOLERANCE) isFollowingRef.current = true;
+    else if (contentOffset.y < offsetRef.current) isFollowingRef.current = false;
+    offsetRef.current = contentOffset.y;
+
+    const isFar = !isFollowingRef.current && distance > layoutMeasurement.height * NEAR_END_RATIO;
+    setLastSeenRowId((rowId) => (isFar ? (rowId ?? rows.at(-1).id) : null));
   }
 
-  // A taller composer or banner would otherwise cover the newest messages.
-  function handleLayout({ nativeEvent: { layout } }) {
-    if (isAtEnd && layout.height < heightRef.current) {
-      listRef.current.getNativeScrollRef().scrollToEnd({ animated: false });
+  /** Call it when the list's frame or content changes size. */
+  function handleResize() {
+    if (isFollowingRef.current) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
-    heightRef.current = layout.height;
   }
 
-  const unseenCount = isAtEnd ? 0 : countReceivedRowsAfter(rows, lastSeenRowId);
-  return { isAtEnd, unseenCount, handleScroll, handleLayout };
+  const isNearEnd = lastSeenRowId === null;
+  const unseenCount = isNearEnd ? 0 : countReceivedRowsAfter(rows, lastSeenRowId);
+  return { isNearEnd, unseenCount, handleScroll, handleResize };
 }

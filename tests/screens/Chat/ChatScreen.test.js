@@ -239,16 +239,45 @@ test('opening the keyboard scrolls to the newest message', async () => {
   );
 });
 
-test('a list that shrinks stays at the newest message', async () => {
-  await renderChat();
-  const setHeight = (height) =>
-    fireEvent(screen.getByTestId('messageFrame'), 'layout', {
-      nativeEvent: { layout: { height } },
+describe('the list', () => {
+  function scrollTo(y, contentHeight) {
+    const size = (height) => ({ width: 390, height });
+    fireEvent.scroll(screen.getByTestId('messages'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: size(contentHeight),
+        layoutMeasurement: size(500),
+      },
     });
-  setHeight(500);
-  ScrollView.prototype.scrollToEnd.mockClear();
+  }
 
-  setHeight(400);
+  const growContent = () => fireEvent(screen.getByTestId('messages'), 'contentSizeChange');
 
-  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false });
+  beforeEach(async () => {
+    await renderChat();
+    scrollTo(500, 1000);
+    ScrollView.prototype.scrollToEnd.mockClear();
+  });
+
+  test('stays at its end when its frame shrinks', () => {
+    fireEvent(screen.getByTestId('messageFrame'), 'layout');
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false });
+  });
+
+  test('follows a message that arrives before it has reached the previous one', () => {
+    scrollTo(600, 1500);
+
+    growContent();
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false });
+  });
+
+  test('keeps its position after the user has scrolled up', () => {
+    scrollTo(400, 1000);
+
+    growContent();
+
+    expect(ScrollView.prototype.scrollToEnd).not.toHaveBeenCalled();
+  });
 });
