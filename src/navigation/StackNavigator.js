@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { useTheme } from '../context/ThemeContext';
-import { buildLinking } from './linking';
+import { buildLinking, getScreenId } from './linking';
 import { navigationRef } from './navigationRef';
 import { Routes } from './routeNames';
 
@@ -31,8 +31,14 @@ export function StackNavigator({ routes, launchLink }) {
     >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Group navigationKey={routes[0].name}>
-          {routes.map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
+          {routes.map(({ name, component, path, options }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              getId={({ params }) => getScreenId(path, params)}
+              options={options}
+            />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { Routes } from '../../src/navigation/routeNames';
 import { mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
@@ -9,6 +10,11 @@ import { buildAccount } from '../support/session';
 import { signIn } from '../support/signInFlow';
 
 const provider = buildAccount({ roles: ['provider'], hasProviderProfile: true });
+
+function listStackParams() {
+  const [, ...routesAboveTabs] = navigationRef.getRootState().routes;
+  return routesAboveTabs.map(({ params }) => params);
+}
 
 async function signOutFromSettings() {
   mockApi.onPost('/auth/sign-out').reply(204);
@@ -26,6 +32,24 @@ test('a link that arrives while the app runs opens its screen', async () => {
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: Routes.JobDetail, params: { jobId: '42' } }),
   );
+});
+
+test('a link to another item opens a new screen instead of reusing the open one', async () => {
+  await renderApp({ url: 'civar://jobs/41' });
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+
+  act(() => handleLink({ url: 'civar://jobs/42' }));
+
+  await waitFor(() => expect(listStackParams()).toEqual([{ jobId: '41' }, { jobId: '42' }]));
+});
+
+test('a link to the open item adds no screen', async () => {
+  await renderApp({ url: 'civar://jobs/42' });
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+
+  await act(async () => handleLink({ url: 'civar://jobs/42' }));
+
+  expect(listStackParams()).toEqual([{ jobId: '42' }]);
 });
 
 test('an unknown launch link opens the tabs', async () => {
