@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Card, Stack, Text } from '../../components/Common';
+import { ActionSheet } from '../../components/Common';
 import { useOutbox } from '../../context/OutboxContext';
+import { useRunAction } from '../../hooks/useRunAction';
 import { Routes } from '../../navigation/routeNames';
 
 // A message that is being sent cannot be deleted, because the server may already have it.
@@ -15,17 +17,29 @@ const ACTIONS_BY_STATUS = {
   read: [],
 };
 
-/** Whether the sheet has any content for the row: a text to copy, or an action. */
-export function hasMessageOptions({ message, status }) {
-  return message.text !== null || ACTIONS_BY_STATUS[status].length > 0;
+function listActionNames({ message, status }) {
+  const statusActions = ACTIONS_BY_STATUS[status];
+  return message.text === null ? statusActions : ['copy', ...statusActions];
+}
+
+export function hasMessageOptions(row) {
+  return listActionNames(row).length > 0;
 }
 
 export function MessageActionSheet({ message, status, onClose }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const outbox = useOutbox();
+  const runAction = useRunAction();
 
   const actions = {
+    copy: {
+      icon: 'content-copy',
+      onPress: () =>
+        runAction(() => Clipboard.setStringAsync(message.text), {
+          successMessage: t('message.copied'),
+        }),
+    },
     report: {
       icon: 'flag-outline',
       onPress: () =>
@@ -38,23 +52,10 @@ export function MessageActionSheet({ message, status, onClose }) {
       onPress: () => outbox.discard(message.clientId),
     },
   };
-  const items = ACTIONS_BY_STATUS[status].map((name) => ({
+  const items = listActionNames({ message, status }).map((name) => ({
     label: t(`message.${name}`),
     ...actions[name],
   }));
 
-  return (
-    <ActionSheet isOpen title={t('message.options')} items={items} onClose={onClose}>
-      {message.text !== null && (
-        <Stack gap="sm">
-          <Card tone="muted" padding="md">
-            <Text selectable>{message.text}</Text>
-          </Card>
-          <Text variant="caption" color="textSecondary">
-            {t('message.copyHint')}
-          </Text>
-        </Stack>
-      )}
-    </ActionSheet>
-  );
+  return <ActionSheet isOpen title={t('message.options')} items={items} onClose={onClose} />;
 }

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import { ScrollView } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
@@ -10,6 +11,8 @@ import { buildConversation, buildHistoryPage, buildMessage } from '../../support
 import { buildErrorBody, getRequestBodies, mockApi } from '../../support/mockApi';
 import { connectSocket, getSocket, receiveSocketEvent } from '../../support/mockSocket';
 import { getCurrentRoute, renderScreen } from '../../support/renderWithApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 // Each render of a row renders one MessageStatus, so its calls count the rows' renders.
 jest.mock('../../../src/screens/Chat/MessageStatus', () => ({
@@ -156,12 +159,14 @@ test('a long press on a received message offers to report it', async () => {
   });
 });
 
-test.each(['Message 1', 'Message 2'])('a long press on "%s" shows it for copying', async (text) => {
+test.each(['Message 1', 'Message 2'])('a long press on "%s" offers to copy it', async (text) => {
   await renderChat();
 
   fireEvent(screen.getByText(text), 'longPress');
+  fireEvent.press(await screen.findByText('Copy text'));
 
-  expect(screen.getAllByText(text).at(-1)).toHaveProp('selectable', true);
+  await screen.findByText('Message copied');
+  expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(text);
 });
 
 test('the open options of a waiting message stop offering to delete it once it is being sent', async () => {
