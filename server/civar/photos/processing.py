@@ -44,8 +44,10 @@ async def process_photo(file: IO[bytes]) -> ProcessedPhoto:
 
 
 def convert_photo(file: IO[bytes]) -> ProcessedPhoto:
+    # Pillow would roll a spooled upload over to disk, and a disk error would count as damage.
+    content = BytesIO(file.read())
     try:
-        image = _decode_image(file)
+        image = _decode_image(content)
     except UnidentifiedImageError as error:
         raise PhotoFormatError from error
     except Image.DecompressionBombError as error:

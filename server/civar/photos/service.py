@@ -29,7 +29,13 @@ async def upload_photo(
     async with runtime.database.begin() as session:
         user = await load_session_user(session, auth_session_id, is_write=True)
         await consume_rate_limit(session, PHOTO_LIMIT, user.id)
-    return await store_photo(runtime, owner_id=user.id, processed_photo=await process_photo(file))
+    try:
+        processed_photo = await process_photo(file)
+    except OSError as exception:
+        # The encoder writes to the system's temporary directory.
+        logger.exception("photo_write_failed")
+        raise PhotoStorageError from exception
+    return await store_photo(runtime, owner_id=user.id, processed_photo=processed_photo)
 
 
 async def copy_photo(runtime: Runtime, *, auth_session_id: UUID, photo_id: UUID) -> UploadedPhoto:

@@ -106,3 +106,9 @@ def test_unwritable_photo_directory_gives_503(owner, settings, monkeypatch, tmp_
     monkeypatch.setattr(settings, "photo_directory", regular_file)
 
     assert read_error(post_photo(owner, encode_image())) == (503, "photo_storage_unavailable")
+
+
+def test_unwritable_temporary_directory_gives_503(owner, monkeypatch, tmp_path):
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path / "missing"))
+
+    assert read_error(post_photo(owner, encode_image())) == (503, "photo_storage_unavailable")
