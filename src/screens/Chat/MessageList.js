@@ -11,11 +11,11 @@ import { useLoadOlderMessages } from '../../hooks/useMessages';
 import { CONTROL_HEIGHT, spacing } from '../../theme/tokens';
 import { hasMessageOptions, MessageActionSheet } from './MessageActionSheet';
 import { MessageRow } from './MessageRow';
-import { useEndTracking } from './useEndTracking';
+import { NEAR_END_RATIO, useEndTracking } from './useEndTracking';
 
 const VISIBLE_CONTENT_POSITION = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
+  autoscrollToBottomThreshold: NEAR_END_RATIO,
   animateAutoScrollToBottom: false,
 };
 

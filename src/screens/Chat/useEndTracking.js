@@ -2,8 +2,12 @@ import { useRef, useState } from 'react';
 
 // Scroll offsets are fractional, so the distance at the end is not exactly 0.
 const END_TOLERANCE = 2;
-// The distance from the end, as a share of the list's height, that still counts as near it.
-const NEAR_END_RATIO = 0.5;
+
+/**
+ * The distance from the end, as a share of the list's height, that still counts as near it. It is
+ * also the list's autoscroll threshold, so a new message is either scrolled to or counted.
+ */
+export const NEAR_END_RATIO = 0.2;
 
 function countReceivedRowsAfter(rows, rowId) {
   const index = rows.findLastIndex(({ id }) => id === rowId);

@@ -285,4 +285,12 @@ describe('the list', () => {
 
     expect(ScrollView.prototype.scrollToEnd).not.toHaveBeenCalled();
   });
+
+  test('counts a message that arrives just beyond the autoscroll threshold', async () => {
+    scrollTo(350, 1000);
+
+    await receiveSocketEvent('message:new', buildMessage(3));
+
+    expect(await screen.findByRole('button', { name: /^Go to 1 new message/ })).toBeOnTheScreen();
+  });
 });
