@@ -70,7 +70,7 @@ test('a second quote from a form left open becomes an edit and keeps the input',
   await expect(getField(page, 'Price')).toHaveValue('900');
 });
 
-test('editing a quote changes its price and raises its version', async ({
+test('editing a quote changes its price and increments its version', async ({
   quotedLeadPage: page,
   customer,
   lead,

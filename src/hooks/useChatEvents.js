@@ -65,7 +65,7 @@ function applyConversationUpdate(queryClient, { conversationId, lastSequence, re
   if (conversation?.revision !== revision || getLastSequence(conversation) !== lastSequence) {
     refetchQueries(queryClient, chatKeys.list);
   }
-  // Hiding, restoring or erasing a message raises the revision, which starts at 0.
+  // Hiding, restoring or erasing a message increments the revision, which starts at 0.
   if (revision !== (conversation?.revision ?? 0)) {
     refetchQueries(queryClient, chatKeys.unreadCount);
   }

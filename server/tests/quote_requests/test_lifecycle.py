@@ -38,7 +38,7 @@ def test_accepting_a_quote_accepts_the_request_and_links_its_job(customer, quote
     assert get_quote_request(customer, quote_request)["jobId"] == job["id"]
 
 
-def test_accepting_tells_the_other_quotes_providers(server, customer, quote_request, quote):
+def test_accepting_notifies_the_other_quotes_providers(server, customer, quote_request, quote):
     other_provider = create_provider(server)
     create_quote(other_provider, quote_request)
 
@@ -65,7 +65,7 @@ def test_cancelling_an_open_request_allows_reposting(customer, quote_request):
     assert read_status(customer, quote_request) == ("cancelled", ["repost"])
 
 
-def test_cancelling_tells_the_providers_of_sent_quotes(customer, provider, quote_request, quote):
+def test_cancelling_notifies_the_quoting_providers(customer, provider, quote_request, quote):
     cancel_quote_request(customer, quote_request)
 
     assert list_notification_types(provider)[0] == "requestCancelled"
@@ -118,7 +118,7 @@ def test_an_expired_request_refuses_writes_before_the_task_runs(
     assert read_error(post_cancel(customer, quote_request)) == (409, "invalid_transition")
 
 
-def test_the_expiry_task_tells_the_customer_and_the_providers_once(
+def test_the_expiry_task_notifies_the_customer_and_the_providers_once(
     server, customer, provider, quote, advance_clock
 ):
     advance_clock(days=30)

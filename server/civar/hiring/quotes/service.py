@@ -24,7 +24,7 @@ from civar.models.quote import Quote
 from civar.models.quote_request import QuoteRequest, QuoteRequestState
 from civar.models.user import User
 
-# A lead that has closed matches too, so that the provider is told why it takes no quote.
+# A lead that has closed matches too, so that it gives `RequestClosedError` instead of 404.
 LEAD_CUSTOMER_ID = select(QuoteRequest.customer_id).where(
     QuoteRequest.id == REQUEST_ID, can_see_lead(PROVIDER_ID) | matches_provider(PROVIDER_ID)
 )
