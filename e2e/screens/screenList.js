@@ -89,7 +89,7 @@ const screensByUser = {
     settings: { route: Routes.Settings, path: '/settings' },
     editAccount: { route: Routes.EditAccount, path: '/account/edit' },
     deleteAccount: { route: Routes.DeleteAccount, path: '/account/delete' },
-    report: { route: Routes.Report, path: '/report?targetType=user&targetId=:provider' },
+    report: { route: Routes.Report, path: '/report/user/:provider' },
     blockedUsers: { route: Routes.BlockedUsers, path: '/blocked-users', states: DETAIL },
   },
 

@@ -22,7 +22,8 @@ const PATHS = {
   [Routes.Category]: 'categories/plumbing',
   [Routes.Chat]: `chat?conversationId=${SAMPLE_ID}`,
   [Routes.Location]: 'location',
-  [Routes.Report]: `report?targetType=review&targetId=${SAMPLE_ID}`,
+  [Routes.Report]: `report/review/${SAMPLE_ID}`,
+  [Routes.RequestWizard]: 'request-wizard',
 };
 
 const customer = buildAccount({

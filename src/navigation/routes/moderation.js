@@ -7,7 +7,7 @@ import { ReportScreen } from '../../screens/Safety/ReportScreen';
 import { Routes } from '../routeNames';
 
 export const moderationRoutes = [
-  { name: Routes.Report, component: ReportScreen, path: 'report' },
+  { name: Routes.Report, component: ReportScreen, path: 'report/:targetType/:targetId' },
   { name: Routes.BlockedUsers, component: BlockedUsersScreen, path: 'blocked-users' },
   { name: Routes.Moderation, component: ModerationScreen, path: 'moderation' },
   {

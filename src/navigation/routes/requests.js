@@ -4,7 +4,11 @@ import { RequestWizardScreen } from '../../screens/RequestWizard/RequestWizardSc
 import { Routes } from '../routeNames';
 
 export const requestsRoutes = [
-  { name: Routes.RequestWizard, component: RequestWizardScreen, path: 'request-wizard' },
+  {
+    name: Routes.RequestWizard,
+    component: RequestWizardScreen,
+    path: 'request-wizard/:editRequestId?',
+  },
   { name: Routes.RequestDetail, component: RequestDetailScreen, path: 'requests/:requestId' },
   {
     name: Routes.CompareQuotes,
