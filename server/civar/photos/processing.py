@@ -44,6 +44,7 @@ async def process_photo(file: IO[bytes]) -> ProcessedPhoto:
 
 
 def convert_photo(file: IO[bytes]) -> ProcessedPhoto:
+    file.seek(0)
     # Pillow would roll a spooled upload over to disk, and a disk error would count as damage.
     content = BytesIO(file.read())
     try:
