@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createDateFormatters } from '../utils/dateFormatters';
+import { translateDuration } from '../utils/durationPresets';
 import { createNumberFormatters } from '../utils/numberFormatters';
 
 // Creating an Intl.NumberFormat is slow on Hermes, and every list row calls the hook.
@@ -11,6 +12,7 @@ function createFormatters(language, t) {
     ...createNumberFormatters(language, t),
     ...createDateFormatters(language, t),
     localizeText: (textByLanguage) => textByLanguage[language],
+    formatDuration: (text) => translateDuration(t, text),
     formatDisplayName: (user) => user?.displayName ?? t('deletedUser'),
   };
 }

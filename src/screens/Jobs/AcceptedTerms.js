@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, InfoRow, Section, Text } from '../../components/Common';
+import { useFormat } from '../../hooks/useFormat';
 
 export function AcceptedTerms({ job: { durationText, quoteMessage } }) {
   const { t } = useTranslation('jobs');
+  const { formatDuration } = useFormat();
   if (!durationText && !quoteMessage) return null;
 
   return (
@@ -11,7 +13,11 @@ export function AcceptedTerms({ job: { durationText, quoteMessage } }) {
       <Card>
         {Boolean(quoteMessage) && <Text>{quoteMessage}</Text>}
         {Boolean(durationText) && (
-          <InfoRow icon="clock-outline" label={t('terms.duration')} text={durationText} />
+          <InfoRow
+            icon="clock-outline"
+            label={t('terms.duration')}
+            text={formatDuration(durationText)}
+          />
         )}
       </Card>
     </Section>

@@ -8,7 +8,7 @@ import { getQuoteStatus } from './quoteStatus';
 /** The provider's quote and what became of it. */
 export function OwnQuoteCard({ quote }) {
   const { t } = useTranslation('leads');
-  const { formatDateTime, formatPrice } = useFormat();
+  const { formatDateTime, formatDuration, formatPrice } = useFormat();
   const { name, tone, icon } = getQuoteStatus(quote);
   const viewedAt = quote.viewedAt && formatDateTime(quote.viewedAt);
 
@@ -21,7 +21,7 @@ export function OwnQuoteCard({ quote }) {
         <Text variant="display">{formatPrice(quote.priceTry)}</Text>
       </Stack>
       <Row wrap gap="xs">
-        <Tag label={quote.durationText} icon="clock-outline" />
+        <Tag label={formatDuration(quote.durationText)} icon="clock-outline" />
         {quote.priceType && <Tag label={t(`pricing:priceTypes.${quote.priceType}`)} />}
         <MaterialsTag includesMaterials={quote.includesMaterials} />
       </Row>

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, Stack } from '../../components/Common';
 import { TextField } from '../../components/Form';
-
-const DURATION_NAMES = ['oneHour', 'twoHours', 'halfDay', 'oneDay', 'fewDays', 'oneWeek'];
+import { DURATION_PRESETS } from '../../utils/durationPresets';
 
 export function QuoteDurationField({ control }) {
   const { t } = useTranslation('leads');
   const { field } = useController({ control, name: 'durationText' });
-  const suggestions = DURATION_NAMES.map((name) => t(`form.durations.${name}`));
+  const suggestions = DURATION_PRESETS.map((name) => t(`form.durations.${name}`));
 
   return (
     <Stack gap="xs">

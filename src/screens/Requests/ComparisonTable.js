@@ -53,7 +53,7 @@ function Value(props) {
 /** Returns the rows by name. A row renders one quote's cell, or a falsy value if it has none. */
 function useComparisonRows() {
   const { t } = useTranslation('requests');
-  const { formatDistance, formatNumber, formatPercent, formatPrice } = useFormat();
+  const { formatDistance, formatDuration, formatNumber, formatPercent, formatPrice } = useFormat();
   const renderLabel = ({ labels }, name) =>
     labels.includes(name) && <QuoteLabels labels={[name]} />;
 
@@ -86,7 +86,7 @@ function useComparisonRows() {
           {t(includesMaterials ? 'compare.included' : 'compare.excluded')}
         </Value>
       ),
-    duration: ({ durationText }) => <Value>{durationText}</Value>,
+    duration: ({ durationText }) => <Value>{formatDuration(durationText)}</Value>,
     distance: (quote) =>
       quote.distanceKm !== null && (
         <>

@@ -21,6 +21,7 @@ import { QuoteMessage } from './QuoteMessage';
 
 function QuoteTags({ quote: { state, version, durationText, includesMaterials, labels } }) {
   const { t } = useTranslation('requests');
+  const { formatDuration } = useFormat();
   return (
     <Row wrap grow gap="xs">
       {state === 'accepted' && (
@@ -28,7 +29,7 @@ function QuoteTags({ quote: { state, version, durationText, includesMaterials, l
       )}
       {state === 'declined' && <Tag label={t('quote.states.declined')} tone="error" />}
       {state === 'sent' && version > 1 && <Tag label={t('quote.updated')} tone="warning" hasDot />}
-      <Tag label={durationText} icon="clock-outline" />
+      <Tag label={formatDuration(durationText)} icon="clock-outline" />
       <MaterialsTag includesMaterials={includesMaterials} />
       <QuoteLabels labels={labels} />
     </Row>
