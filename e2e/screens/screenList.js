@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns';
+
 import { Routes } from '../../src/navigation/routeNames';
 import { advanceSetup, advanceWizard, press, pressFirst, pressText, typeText } from './steps';
 
@@ -30,7 +32,7 @@ const screensByUser = {
   customer: {
     onboarding: { route: Routes.Onboarding, path: '/', account: { displayName: null, roles: [] } },
     termsUpdate: { route: Routes.TermsUpdate, path: '/', account: { termsVersion: '0' } },
-    deletionPending: { route: Routes.DeletionPending, path: '/', account: { status: 'deletionRequested', erasureAt: '2030-02-09T09:00:00Z' } },
+    deletionPending: { route: Routes.DeletionPending, path: '/', account: { status: 'deletionRequested', erasureAt: addDays(new Date(), 30) } },
     suspended: { path: '/', account: { status: 'suspended', suspensionReason: 'Spam' } },
     // A display name that is not a string makes Home throw, which shows the ErrorBoundary.
     renderError: { path: '/home', account: { displayName: 1 }, expectedError: /^TypeError/ },
@@ -90,7 +92,7 @@ const screensByUser = {
     editAccount: { route: Routes.EditAccount, path: '/account/edit' },
     deleteAccount: { route: Routes.DeleteAccount, path: '/account/delete' },
     report: { route: Routes.Report, path: '/report/user/:provider' },
-    blockedUsers: { route: Routes.BlockedUsers, path: '/blocked-users', states: DETAIL },
+    blockedUsers: { route: Routes.BlockedUsers, path: '/blocked-users', states: LIST },
   },
 
   newProvider: {

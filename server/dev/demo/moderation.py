@@ -1,4 +1,4 @@
-"""Open reports of each target type, and a few past decisions."""
+"""Open reports of each target type, a few past decisions, and a block."""
 
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from civar.models.moderation import ModerationCase, ReportReason, TargetType
 from civar.models.portfolio import CertificationState, PortfolioItem
 from civar.models.review import Review
 from civar.models.user import Role, User
+from civar.moderation.blocks.service import block_user
 from civar.moderation.certifications.schemas import CertificationDecisionInput
 from civar.moderation.certifications.service import calculate_version, decide_certification
 from civar.moderation.decisions.schemas import CaseDecisionInput
@@ -16,7 +17,7 @@ from civar.moderation.decisions.service import decide_case
 from civar.moderation.reports.schemas import ReportCreate
 from civar.moderation.reports.service import create_report
 from civar.reviews.rating import recalculate_rating
-from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_MODERATOR
+from dev.demo.accounts import DEMO_ACCOUNTS, DEMO_CUSTOMER, DEMO_MODERATOR
 from dev.demo.chats import ChatEntry, send_messages
 from dev.demo.context import DemoContext
 from dev.demo.data_files import read_yaml
@@ -160,3 +161,6 @@ async def create_moderation_data(context: DemoContext) -> None:
     await create_review_reports(context, customers[1], providers[3:6])
     await create_fraud_reports(context, customers[2:5], providers[6])
     await create_portfolio_moderation(context, customers[5], providers[7:])
+    await block_user(
+        context.session, user=context.get_user(DEMO_CUSTOMER), blocked_id=providers[6].id
+    )

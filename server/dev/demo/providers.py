@@ -30,7 +30,7 @@ MAX_INLAND_OFFSET_DEGREES = 0.008
 DEMO_PHONE = "+902160000000"
 
 DEMO_PROVIDER_PRICE_HINTS = {
-    "leak-repair": "₺750 ve üzeri",
+    "leak-repair": "₺750+",
     "blocked-drain": "₺900 – ₺1.500",
     "boiler-service": "₺1.200",
 }
@@ -49,7 +49,7 @@ def compose_price_hint(context: DemoContext, trade: Trade) -> str:
     lowest, highest = (localize_integer(each).tr for each in (price, price * 2))
     if trade.unit:
         return f"₺{lowest} / {trade.unit}"
-    return context.random.choice([f"₺{lowest} ve üzeri", f"₺{lowest} – ₺{highest}"])
+    return context.random.choice([f"₺{lowest}+", f"₺{lowest} – ₺{highest}"])
 
 
 def choose_services(context: DemoContext, category_slug: str, index: int) -> list[ServiceEntry]:
