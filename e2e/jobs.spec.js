@@ -69,7 +69,7 @@ test('the provider loses the address when they cancel the job', async ({
   await expect(page.getByText(REQUEST_ADDRESS)).toBeVisible();
 
   await page.getByText('Cancel the job').click();
-  await getButton(page, "The timing doesn't work").click();
+  await getButton(page, 'Schedule conflict').click();
   await getButton(page, 'Yes, cancel it').click();
 
   await expect(page.getByText('You cancelled this job')).toBeVisible();

@@ -56,7 +56,7 @@ export const darkColors = {
   accent: '#14B8A6',
   onAccent: '#0B1120',
   accentTint: '#11303A',
-  accentSoft: '#115E59',
+  accentSoft: '#0F766E',
   info: '#60A5FA',
   infoTint: '#1A2942',
   success: '#22C55E',

@@ -59,7 +59,7 @@ TITLES = {
         en="The other party's account on this job was suspended",
     ),
     NotificationType.PRICE_CHANGE_REQUESTED: LocalizedText(
-        tr="{actor} fiyat değişikliği istiyor", en="{actor} asks for a price change"
+        tr="{actor} fiyat değişikliği istiyor", en="{actor} requested a price change"
     ),
     NotificationType.PRICE_CHANGE_APPROVED: LocalizedText(
         tr="{actor} yeni fiyatı onayladı", en="{actor} approved the new price"

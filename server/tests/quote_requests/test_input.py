@@ -109,7 +109,7 @@ def test_answers_are_returned_with_their_texts_in_question_order(customer):
 
     assert [(each["questionText"]["en"], each["optionText"]) for each in details] == [
         ("Where is the leak?", {"tr": "Mutfak", "en": "Kitchen"}),
-        ("How many points leak?", None),
+        ("How many leaks are there?", None),
         ("Is the water shut off?", {"tr": "Emin değilim", "en": "Not sure"}),
     ]
 

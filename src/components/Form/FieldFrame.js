@@ -1,7 +1,9 @@
 import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
+import { spacing } from '../../theme/tokens';
 import { Icon, Row, Stack, Text, useScrollIntoView } from '../Common';
 
 /**
@@ -38,7 +40,7 @@ export function FieldFrame({
         <Row align="baseline" justify="between">
           <Text variant={labelVariant}>{label}</Text>
           {isOptional && (
-            <Text variant="caption" color="placeholder" style={{ flexShrink: 0 }}>
+            <Text variant="caption" color="placeholder" style={styles.optionalLabel}>
               {t('optional')}
             </Text>
           )}
@@ -60,7 +62,7 @@ export function FieldFrame({
             </Text>
           )}
           {Boolean(counter) && (
-            <Text variant="caption" color="placeholder">
+            <Text variant="caption" color="placeholder" style={styles.counter}>
               {counter}
             </Text>
           )}
@@ -69,3 +71,8 @@ export function FieldFrame({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  optionalLabel: { flexShrink: 0 },
+  counter: { flexShrink: 0, marginLeft: spacing.md },
+});

@@ -35,7 +35,7 @@ export function NumberField({
   return (
     <TextField
       variant="heading"
-      placeholder="–"
+      placeholder={t('numberPlaceholder')}
       selectTextOnFocus
       style={styles.input}
       leading={

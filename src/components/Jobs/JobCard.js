@@ -31,10 +31,12 @@ function JobTags({ job }) {
 }
 
 export function JobCard({ job }) {
+  const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const { formatDate, formatDisplayName, formatPrice, localizeText } = useFormat();
   const counterpart = getCounterpart(job);
   const priceTry = job.paidPriceTry ?? job.agreedPriceTry;
+  const date = formatDate(job.completedAt ?? job.createdAt);
 
   return (
     <Card onPress={() => navigation.navigate(Routes.JobDetail, { jobId: job.id })}>
@@ -45,7 +47,7 @@ export function JobCard({ job }) {
           title={localizeText(job.service.name)}
           subtitle={joinDetails([
             job.district && formatDistrictName(job),
-            formatDate(job.completedAt ?? job.createdAt),
+            job.completedAt ? date : t('detail.hiredOn', { date }),
           ])}
         />
       </Row>

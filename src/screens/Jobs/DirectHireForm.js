@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, ProviderIdentity, Screen } from '../../components/Common';
+import { Card, Notice, OfflineNotice, ProviderIdentity, Screen } from '../../components/Common';
 import {
   ChoiceField,
   FormFooter,
@@ -38,7 +38,8 @@ function hasSameTerms(job, { serviceId, priceTry, address, appointmentAt }) {
   );
 }
 
-export function DirectHireForm({ header, provider, serviceId }) {
+export function DirectHireForm({ header, providerQuery, serviceId }) {
+  const provider = providerQuery.data;
   const { t } = useTranslation('jobs');
   const navigation = useNavigation();
   const { localizeText } = useFormat();
@@ -82,6 +83,7 @@ export function DirectHireForm({ header, provider, serviceId }) {
 
   return (
     <Screen header={header} footer={<FormFooter form={form} submitLabel={t('hire.submit')} />}>
+      <OfflineNotice query={providerQuery} />
       <Card>
         <ProviderIdentity provider={provider} />
         <Notice tone="accent" icon="handshake-outline" message={t('hire.message')} />

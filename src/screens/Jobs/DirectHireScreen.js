@@ -16,7 +16,7 @@ export function DirectHireScreen({ navigation, route }) {
   const header = <ScreenHeader title={t('hire.title')} />;
 
   if (provider && status && !status.activeJobId && !status.needsProviderMessage) {
-    return <DirectHireForm header={header} provider={provider} serviceId={serviceId} />;
+    return <DirectHireForm header={header} providerQuery={providerQuery} serviceId={serviceId} />;
   }
 
   function renderRefusal() {

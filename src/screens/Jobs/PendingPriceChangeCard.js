@@ -58,19 +58,19 @@ export function PendingPriceChangeCard({ job, priceChange }) {
   return (
     <Card tone="warning" aria-live="polite">
       <Stack gap="xs">
-        <Row align="start">
-          <Text variant="bodyStrong" grow>
-            {t(`priceChange.pending.${job.role}`, {
-              name: formatDisplayName(job.provider),
-              context: getPriceContext(job),
-            })}
-          </Text>
+        <Text variant="bodyStrong">
+          {t(`priceChange.pending.${job.role}`, {
+            name: formatDisplayName(job.provider),
+            context: getPriceContext(job),
+          })}
+        </Text>
+        <Text color="textSecondary">{reason}</Text>
+        <Row justify="between">
+          <Text variant="label">{t('priceChange.newTotal', { price: formatPrice(priceTry) })}</Text>
           {previousPriceTry !== null && (
             <Text variant="bodyStrong">{formatPriceDifference(priceTry - previousPriceTry)}</Text>
           )}
         </Row>
-        <Text color="textSecondary">{reason}</Text>
-        <Text variant="label">{t('priceChange.newTotal', { price: formatPrice(priceTry) })}</Text>
       </Stack>
       {priceChange.allowedActions.includes('approve') && (
         <DecisionButtons priceChange={priceChange} />

@@ -4,14 +4,16 @@ import { Card, Row, Section, Text } from '../../components/Common';
 import { useOpeningLabel } from '../../hooks/useOpeningLabel';
 import { useWeeklyHoursRows } from '../../hooks/useWeeklyHoursRows';
 
-export function HoursSection({ provider: { weeklyHours, openingStatus } }) {
+export function HoursSection({ provider: { availableNow, weeklyHours, openingStatus } }) {
   const { t } = useTranslation('providerProfile');
   const formatOpeningLabel = useOpeningLabel();
   const rows = useWeeklyHoursRows(weeklyHours);
   if (!openingStatus) return null;
+  // "Opens on Monday" would contradict the provider's own "Available now".
+  const subtitle = availableNow && !openingStatus.isOpen ? null : formatOpeningLabel(openingStatus);
 
   return (
-    <Section title={t('hours')} subtitle={formatOpeningLabel(openingStatus)}>
+    <Section title={t('hours')} subtitle={subtitle}>
       <Card gap="sm">
         {rows.map(({ days, times, isOpen }) => (
           <Row key={days} justify="between" accessible>

@@ -14,13 +14,14 @@ export function ProviderReviewsScreen({ route }) {
   const { t } = useTranslation('reviews');
   const { data: provider } = useProvider(providerId);
   const query = useProviderReviews(providerId);
+  const hasRatings = provider?.ratingCount > 0 && query.items.length > 0;
 
   return (
     <Screen scroll={false} header={<ScreenHeader title={t('title')} />}>
       <PagedList
         query={query}
         renderItem={renderReview}
-        header={provider?.ratingCount > 0 && <RatingSummary provider={provider} />}
+        header={hasRatings && <RatingSummary provider={provider} />}
         empty={<NoReviews />}
       />
     </Screen>

@@ -33,7 +33,7 @@ export function SearchHeader({ center, filters, onChange }) {
   const subject = service ?? category;
   // Until the catalog has loaded, the name of a chosen category or service is unknown.
   const hasSubjectId = Boolean(filters.serviceId ?? filters.categoryId);
-  const fallbackName = t(hasSubjectId ? 'filters.service' : 'catalog:allServices');
+  const fallbackName = t(hasSubjectId ? 'filters.unknownService' : 'catalog:allServices');
   const subjectName = subject ? localizeText(subject.name) : fallbackName;
   const sheetProps = { filters, onChange, onClose: () => setOpenSheet(null) };
 

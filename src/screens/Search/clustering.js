@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 
 const TILE_SIZE_PX = 256;
-const CLUSTER_RADIUS_PX = 52;
+const CLUSTER_RADIUS_PX = 64;
 // Past the map's own limit, so that providers at one position are a cluster at every zoom level.
 const MAX_ZOOM = 22;
 const WORLD_BOUNDS = [-180, -85, 180, 85];

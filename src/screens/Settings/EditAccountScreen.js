@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { DisplayNameField, displayNameSchema } from '../../components/Account/DisplayNameField';
 import { ListRow, RowGroup, Screen, ScreenHeader } from '../../components/Common';
-import { FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
+import { FieldFrame, FormFooter, useApiForm, useDiscardGuard } from '../../components/Form';
 import { AvatarField } from '../../components/Photos/AvatarField';
 import { avatarUrlSchema } from '../../components/Photos/photoSchemas';
 import { useAuth } from '../../context/AuthContext';
@@ -39,9 +39,11 @@ export function EditAccountScreen({ navigation }) {
     >
       <AvatarField control={form.control} name="avatarUrl" user={account} />
       <DisplayNameField control={form.control} />
-      <RowGroup title={t('auth:welcome.emailLabel')}>
-        <ListRow title={account.email} subtitle={t('edit.emailHint')} />
-      </RowGroup>
+      <FieldFrame label={t('auth:welcome.emailLabel')}>
+        <RowGroup>
+          <ListRow title={account.email} subtitle={t('edit.emailHint')} />
+        </RowGroup>
+      </FieldFrame>
     </Screen>
   );
 }

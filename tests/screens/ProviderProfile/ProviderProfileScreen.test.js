@@ -36,3 +36,24 @@ test("a provider's own preview is requested without the search center", async ()
   const request = mockApi.history.get.find(({ url }) => url === `/providers/${id}`);
   expect(request.params).toEqual({});
 });
+
+describe('outside the weekly hours', () => {
+  const openingStatus = {
+    isOpen: false,
+    changesOn: '2027-01-11',
+    changesInDays: 0,
+    changesAt: '08:00',
+  };
+
+  test('the profile says when the provider opens', async () => {
+    await openProfile(buildPublicProfile({ availableNow: false, openingStatus }));
+
+    expect(screen.getAllByText('Opens 08:00').at(-1)).toBeOnTheScreen();
+  });
+
+  test('an available provider has no opening time', async () => {
+    await openProfile(buildPublicProfile({ availableNow: true, openingStatus }));
+
+    expect(screen.queryByText('Opens 08:00')).toBeNull();
+  });
+});

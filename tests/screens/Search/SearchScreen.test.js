@@ -123,7 +123,7 @@ test('without the catalog, a category search is not titled "All services"', asyn
   await renderScreen(SearchScreen, { params: { view: 'list', categoryId: 'plumbing' } });
 
   await screen.findByText('Mehmet Demir');
-  expect(screen.getByText('Category or service')).toBeOnTheScreen();
+  expect(screen.getByText('Service')).toBeOnTheScreen();
 });
 
 test('at 50 km the empty state no longer offers to widen', async () => {

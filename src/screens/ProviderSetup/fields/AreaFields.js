@@ -28,7 +28,6 @@ export function AreaFields({ form: { control } }) {
           variant="stepper"
           label={t('area.radius')}
           hint={t('area.radiusHint')}
-          unit="km"
           inputMode="numeric"
           {...limits.radiusKm}
         />

@@ -27,7 +27,7 @@ services:
           - { id: outside, tr: Bina dışı, en: Outside }
       - id: leak_count
         type: number
-        text: { tr: "Kaç noktada kaçak var?", en: "How many points leak?" }
+        text: { tr: "Kaç noktada kaçak var?", en: "How many leaks are there?" }
       - id: is_water_shut_off
         type: choice
         text: { tr: "Su vanası kapalı mı?", en: "Is the water shut off?" }
