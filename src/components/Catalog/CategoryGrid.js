@@ -4,8 +4,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import { ArtworkTile, Badge, Text, Touchable } from '../Common';
 
-// Below this width, divided by the font scale, a quarter of the row barely fits "Renovation".
-const FOUR_COLUMN_MIN_WIDTH = 340;
+// Below this width, divided by the font scale, a quarter of the row splits a word like "Renovation".
+const FOUR_COLUMN_MIN_WIDTH = 320;
 
 /** @param {(category: object) => number} [props.getBadgeCount] */
 export function CategoryGrid({ categories, onSelect, getBadgeCount }) {

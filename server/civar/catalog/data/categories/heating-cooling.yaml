@@ -1,7 +1,7 @@
 slug: heating-cooling
 number: 7
 group: home
-name: { tr: Kombi ve klima, en: Heating and cooling }
+name: { tr: Kombi ve klima, en: "Heating & cooling" }
 artwork: heating
 synonyms:
   tr: [ısıtma, soğutma, iklimlendirme, ısınma]
