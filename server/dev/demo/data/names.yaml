@@ -1,3 +1,3 @@
 man: [Ahmet, Mehmet, Mustafa, Ali, Hüseyin, Hasan, Murat, Emre, Burak, Serkan, Volkan, Kemal, Cem, Onur, Tolga, Hakan, Erkan, Yusuf, Kerem, Barış, Levent, Orhan, Selim, Uğur, Gökhan, İsmail, Okan, Can, Tuncay]
 woman: [Zeynep, Elif, Fatma, Merve, Selin, Derya, Esra, Gül, Hande, İrem, Nazlı, Özge, Pınar, Sevgi, Şeyma, Tuğba, Yasemin, Aslı, Burcu, Ceren, Ebru, Melis, Nurcan, Sibel]
-family: [Yılmaz, Şahin, Çelik, Yıldız, Öztürk, Arslan, Doğan, Kılıç, Aslan, Çetin, Kara, Koç, Kurt, Özkan, Şimşek, Polat, Korkmaz, Güneş, Aksoy, Tekin, Bulut, Ünal, Keskin, Yavuz, Acar, Turan, Karaca, Erdem, Uçar, Taş]
+family: [Yılmaz, Şahin, Çelik, Yıldız, Öztürk, Arslan, Doğan, Kılıç, Aslan, Çetin, Kara, Koç, Kurt, Özkan, Şimşek, Polat, Korkmaz, Güneş, Aksoy, Tekin, Bulut, Ünal, Keskin, Yavuz, Acar, Turan, Karabulut, Erdem, Uçar, Taş]
