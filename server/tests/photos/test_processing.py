@@ -114,3 +114,12 @@ def test_malformed_exif_tag_does_not_prevent_rotation():
     content = encode_image(Image.new("RGB", (64, 32)), exif=exif)
 
     assert convert_to_image(content.replace(make_tag, x_resolution_tag)).size == (32, 64)
+
+
+def test_file_is_converted_from_its_start_at_any_position():
+    file = BytesIO()
+    file.write(encode_image(Image.new("RGB", (32, 24))))
+
+    photo = convert_photo(file)
+
+    assert (photo.width, photo.height) == (32, 24)
